@@ -1,0 +1,6 @@
+module.exports = {
+  displayName: 'server',
+  rootDir: '..',
+  testMatch: ['<rootDir>/tests/server/**/*.test.ts'],
+  moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1' },
+};
