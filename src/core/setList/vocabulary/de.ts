@@ -1,0 +1,101 @@
+import { enumerateList, splitList, type Vocabulary } from './vocabulary';
+
+export const de: Vocabulary = {
+  exerciseWords: splitList(`
+    Kniebeuge, Kniebeugen, Bankdrücken, Kreuzheben, Liegestütz, Liegestütze, Liegestützen,
+    Klimmzug, Klimmzüge, Rudern, Latzug, Latziehen, Schulterdrücken, Seitheben, Frontheben,
+    Wadenheben, Beinheben, Beinpresse, Beinstrecker, Beinbeuger, Ausfallschritt, Ausfallschritte,
+    Fliegende, Butterfly, Überzüge, Hampelmann, Hampelmänner, Bergsteiger, Strecksprünge,
+    Schrägbank, Drücken
+  `),
+  exerciseSuffixes: splitList(`
+    drücken, druecken, heben, ziehen, rudern, presse, strecker, strecken, beuger, beuge, beugen,
+    stütze, stuetze, züge, zuege, curl, curls, schritte, sprünge, brücke, kreisen
+  `),
+  holdWords: splitList('Unterarmstütz, Seitstütz, Planke, Wandsitz, Wandsitzen, halten, Hängen'),
+  cardioWords: splitList(`
+    Laufen, Laufband, Joggen, Radfahren, Fahrrad, Ergometer, Rudergerät, Crosstrainer,
+    Seilspringen, Dehnen, Spaziergang
+  `),
+  equipmentWords: splitList(`
+    Langhantel, Kurzhantel, Kurzhanteln, Hantel, Kabel, Kabelzug, Maschine, Gerät, Stange, Seil,
+    LH, KH, SZ, sitzend, stehend, liegend, eng, breit, Griff
+  `),
+  muscleWords: splitList(`
+    Brust, Rücken, Schulter, Schultern, Arme, Bizeps, Trizeps, Bauch, Waden, Gesäß, Rumpf, Nacken
+  `),
+  setWords: splitList('Satz, Sätze, Sätzen, Saetze, Arbeitssätze, Serien'),
+  repWords: splitList('Wdh, Wh, Wdhl, Wiederholung, Wiederholungen, Schritte'),
+  roundWords: splitList('Runde, Runden, Durchgang, Durchgänge, Durchgängen'),
+  timesWords: splitList('mal'),
+  secondWords: splitList('Sek, Sekunde, Sekunden'),
+  minuteWords: splitList('Minute, Minuten'),
+  kilogramWords: splitList('Kilogramm'),
+  poundWords: splitList('Pfund'),
+  distanceWords: splitList('Metern, Bahnen, Distanz, Strecke'),
+  otherUnitWords: splitList('Uhr, Std, Stunde, Stunden, Tage, Wochen, Grad, Stück, täglich'),
+  loadWords: splitList('Gewicht, Zusatzgewicht'),
+  durationWords: splitList('Zeit, Dauer'),
+  restWords: splitList('Satzpause, Satzpausen, Pausen, Pausenzeit, Erholung, Ruhe'),
+  pauseWords: splitList('Pause'),
+  effortWords: splitList('Stufe, Kadenz, Intensität'),
+  movementWords: splitList('Übung, Übungen, Uebung'),
+  amrapWords: splitList(`
+    maximal, Muskelversagen, bis Muskelversagen, bis zum Muskelversagen, bis zum Versagen,
+    bis Versagen, so viele wie möglich
+  `),
+  bodyweightWords: splitList('Körpergewicht, Eigengewicht'),
+  eachWords: splitList('je, pro, jede, jeder, jedem, jeweils'),
+  sideWords: splitList('Seite, Bein, Arm, Richtung'),
+  handWords: splitList('Hand, Hantel'),
+  perSideWords: splitList('links/rechts, li/re'),
+  setTypeWords: splitList('Aufwärmsatz, Aufwärmsätze, Topsatz, Dropsatz, Reduktionssatz'),
+  lastWords: splitList('letzter, letzten, letzte'),
+  allWords: splitList('alle, allen, alles, überall, immer'),
+  betweenWords: splitList('zwischen, nach'),
+  previousWords: splitList('oben, vorheriger'),
+  remarkWords: splitList('schwer, leicht, locker, langsam, kontrolliert, Fokus'),
+  ofWords: splitList('à, mit, je, zu'),
+  toWords: splitList('bis'),
+  withWords: splitList('mit, bei'),
+  andWords: splitList('und'),
+  orWords: splitList('oder'),
+  leadInWords: splitList(`
+    dann, danach, zuerst, erst, anschließend, zum Schluss, zum Abschluss, noch, heute, mach
+  `),
+  supersetWords: splitList('Supersatz, Supersätze, Supersätzen, im Supersatz, Trisatz'),
+  circuitWords: splitList('Zirkel, Zirkeltraining'),
+  repeatWords: splitList('wiederholen, wiederhole'),
+  intervalWords: splitList('Intervall, Intervalle, jede Minute'),
+  dayWords: splitList('Tag, Trainingstag, Beintag, Ruhetag'),
+  sessionWords: splitList('Einheit, Trainingseinheit'),
+  splitWords: splitList(`
+    Beine, Oberkörper, Unterkörper, Ganzkörper, Ganzkörpertraining, Beintraining, GK
+  `),
+  sectionWords: splitList(`
+    Aufwärmen, Erwärmung, Abwärmen, Hauptteil, Hauptübungen, Grundübungen, Zusatzübungen,
+    Assistenz, Abschluss, Dehnen, Kraft, Teil
+  `),
+  programWords: splitList('Woche, Trainingsplan, Programm, Zyklus, KW'),
+  noteWords: splitList(`
+    Notiz, Notizen, Hinweis, Hinweise, Tipp, Tipps, Bemerkung, Anmerkung, Kommentar, Ausführung,
+    Ernährung, wichtig
+  `),
+  metadataWords: splitList('Gesamt, Volumen, Ziel, Fokus, Schlaf, Muskelgruppe'),
+  dateWords: splitList('Datum'),
+  weekdayWords: splitList('Montag, Dienstag, Mittwoch, Donnerstag, Freitag, Samstag, Sonntag'),
+  monthWords: splitList('Januar, Februar, März, Mai, Juni, Juli, Oktober, Dezember, Okt, Dez'),
+  appWords: splitList('gesendet von'),
+  proseWords: splitList(`
+    ich, wir, dir, dich, dein, deine, ist, sind, war, hier, nicht, bitte, danke, hallo, moin, viel,
+    Spaß, Erfolg, Grüße, LG, kannst, achte, achten, gut, sehr, aber, bis morgen, lassen
+  `),
+  conditionWords: splitList('wenn, falls, sobald, steigern, erhöhen, erhöhe, pro Woche, statt'),
+  numberWords: {
+    ...enumerateList('eins, zwei, drei, vier, fünf, sechs, sieben, acht, neun, zehn, elf, zwölf'),
+    eine: 1,
+    fünfzehn: 15,
+    zwanzig: 20,
+    dreißig: 30,
+  },
+};

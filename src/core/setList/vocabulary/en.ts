@@ -1,0 +1,168 @@
+import { enumerateList, splitList, type Vocabulary } from './vocabulary';
+
+export const en: Vocabulary = {
+  exerciseWords: splitList(`
+    squat, bench, press, deadlift, dead lift, row, curl, lunge, dip, raise, extension, fly, flye,
+    flies, shrug, crunch, crunches, presses, pulldown, pull down, pushdown, push down, pressdown,
+    pullover, pull up, pullup, chin, chin up, chinup, push up, pushup, press up, sit up, situp,
+    step up, stepup, step down, muscle up, v up, get up, face pull, facepull, rack pull, high pull,
+    pull apart, pull through, lat pull, thrust, thruster, bridge, kickback, kick, swing, clean,
+    jerk, snatch, snatches, carry, carries, farmer, burpee, jump, jumping jack, climber, crawl,
+    twist, rollout, ab wheel, woodchop, woodchopper, chop, crossover, skullcrusher, crusher,
+    good morning, hyperextension, abduction, adduction, abductor, adductor, pec deck, dead bug,
+    deadbug, bird dog, superman, pallof, nordic, pistol, sled, slam, wall ball, battle rope,
+    toes to bar, rotation, circle, clamshell, cat cow, inchworm, hydrant, frog pump, shoulder tap,
+    high knees, laterals, dislocate, hinge, lever, dragon flag, windmill, halo, deads, ohp, rdl,
+    sldl, ghr, bss, dl, cgbp, hspu
+  `),
+  holdWords: splitList(`
+    plank, hold, hang, wall sit, l sit, hollow, handstand, stretch, stretches, stance, pose,
+    isometric, vacuum
+  `),
+  cardioWords: splitList(`
+    run, running, jog, jogging, walk, walking, sprint, bike, cycling, rowing, rower, erg,
+    treadmill, elliptical, stairmaster, swim, swimming, skipping, jump rope, stretching, yoga,
+    foam roll, foam rolling, boxing, shadowboxing, cardio
+  `),
+  equipmentWords: splitList(`
+    barbell, dumbbell, kettlebell, cable, machine, band, banded, smith, bar, ez, db, bb, kb, trx,
+    ring, rope, plate, ball, box, landmine, seated, standing, lying, incline, decline, flat, grip,
+    weighted, assisted, reverse, lateral, hammer, goblet, sumo, romanian, bulgarian, overhead,
+    hanging, preacher
+  `),
+  muscleWords: splitList(`
+    chest, back, shoulder, arm, bicep, tricep, bis, tris, glute, quad, hamstring, hams, calf,
+    calves, abs, core, delt, lat, trap, forearm, hip, neck, oblique, posterior chain, booty
+  `),
+  setWords: splitList(`
+    set, sets, working set, working sets, work sets, straight sets, hard sets
+  `),
+  repWords: splitList('rep, reps, repetition, repetitions, steps'),
+  roundWords: splitList('round, rounds, rds, circuits, cycles'),
+  timesWords: splitList('times'),
+  secondWords: splitList('s, sec, secs, second, seconds'),
+  minuteWords: splitList('min, mins, minute, minutes'),
+  kilogramWords: splitList('kg, kgs, kilo, kilos, kilogram, kilograms'),
+  poundWords: splitList('lb, lbs, pound, pounds'),
+  distanceWords: splitList(`
+    meter, meters, metre, metres, km, mi, mile, miles, yd, yds, yard, yards, ft, feet, cal, cals,
+    laps, lengths, distance
+  `),
+  otherUnitWords: splitList(`
+    cm, mm, inch, inches, g, mg, ml, oz, px, cup, cups, tbsp, tsp, kcal, calories, bpm, mph,
+    degree, degrees, deg, h, hr, hrs, hour, hours, days, week, weeks, months, years, pm, daily,
+    weekly
+  `),
+  loadWords: splitList('weight, weights, load, wt'),
+  durationWords: splitList('time, duration, hold'),
+  restWords: splitList(`
+    rest, rests, resting, rest time, rest period, rest periods, recovery, recover, break
+  `),
+  pauseWords: splitList('pause'),
+  effortWords: splitList(`
+    rpe, rir, tempo, rm, tm, level, zone, speed, cadence, intensity, effort
+  `),
+  movementWords: splitList(`
+    exercise, exercises, movement, movements, lift, lifts, move, moves, station, stations,
+    before next
+  `),
+  amrapWords: splitList(`
+    amrap, amap, max, maximum, failure, fail, to failure, until failure, till failure, to fail,
+    to technical failure, max effort, as many as possible, as many reps as possible,
+    as many as you can, as long as possible
+  `),
+  bodyweightWords: splitList('bw, bodyweight, body weight'),
+  eachWords: splitList('each, per, ea, every, on each, for each, in each, both'),
+  sideWords: splitList('side, sides, leg, legs, arm, arms, direction, way, foot'),
+  handWords: splitList('hand, dumbbell, db'),
+  perSideWords: splitList('e/s, es, l/r, r/l, left/right, left and right, a side'),
+  setTypeWords: splitList(`
+    top set, top, back off, backoff, back off set, back off sets, backoff sets, drop, drop set,
+    dropset, warm up, warmup, warm up set, warm up sets, warmup sets, working, work, work up to,
+    ramp up, fsl
+  `),
+  lastWords: splitList('last, final'),
+  allWords: splitList('all, everything, throughout, default, every set, each set'),
+  betweenWords: splitList('between, btw, after'),
+  previousWords: splitList('above, previous'),
+  remarkWords: splitList(`
+    optional, heavy, light, easy, moderate, slow, controlled, explosive, main, compound, isolation,
+    primary, secondary, focus, pr, pb, skipped, skip
+  `),
+  ofWords: splitList('of, for, by'),
+  toWords: splitList('to'),
+  withWords: splitList('with, w/, at, using'),
+  andWords: splitList('and'),
+  orWords: splitList('or'),
+  leadInWords: splitList(`
+    then, next, first, finally, lastly, also, do, did, perform, complete, start with,
+    starting with, begin with, finish with, finish off with, finished with, end with, followed by,
+    after that, plus, today, some
+  `),
+  supersetWords: splitList(`
+    superset, supersets, super set, supersetted, ss, pair, paired, triset, tri set, triplet,
+    giant set
+  `),
+  circuitWords: splitList('circuit, complex'),
+  repeatWords: splitList('repeat'),
+  intervalWords: splitList(`
+    emom, tabata, hiit, interval, intervals, every minute, on the minute
+  `),
+  dayWords: splitList('day'),
+  sessionWords: splitList('workout, session, training'),
+  splitWords: splitList('push, pull, legs, leg, upper, lower, full body, fullbody, total body'),
+  sectionWords: splitList(`
+    warm up, warmup, cool down, cooldown, main, accessory, accessories, assistance, supplemental,
+    finisher, burnout, activation, mobility, conditioning, cardio, stretching, core, abs, strength,
+    skill, compound, compounds, isolation, prep, prehab, block, part, optional, bonus, extra,
+    extras
+  `),
+  programWords: splitList(`
+    week, program, programme, plan, routine, split, phase, cycle, mesocycle, schedule, log,
+    template, ppl
+  `),
+  noteWords: splitList(`
+    note, notes, tip, tips, cue, cues, comment, comments, progression, alternative, alternatives,
+    alt, substitute, substitutions, swap, guidelines, rules, instructions, nutrition, diet, form,
+    technique, why, reminder, important, overview, setup, ps
+  `),
+  metadataWords: splitList(`
+    total, volume, goal, goals, focus, target, targets, frequency, equipment, muscles, sleep,
+    protein, water, calories, mood, energy, estimated, length, difficulty, age, height, location,
+    records, author, source, tags, video
+  `),
+  dateWords: splitList('date, start time'),
+  weekdayWords: splitList(`
+    monday, tuesday, wednesday, thursday, friday, saturday, sunday, mon, tue, tues, wed, thu, thur,
+    thurs, fri, sat, sun
+  `),
+  monthWords: splitList(`
+    january, february, march, april, may, june, july, august, september, october, november,
+    december, jan, feb, mar, apr, jun, jul, aug, sep, sept, oct, nov, dec
+  `),
+  appWords: splitList(`
+    fitnotes, hevy, hevyapp, fitbod, jefit, liftosaur, strong app, chatgpt, iphone
+  `),
+  proseWords: splitList(`
+    i', you, your, we, me, it, this, that, these, they, them, is, are, was, were, be, been, have,
+    has, had, can, will, should, would, could, don't, not, let, here, there, what, how, but,
+    because, just, very, really, please, hey, hi, hello, thanks, thank, cheers, ok, okay, sure,
+    yes, yeah, lol, luck, enjoy, great, nice, felt, feel, feeling, slept, keep, stay, make, use,
+    try, want, need, needed, remember, avoid, stop, drink, eat, go, got, see, save, follow,
+    focus on, tomorrow, late, sorry, tired, sore
+  `),
+  conditionWords: splitList(`
+    if, when, once, unless, until, add, increase, reduce, decrease, deload, aim, hit, reach,
+    instead, per week, a week, per day, a day, next week, last week, last time, next time
+  `),
+  numberWords: {
+    ...enumerateList('one, two, three, four, five, six, seven, eight, nine, ten, eleven, twelve'),
+    fifteen: 15,
+    twenty: 20,
+    thirty: 30,
+    forty: 40,
+    fifty: 50,
+    sixty: 60,
+    ninety: 90,
+  },
+};

@@ -1,0 +1,100 @@
+import { enumerateList, splitList, type Vocabulary } from './vocabulary';
+
+export const es: Vocabulary = {
+  exerciseWords: splitList(`
+    sentadilla, banca, peso muerto, remo, dominada, flexiones, lagartijas, fondos, zancada,
+    estocada, desplante, prensa, jalón, jalones, elevación, elevaciones, extensión, extensiones,
+    apertura, cruce, encogimiento, abdominales, puente, patada, empuje de cadera, pájaro, militar,
+    búlgara, hiperextensiones, aductores, abductores, rueda abdominal, salto, escaladores, vuelos
+  `),
+  holdWords: splitList('plancha, isométrico, isométrica, colgado'),
+  cardioWords: splitList(`
+    correr, carrera, caminar, caminata, trote, cinta, bici, bicicleta, elíptica, comba,
+    estiramiento
+  `),
+  equipmentWords: splitList(`
+    barra, mancuerna, polea, máquina, banda, cuerda, multipower, banco, sentado, tumbado,
+    inclinado, agarre
+  `),
+  muscleWords: splitList(`
+    pecho, espalda, hombro, brazo, glúteo, cuádriceps, femoral, isquios, gemelo, pantorrilla,
+    abdomen
+  `),
+  setWords: splitList('serie, series'),
+  repWords: splitList('repetición, repeticiones, repes, pasos'),
+  roundWords: splitList('ronda, rondas, vuelta, vueltas'),
+  timesWords: splitList('veces'),
+  secondWords: splitList('seg, segs, segundo, segundos'),
+  minuteWords: splitList('minuto, minutos'),
+  kilogramWords: splitList('kilogramos'),
+  poundWords: splitList('libras'),
+  distanceWords: splitList('metros, distancia'),
+  otherUnitWords: splitList('hora, horas, días, semanas, grados, gramos'),
+  loadWords: splitList('peso, carga, lastre'),
+  durationWords: splitList('tiempo, duración'),
+  restWords: splitList('descanso, descansos, descansa, descansar, desc, recuperación'),
+  pauseWords: splitList('pausa'),
+  effortWords: splitList('nivel, intensidad'),
+  movementWords: splitList('ejercicio, ejercicios'),
+  amrapWords: splitList('fallo, al fallo, hasta el fallo, máximo, máximas, al máximo'),
+  bodyweightWords: splitList('peso corporal, sin peso'),
+  eachWords: splitList('por, cada, por cada, en cada, de cada, a cada, con cada, c/'),
+  sideWords: splitList('lado, pierna, brazo'),
+  handWords: splitList('mano, mancuerna'),
+  perSideWords: splitList('c/l'),
+  setTypeWords: splitList('aproximación, calentamiento, descendente, efectivas'),
+  lastWords: splitList('última, último'),
+  allWords: splitList('todos, todas, todo'),
+  betweenWords: splitList('entre, tras, después de'),
+  previousWords: splitList('anterior'),
+  remarkWords: splitList('opcional, pesado, ligero, suave, lento, controlado'),
+  ofWords: splitList('de, por'),
+  toWords: splitList('a'),
+  withWords: splitList('con, a'),
+  andWords: splitList('y'),
+  orWords: splitList('o'),
+  leadInWords: splitList(`
+    luego, después, primero, haz, hacer, realiza, empieza con, termina con, para terminar, hoy,
+    toca
+  `),
+  supersetWords: splitList('superserie, superseries, en superserie, biserie, triserie'),
+  circuitWords: splitList('circuito'),
+  repeatWords: splitList('repetir, repite'),
+  intervalWords: splitList('intervalo, intervalos, cada minuto'),
+  dayWords: splitList('día'),
+  sessionWords: splitList('entrenamiento, entreno, sesión'),
+  splitWords: splitList(`
+    empuje, tirón, tracción, pierna, piernas, torso, tren superior, tren inferior, cuerpo completo
+  `),
+  sectionWords: splitList(`
+    calentamiento, enfriamiento, vuelta a la calma, principal, accesorios, movilidad,
+    estiramientos, bloque, parte, fuerza
+  `),
+  programWords: splitList('semana, rutina, programa, fase'),
+  noteWords: splitList(`
+    nota, notas, consejo, consejos, observaciones, comentarios, progresión, alternativa,
+    recomendaciones, técnica
+  `),
+  metadataWords: splitList('objetivo, frecuencia, músculo, material'),
+  dateWords: splitList('fecha'),
+  weekdayWords: splitList(`
+    lunes, martes, miércoles, jueves, viernes, sábado, domingo, lun, mié, jue, vie, sáb, dom
+  `),
+  monthWords: splitList(`
+    enero, febrero, marzo, abril, mayo, junio, julio, agosto, septiembre, octubre, noviembre,
+    diciembre, ene, abr, dic
+  `),
+  appWords: splitList('enviado desde'),
+  proseWords: splitList(`
+    hola, gracias, tu, te, que, aquí, está, muy, pero, puedes, tienes, recuerda, mantén, ánimo,
+    vamos, vale, nos, suerte, buenas, buenos
+  `),
+  conditionWords: splitList('si, cuando, aumenta, sube, añade, por semana, a la semana'),
+  numberWords: {
+    ...enumerateList('uno, dos, tres, cuatro, cinco, seis, siete, ocho, nueve, diez, once, doce'),
+    una: 1,
+    quince: 15,
+    veinte: 20,
+    treinta: 30,
+  },
+};

@@ -1,0 +1,93 @@
+import { enumerateList, splitList, type Vocabulary } from './vocabulary';
+
+export const it: Vocabulary = {
+  exerciseWords: splitList(`
+    panca, stacco, stacchi, rematore, trazioni, piegamenti, flessioni, affondi, pressa, spinte,
+    distensioni, alzate, croci, lento avanti, lat machine, pulley, addominali, ponte, estensioni,
+    scrollate, tirate, slanci, aperture, accosciata, salti
+  `),
+  holdWords: splitList('tenuta, isometria, sedia'),
+  cardioWords: splitList(`
+    corsa, camminata, cyclette, tapis roulant, vogatore, ellittica, allungamento
+  `),
+  equipmentWords: splitList(`
+    bilanciere, manubrio, manubri, cavo, cavi, macchina, elastico, sbarra, parallele, seduto,
+    inclinata, piana, presa
+  `),
+  muscleWords: splitList(`
+    petto, pettorali, dorso, dorsali, schiena, spalle, braccia, bicipiti, tricipiti, glutei,
+    polpacci, addome, femorali, quadricipiti
+  `),
+  setWords: splitList('serie'),
+  repWords: splitList('ripetizione, ripetizioni, rip, ripet, passi'),
+  roundWords: splitList('giro, giri'),
+  timesWords: splitList('volte'),
+  secondWords: splitList('secondo, secondi'),
+  minuteWords: splitList('minuto, minuti'),
+  kilogramWords: splitList('chili'),
+  poundWords: splitList('libbre'),
+  distanceWords: splitList('metri, distanza'),
+  otherUnitWords: splitList('ora, ore, giorni, settimane, gradi, grammi'),
+  loadWords: splitList('carico, peso, zavorra'),
+  durationWords: splitList('durata'),
+  restWords: splitList('recupero, recuperi, rec, riposo, recupera'),
+  pauseWords: splitList('pausa'),
+  effortWords: splitList('livello, buffer, intensità'),
+  movementWords: splitList('esercizio, esercizi'),
+  amrapWords: splitList(`
+    cedimento, a cedimento, al cedimento, fino a cedimento, a esaurimento, ad esaurimento, massimo
+  `),
+  bodyweightWords: splitList('corpo libero, a corpo libero'),
+  eachWords: splitList('per, ogni, per ogni, ciascun, ciascuna'),
+  sideWords: splitList('lato, gamba, braccio, parte'),
+  handWords: splitList('mano, manubrio'),
+  perSideWords: splitList('dx/sx, a gamba, a lato, a braccio'),
+  setTypeWords: splitList('riscaldamento, avvicinamento, stripping'),
+  lastWords: splitList('ultima, ultimo'),
+  allWords: splitList('tutti, tutte, tutto, sempre'),
+  betweenWords: splitList('tra, fra, dopo, a fine'),
+  previousWords: splitList('precedente'),
+  remarkWords: splitList('facoltativo, opzionale, pesante, leggero, controllato'),
+  ofWords: splitList('da, di, per'),
+  toWords: splitList('a'),
+  withWords: splitList('con'),
+  andWords: splitList('e'),
+  orWords: splitList('o, oppure'),
+  leadInWords: splitList(`
+    poi, quindi, infine, prima, per finire, fai, esegui, inizia con, chiudi con, oggi
+  `),
+  supersetWords: splitList('superserie, super serie, in superserie, in superset'),
+  circuitWords: splitList('circuito'),
+  repeatWords: splitList('ripetere, ripeti, da ripetere'),
+  intervalWords: splitList('intervalli, ogni minuto'),
+  dayWords: splitList('giorno, giornata'),
+  sessionWords: splitList('allenamento, seduta, sessione, scheda'),
+  splitWords: splitList('spinta, tirata, gambe, parte alta, parte bassa'),
+  sectionWords: splitList(`
+    riscaldamento, defaticamento, principale, complementari, accessori, fondamentali, mobilità,
+    blocco, forza
+  `),
+  programWords: splitList('settimana, programma'),
+  noteWords: splitList('nota, note, consiglio, consigli, progressione, esecuzione, suggerimenti'),
+  metadataWords: splitList('totale, obiettivo, frequenza, attrezzatura'),
+  dateWords: splitList('data'),
+  weekdayWords: splitList('lunedì, martedì, mercoledì, giovedì, venerdì, sabato, domenica, gio'),
+  monthWords: splitList(`
+    gennaio, febbraio, marzo, aprile, maggio, giugno, luglio, agosto, settembre, ottobre, novembre,
+    dicembre, gen, mag, giu, lug, ott
+  `),
+  appWords: splitList('inviato da'),
+  proseWords: splitList(`
+    ciao, grazie, ecco, ti, tuo, tua, che, non, sono, molto, buon, bene, ricorda, mantieni, puoi,
+    fammi, raccomando, domani
+  `),
+  conditionWords: splitList('se, quando, aumenta, aumentare, aggiungi, a settimana'),
+  numberWords: {
+    ...enumerateList(
+      'uno, due, tre, quattro, cinque, sei, sette, otto, nove, dieci, undici, dodici',
+    ),
+    quindici: 15,
+    venti: 20,
+    trenta: 30,
+  },
+};

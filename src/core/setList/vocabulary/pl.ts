@@ -1,0 +1,101 @@
+import { enumerateList, splitList, type Vocabulary } from './vocabulary';
+
+export const pl: Vocabulary = {
+  exerciseWords: splitList(`
+    przysiad, przysiady, przysiadów, wyciskanie, martwy ciąg, wiosłowanie, podciąganie,
+    podciągnięcia, podciągnięć, pompki, pompek, wykroki, wykroków, zakroki, uginanie, prostowanie,
+    unoszenie, wznosy, ściąganie, przyciąganie, rozpiętki, wspięcia, brzuszki, brzuszków, spięcia,
+    wypychanie, suwnica, dipy, szrugsy, mostek, pajacyki, pajacyków, odwodzenie, przywodzenie,
+    allahy, spacer farmera, wyskoki
+  `),
+  holdWords: splitList('deska, deski, podpór, zwis, krzesełko'),
+  cardioWords: splitList(`
+    bieg, bieganie, bieżnia, marsz, spacer, rower, rowerek, orbitrek, wioślarz, skakanka,
+    rozciąganie
+  `),
+  equipmentWords: splitList(`
+    sztanga, sztangi, hantle, hantli, hantlami, hantlem, wyciąg, wyciągu, maszyna, maszynie,
+    drążek, drążku, drążka, guma, ławce, siedząc, stojąc, leżąc
+  `),
+  muscleWords: splitList(`
+    klatka, klata, piersiowa, plecy, barki, ramiona, ręce, brzuch, pośladki, łydki, uda
+  `),
+  setWords: splitList('seria, serie, serii, seriami, serię'),
+  repWords: splitList('powtórzenie, powtórzenia, powtórzeń, powt, pow, kroków'),
+  roundWords: splitList(`
+    runda, rundy, rund, rundami, rundzie, obwody, obwodów, obwodami, obwodzie
+  `),
+  timesWords: splitList('razy'),
+  secondWords: splitList('sek, sekunda, sekundy, sekund'),
+  minuteWords: splitList('minuta, minuty, minut, minutę'),
+  kilogramWords: splitList('kilogramów'),
+  poundWords: splitList('funtów'),
+  distanceWords: splitList('metrów, metry, dystans'),
+  otherUnitWords: splitList(`
+    godz, godziny, godzin, dni, tygodnie, tygodni, stopni, szt, dziennie
+  `),
+  loadWords: splitList('ciężar, obciążenie, waga'),
+  durationWords: splitList('czas'),
+  restWords: splitList('przerwa, przerwy, przerwę, odpoczynek, odpoczynku, odpocznij'),
+  pauseWords: splitList('pauza'),
+  effortWords: splitList('poziom, intensywność'),
+  movementWords: splitList('ćwiczenie, ćwiczenia, ćwiczeń, ćwiczeniami, ćwiczeniu'),
+  amrapWords: splitList(`
+    maks, maksimum, do upadku, do upadku mięśniowego, do załamania, do oporu, do odmowy, na maksa
+  `),
+  bodyweightWords: splitList('masa ciała, ciężar ciała, masa własna'),
+  eachWords: splitList('na, na każdą, każda, każdej, każdym, każde'),
+  sideWords: splitList('stronę, str, nogę, noga, rękę, ramię, strona'),
+  handWords: splitList('hantel, dłoń'),
+  perSideWords: splitList('l/p, lewa/prawa'),
+  setTypeWords: splitList('rozgrzewkowa, rozgrzewkowe, robocze'),
+  lastWords: splitList('ostatnia, ostatniej'),
+  allWords: splitList('wszystkie, wszystkimi, wszystko, wszędzie'),
+  betweenWords: splitList('między, pomiędzy'),
+  previousWords: splitList('poprzednim'),
+  remarkWords: splitList('opcjonalnie, ciężko, lekko, wolno, powoli'),
+  ofWords: splitList('po'),
+  toWords: splitList('do'),
+  withWords: splitList('z, ze'),
+  andWords: splitList('i, oraz'),
+  orWords: splitList('lub, albo'),
+  leadInWords: splitList('potem, następnie, najpierw, na koniec, zrób, wykonaj, dziś, dzisiaj'),
+  supersetWords: splitList('superseria, superserii, w superserii, seria łączona'),
+  circuitWords: splitList('obwód, obwodowy'),
+  repeatWords: splitList('powtórz, powtórzyć'),
+  intervalWords: splitList('interwał, interwały, co minutę'),
+  dayWords: splitList('dzień'),
+  sessionWords: splitList('trening, sesja'),
+  splitWords: splitList('nogi, góra, dół, całe ciało, FBW'),
+  sectionWords: splitList(`
+    rozgrzewka, schłodzenie, rozciąganie, część, główna, główne, akcesoria, dodatkowe, blok, siła
+  `),
+  programWords: splitList('tydzień, rozpiska, cykl'),
+  noteWords: splitList(`
+    uwaga, uwagi, notatka, notatki, wskazówki, komentarz, progresja, technika
+  `),
+  metadataWords: splitList('razem, suma, cel, objętość, sprzęt'),
+  dateWords: splitList('data'),
+  weekdayWords: splitList(`
+    poniedziałek, wtorek, środa, czwartek, piątek, sobota, niedziela, pon, śr, czw, sob
+  `),
+  monthWords: splitList(`
+    stycznia, lutego, marca, kwietnia, maja, czerwca, lipca, sierpnia, września, października,
+    listopada, grudnia, sty, lut, kwi, maj, cze, lip, sie, wrz, paź, lis, gru
+  `),
+  appWords: splitList('wysłane z'),
+  proseWords: splitList(`
+    hej, siema, dzięki, oto, twój, jest, nie, bardzo, ale, pamiętaj, możesz, daj, powodzenia,
+    jutro, było
+  `),
+  conditionWords: splitList('jeśli, jeżeli, gdy, kiedy, zwiększ, dodaj, dołóż, w tygodniu'),
+  numberWords: {
+    ...enumerateList(
+      'jeden, dwa, trzy, cztery, pięć, sześć, siedem, osiem, dziewięć, dziesięć, jedenaście, dwanaście',
+    ),
+    jedna: 1,
+    dwie: 2,
+    piętnaście: 15,
+    dwadzieścia: 20,
+  },
+};
