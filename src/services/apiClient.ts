@@ -84,6 +84,7 @@ function getErrorReason(error: unknown): ApiErrorReason {
   if (isCancel(error)) return 'cancelled';
   if (!isAxiosError(error)) return 'network';
   if (error.code === AxiosError.ETIMEDOUT) return 'timeout';
-  if (error.response === undefined) return 'network';
+  // A connection that drops during the body fails with the success status already received.
+  if (error.response === undefined || error.response.status < 400) return 'network';
   return REASON_BY_STATUS[error.response.status] ?? 'server';
 }
