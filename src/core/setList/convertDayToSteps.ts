@@ -1,7 +1,7 @@
-import { WORKOUT_LIMITS } from '../workout/limits';
-import { createStepContent, type StepContent } from '../workout/step';
 import { omitUndefined } from './omitUndefined';
 import type { SetListDay, SetListEntry } from './types';
+import { WORKOUT_LIMITS } from '../workout/limits';
+import { createStepContent, type StepContent } from '../workout/step';
 
 const NAMED_EXERCISE_COUNT = 3;
 

@@ -74,14 +74,14 @@ export const de: Vocabulary = {
   `),
   sectionWords: splitList(`
     Aufwärmen, Erwärmung, Abwärmen, Hauptteil, Hauptübungen, Grundübungen, Zusatzübungen,
-    Assistenz, Abschluss, Dehnen, Kraft, Teil
+    Assistenz, Abschluss, Dehnen, Teil
   `),
   programWords: splitList('Woche, Trainingsplan, Programm, Zyklus, KW'),
   noteWords: splitList(`
     Notiz, Notizen, Hinweis, Hinweise, Tipp, Tipps, Bemerkung, Anmerkung, Kommentar, Ausführung,
     Ernährung, wichtig
   `),
-  metadataWords: splitList('Gesamt, Volumen, Ziel, Fokus, Schlaf, Muskelgruppe'),
+  metadataWords: splitList('Volumen, Ziel, Fokus, Schlaf, Muskelgruppe'),
   dateWords: splitList('Datum'),
   weekdayWords: splitList('Montag, Dienstag, Mittwoch, Donnerstag, Freitag, Samstag, Sonntag'),
   monthWords: splitList('Januar, Februar, März, Mai, Juni, Juli, Oktober, Dezember, Okt, Dez'),
@@ -98,4 +98,11 @@ export const de: Vocabulary = {
     zwanzig: 20,
     dreißig: 30,
   },
+  noRestWords: splitList('keine Pause, ohne Pause'),
+  topicWords: splitList('Kraft, Ausdauer, Bauch, Rumpf, Mobilität, Hypertrophie'),
+  clockWords: splitList('um'),
+  nameWords: splitList('Titel, Bezeichnung'),
+  unitWords: splitList('Einheit'),
+  indexWords: splitList('Nr, Nummer'),
+  totalWords: splitList('Gesamt, insgesamt'),
 };

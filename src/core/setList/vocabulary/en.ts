@@ -13,7 +13,7 @@ export const en: Vocabulary = {
     deadbug, bird dog, superman, pallof, nordic, pistol, sled, slam, wall ball, battle rope,
     toes to bar, rotation, circle, clamshell, cat cow, inchworm, hydrant, frog pump, shoulder tap,
     high knees, laterals, dislocate, hinge, lever, dragon flag, windmill, halo, deads, ohp, rdl,
-    sldl, ghr, bss, dl, cgbp, hspu
+    sldl, ghr, bss, dl, cgbp, hspu, split squat
   `),
   holdWords: splitList(`
     plank, hold, hang, wall sit, l sit, hollow, handstand, stretch, stretches, stance, pose,
@@ -32,7 +32,8 @@ export const en: Vocabulary = {
   `),
   muscleWords: splitList(`
     chest, back, shoulder, arm, bicep, tricep, bis, tris, glute, quad, hamstring, hams, calf,
-    calves, abs, core, delt, lat, trap, forearm, hip, neck, oblique, posterior chain, booty
+    calves, abs, core, delt, lat, trap, forearm, hip, neck, oblique, posterior chain, booty,
+    upper back, lower back
   `),
   setWords: splitList(`
     set, sets, working set, working sets, work sets, straight sets, hard sets
@@ -60,11 +61,11 @@ export const en: Vocabulary = {
   `),
   pauseWords: splitList('pause'),
   effortWords: splitList(`
-    rpe, rir, tempo, rm, tm, level, zone, speed, cadence, intensity, effort
+    rpe, rir, tempo, rm, tm, level, zone, speed, cadence, intensity, effort, reps in reserve,
+    reps in the tank
   `),
   movementWords: splitList(`
-    exercise, exercises, movement, movements, lift, lifts, move, moves, station, stations,
-    before next
+    exercise, exercises, movement, movements, lift, lifts, move, moves, station, stations
   `),
   amrapWords: splitList(`
     amrap, amap, max, maximum, failure, fail, to failure, until failure, till failure, to fail,
@@ -75,19 +76,17 @@ export const en: Vocabulary = {
   eachWords: splitList('each, per, ea, every, on each, for each, in each, both'),
   sideWords: splitList('side, sides, leg, legs, arm, arms, direction, way, foot'),
   handWords: splitList('hand, dumbbell, db'),
-  perSideWords: splitList('e/s, es, l/r, r/l, left/right, left and right, a side'),
+  perSideWords: splitList('e/s, l/r, r/l, left/right, left and right, a side'),
   setTypeWords: splitList(`
-    top set, top, back off, backoff, back off set, back off sets, backoff sets, drop, drop set,
-    dropset, warm up, warmup, warm up set, warm up sets, warmup sets, working, work, work up to,
-    ramp up, fsl
+    top, back off, backoff, drop, dropset, warm up, warmup, working, work, work up to, ramp up, fsl
   `),
   lastWords: splitList('last, final'),
-  allWords: splitList('all, everything, throughout, default, every set, each set'),
+  allWords: splitList('all, everything, throughout, default'),
   betweenWords: splitList('between, btw, after'),
   previousWords: splitList('above, previous'),
   remarkWords: splitList(`
     optional, heavy, light, easy, moderate, slow, controlled, explosive, main, compound, isolation,
-    primary, secondary, focus, pr, pb, skipped, skip
+    primary, secondary, focus, pr, pb, skipped, skip, rest pause
   `),
   ofWords: splitList('of, for, by'),
   toWords: splitList('to'),
@@ -108,14 +107,15 @@ export const en: Vocabulary = {
   intervalWords: splitList(`
     emom, tabata, hiit, interval, intervals, every minute, on the minute
   `),
-  dayWords: splitList('day'),
+  dayWords: splitList('day, rest day'),
   sessionWords: splitList('workout, session, training'),
-  splitWords: splitList('push, pull, legs, leg, upper, lower, full body, fullbody, total body'),
+  splitWords: splitList(`
+    push, pull, legs, leg, upper, lower, full body, fullbody, total body, upper body, lower body
+  `),
   sectionWords: splitList(`
     warm up, warmup, cool down, cooldown, main, accessory, accessories, assistance, supplemental,
-    finisher, burnout, activation, mobility, conditioning, cardio, stretching, core, abs, strength,
-    skill, compound, compounds, isolation, prep, prehab, block, part, optional, bonus, extra,
-    extras
+    finisher, burnout, activation, stretching, compound, compounds, isolation, prep, prehab, block,
+    part, optional, bonus, extra, extras
   `),
   programWords: splitList(`
     week, program, programme, plan, routine, split, phase, cycle, mesocycle, schedule, log,
@@ -127,9 +127,9 @@ export const en: Vocabulary = {
     technique, why, reminder, important, overview, setup, ps
   `),
   metadataWords: splitList(`
-    total, volume, goal, goals, focus, target, targets, frequency, equipment, muscles, sleep,
-    protein, water, calories, mood, energy, estimated, length, difficulty, age, height, location,
-    records, author, source, tags, video
+    volume, goal, goals, focus, target, targets, frequency, equipment, muscles, sleep, protein,
+    water, calories, mood, energy, estimated, length, difficulty, age, height, location, records,
+    author, source, tags, video
   `),
   dateWords: splitList('date, start time'),
   weekdayWords: splitList(`
@@ -149,11 +149,11 @@ export const en: Vocabulary = {
     because, just, very, really, please, hey, hi, hello, thanks, thank, cheers, ok, okay, sure,
     yes, yeah, lol, luck, enjoy, great, nice, felt, feel, feeling, slept, keep, stay, make, use,
     try, want, need, needed, remember, avoid, stop, drink, eat, go, got, see, save, follow,
-    focus on, tomorrow, late, sorry, tired, sore
+    focus on, tomorrow, late, sorry, tired, sore, i did, i do, i am
   `),
   conditionWords: splitList(`
-    if, when, once, unless, until, add, increase, reduce, decrease, deload, aim, hit, reach,
-    instead, per week, a week, per day, a day, next week, last week, last time, next time
+    if, when, once, unless, until, add, increase, reduce, decrease, deload, aim, hit, instead,
+    per week, a week, per day, a day, next week, last week, last time, next time
   `),
   numberWords: {
     ...enumerateList('one, two, three, four, five, six, seven, eight, nine, ten, eleven, twelve'),
@@ -165,4 +165,14 @@ export const en: Vocabulary = {
     sixty: 60,
     ninety: 90,
   },
+  noRestWords: splitList('no rest, without rest'),
+  topicWords: splitList(`
+    mobility, conditioning, cardio, core, abs, strength, skill, power, hypertrophy, endurance,
+    plyometrics
+  `),
+  clockWords: splitList('at, am, pm, st, nd, rd, th'),
+  nameWords: splitList('name, title'),
+  unitWords: splitList('unit, units'),
+  indexWords: splitList('index, order, number, no, id, type'),
+  totalWords: splitList('total'),
 };

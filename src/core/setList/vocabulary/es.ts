@@ -67,8 +67,8 @@ export const es: Vocabulary = {
     empuje, tirón, tracción, pierna, piernas, torso, tren superior, tren inferior, cuerpo completo
   `),
   sectionWords: splitList(`
-    calentamiento, enfriamiento, vuelta a la calma, principal, accesorios, movilidad,
-    estiramientos, bloque, parte, fuerza
+    calentamiento, enfriamiento, vuelta a la calma, principal, accesorios, estiramientos, bloque,
+    parte
   `),
   programWords: splitList('semana, rutina, programa, fase'),
   noteWords: splitList(`
@@ -97,4 +97,11 @@ export const es: Vocabulary = {
     veinte: 20,
     treinta: 30,
   },
+  noRestWords: splitList('sin descanso, sin pausa'),
+  topicWords: splitList('fuerza, movilidad, abdomen, hipertrofia'),
+  clockWords: splitList('a las, de'),
+  nameWords: splitList('nombre'),
+  unitWords: splitList('unidad'),
+  indexWords: splitList('número, orden, tipo'),
+  totalWords: splitList('total'),
 };

@@ -60,8 +60,7 @@ export const fr: Vocabulary = {
   sessionWords: splitList('séance, entraînement'),
   splitWords: splitList('jambes, haut du corps, bas du corps, corps entier, poussée'),
   sectionWords: splitList(`
-    échauffement, retour au calme, corps de séance, accessoires, mobilité, étirements, bloc,
-    partie, finition
+    échauffement, retour au calme, corps de séance, accessoires, étirements, bloc, partie, finition
   `),
   programWords: splitList('semaine, programme'),
   noteWords: splitList(`
@@ -92,4 +91,11 @@ export const fr: Vocabulary = {
     vingt: 20,
     trente: 30,
   },
+  noRestWords: splitList('sans repos, pas de repos, sans pause'),
+  topicWords: splitList('force, mobilité, renforcement'),
+  clockWords: splitList('à'),
+  nameWords: splitList('nom'),
+  unitWords: splitList('unité'),
+  indexWords: splitList('numéro, ordre'),
+  totalWords: splitList('total'),
 };

@@ -1,4 +1,3 @@
-import type { Language } from '../../language';
 import { de } from './de';
 import { en } from './en';
 import { es } from './es';
@@ -6,6 +5,7 @@ import { fr } from './fr';
 import { it } from './it';
 import { pl } from './pl';
 import type { Vocabulary } from './vocabulary';
+import type { Language } from '../../language';
 
 export { foldWord } from './foldWord';
 

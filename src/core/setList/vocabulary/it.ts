@@ -64,12 +64,11 @@ export const it: Vocabulary = {
   sessionWords: splitList('allenamento, seduta, sessione, scheda'),
   splitWords: splitList('spinta, tirata, gambe, parte alta, parte bassa'),
   sectionWords: splitList(`
-    riscaldamento, defaticamento, principale, complementari, accessori, fondamentali, mobilità,
-    blocco, forza
+    riscaldamento, defaticamento, principale, complementari, accessori, fondamentali, blocco
   `),
   programWords: splitList('settimana, programma'),
   noteWords: splitList('nota, note, consiglio, consigli, progressione, esecuzione, suggerimenti'),
-  metadataWords: splitList('totale, obiettivo, frequenza, attrezzatura'),
+  metadataWords: splitList('obiettivo, frequenza, attrezzatura'),
   dateWords: splitList('data'),
   weekdayWords: splitList('lunedì, martedì, mercoledì, giovedì, venerdì, sabato, domenica, gio'),
   monthWords: splitList(`
@@ -90,4 +89,11 @@ export const it: Vocabulary = {
     venti: 20,
     trenta: 30,
   },
+  noRestWords: splitList('senza recupero, senza pausa, no rec'),
+  topicWords: splitList('forza, mobilità, addome, ipertrofia'),
+  clockWords: splitList('alle, alle ore'),
+  nameWords: splitList('nome'),
+  unitWords: splitList('unità'),
+  indexWords: splitList('numero, ordine'),
+  totalWords: splitList('totale'),
 };

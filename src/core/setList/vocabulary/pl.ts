@@ -68,13 +68,13 @@ export const pl: Vocabulary = {
   sessionWords: splitList('trening, sesja'),
   splitWords: splitList('nogi, góra, dół, całe ciało, FBW'),
   sectionWords: splitList(`
-    rozgrzewka, schłodzenie, rozciąganie, część, główna, główne, akcesoria, dodatkowe, blok, siła
+    rozgrzewka, schłodzenie, rozciąganie, część, główna, główne, akcesoria, dodatkowe, blok
   `),
   programWords: splitList('tydzień, rozpiska, cykl'),
   noteWords: splitList(`
     uwaga, uwagi, notatka, notatki, wskazówki, komentarz, progresja, technika
   `),
-  metadataWords: splitList('razem, suma, cel, objętość, sprzęt'),
+  metadataWords: splitList('cel, objętość, sprzęt'),
   dateWords: splitList('data'),
   weekdayWords: splitList(`
     poniedziałek, wtorek, środa, czwartek, piątek, sobota, niedziela, pon, śr, czw, sob
@@ -98,4 +98,11 @@ export const pl: Vocabulary = {
     piętnaście: 15,
     dwadzieścia: 20,
   },
+  noRestWords: splitList('bez przerwy'),
+  topicWords: splitList('siła, brzuch, mobilność, kondycja'),
+  clockWords: splitList('o, r'),
+  nameWords: splitList('nazwa'),
+  unitWords: splitList('jednostka'),
+  indexWords: splitList('numer, lp'),
+  totalWords: splitList('razem, suma, łącznie'),
 };

@@ -20,6 +20,7 @@ export const WORD_CLASSES = [
   'load',
   'duration',
   'rest',
+  'noRest',
   'pause', // a rest, or a stop within a rep when it lasts a few seconds
   'effort', // takes a number that belongs in the note: "RPE", "tempo"
   'movement', // the noun "exercise"
@@ -52,12 +53,18 @@ export const WORD_CLASSES = [
   'session', // "workout"
   'split', // a day's focus: "push", "upper"
   'section', // a part of a day: "warm-up"
+  'topic', // a part of a day that can also be a whole day: "core"
   'program', // a title above the days: "week"
   'note', // introduces advice: "tips"
-  'metadata', // introduces a figure that is no exercise: "total"
-  'date', // the noun, as a column header
+  'metadata', // introduces a figure that is no exercise: "goal"
+  'total',
+  'date', // the noun
+  'name', // the noun, as a column header
+  'unit', // the noun, as a column header
+  'index', // makes a column header a number or category: "set order"
   'weekday',
   'month',
+  'clock', // joins a date and a time of day, or ends an ordinal: "at", "th"
   'app',
   'prose', // occurs in sentences and never in an exercise name
   'condition', // makes a scheme in the same sentence advice: "if", "increase"

@@ -1,0 +1,60 @@
+import type { Name } from '../line/statement';
+import type { Scheme } from '../terms/scheme';
+
+/** The smallest unitless target of a hold that is read as seconds. */
+const MIN_HOLD_SEC = 15;
+/** "10x40, 8x50, 8x55" is reps × load from this many pairs, with loads from this value. */
+const MIN_PAIR_COUNT = 3;
+const MIN_PAIR_LOAD = 20;
+
+/** Applies the readings that depend on the exercise's name or on all of its schemes. */
+export function resolveAmbiguities<S extends Scheme>(schemes: S[], name: Name): S[] {
+  if (isRepsByLoad(schemes)) {
+    return schemes.map((scheme) => ({
+      ...scheme,
+      setCount: 1,
+      targets: [{ reps: scheme.setCount }],
+      loads: [String(getUnitlessValue(scheme))],
+      assumption: { code: 'repsByLoadAssumed' },
+    }));
+  }
+  return schemes.map((scheme) =>
+    name.wordClass === 'hold' ? resolveHold(scheme) : resolveRange(scheme),
+  );
+}
+
+function isRepsByLoad(schemes: readonly Scheme[]): boolean {
+  const values = schemes.map(getUnitlessValue);
+  if (values.includes(0)) return false;
+  if (values.some((value) => !Number.isInteger(value))) return true;
+  return (
+    values.length >= MIN_PAIR_COUNT &&
+    values.every((value) => value >= MIN_PAIR_LOAD) &&
+    new Set(values).size > 1
+  );
+}
+
+/** Returns the B of a unitless "A x B", or 0 for any other scheme. */
+function getUnitlessValue({ setCount, targets, loads }: Scheme): number {
+  const isPair = setCount !== undefined && loads === undefined && targets?.length === 1;
+  return isPair ? (targets[0]?.unitlessValue ?? 0) : 0;
+}
+
+function resolveHold<S extends Scheme>(scheme: S): S {
+  const durations = scheme.targets?.map(({ unitlessValue = 0 }) => Math.round(unitlessValue)) ?? [];
+  const [durationSec] = durations;
+  if (durationSec === undefined || durations.some((value) => value < MIN_HOLD_SEC)) return scheme;
+  const targets = durations.map((value) => ({ durationSec: value }));
+  return { ...scheme, targets, assumption: { code: 'secondsAssumed', durationSec } };
+}
+
+/** Two numbers for more than two sets are a range: "3x8/10", or "3x15/12" with a warning. */
+function resolveRange<S extends Scheme>(scheme: S): S {
+  const { setCount = 0, targets = [] } = scheme;
+  const [first = 0, second = 0] = targets.map(({ reps }) => reps);
+  if (setCount <= 2 || targets.length !== 2 || first === second || first === 0 || second === 0)
+    return scheme;
+  const range = { reps: Math.min(first, second), repsMax: Math.max(first, second) };
+  const assumption = first > second ? { code: 'rangeAssumed', ...range } : scheme.assumption;
+  return { ...scheme, targets: [range], assumption };
+}

@@ -1,0 +1,118 @@
+import type { Name, NameKind } from './statement';
+import {
+  hasExerciseWord,
+  hasWordOf,
+  isSeparator,
+  isWordOf,
+  joinTerms,
+  type Term,
+} from '../terms/term';
+import type { WordClass } from '../vocabulary/vocabulary';
+
+const MAX_NAME_WORD_COUNT = 10;
+/** A name with one prose word, such as "Dead stop row", has at most this many words. */
+const MAX_SHORT_NAME_WORD_COUNT = 4;
+
+const NAME_CLASSES = ['exercise', 'hold', 'cardio', 'equipment', 'muscle'] as const;
+const HEADING_CLASSES: WordClass[] = [
+  'split',
+  'muscle',
+  'topic',
+  'section',
+  'session',
+  'movement',
+  'and',
+  'remark',
+  'setType',
+];
+
+export function createName(terms: readonly Term[]): Name {
+  const words = terms.filter((term) => term.kind === 'word');
+  // "Squat hold" is a hold, but "Hang clean" and "Plank jacks" are not.
+  const lastWord = words.findLast((term) => !term.isBracketed && !isWordOf(term, ['equipment']));
+  const wordClass = isWordOf(lastWord, ['hold'])
+    ? 'hold'
+    : NAME_CLASSES.find((nameClass) => words.some(({ token }) => token.classes.has(nameClass)));
+  const isMovingHold = wordClass === 'hold' && !isWordOf(lastWord, ['hold']);
+  return {
+    label: joinTerms(terms),
+    kind: classifyName(terms),
+    wordClass: isMovingHold ? 'exercise' : wordClass,
+  };
+}
+
+/** Classifies a name by its first clause, or by all of its words if that clause says little. */
+export function classifyName(terms: readonly Term[]): NameKind {
+  const headLength = terms.findIndex(
+    (term, index) => term.isBracketed || isSeparator(terms, index),
+  );
+  const head = headLength > 0 ? terms.slice(0, headLength) : terms;
+  const headKind = classifyClause(head);
+  if (head === terms || headKind === 'numberedDay' || headKind === 'advice') return headKind;
+  const kind = classifyClause(terms.filter((term) => !term.isBracketed));
+  if (kind === 'sentence' || kind === 'numberedDay') return kind;
+  if (headKind !== 'unknown' && headKind !== 'program') return headKind;
+  const tailKind = classifyClause(terms.slice(headLength));
+  if (tailKind === 'focusDay' || tailKind === 'numberedDay') return tailKind;
+  return headKind === 'unknown' && tailKind === 'exercise' ? tailKind : headKind;
+}
+
+export function isSentence(terms: readonly Term[]): boolean {
+  const words = terms.filter((term) => term.kind === 'word' && !term.isBracketed);
+  const proseCount = words.filter((term) => isWordOf(term, ['prose', 'condition'])).length;
+  const wordCount = words.filter((term) => !term.token.isAttached).length;
+  if (proseCount > 1 || wordCount > MAX_NAME_WORD_COUNT) return true;
+  return proseCount === 1 && (wordCount > MAX_SHORT_NAME_WORD_COUNT || !hasExerciseWord(words));
+}
+
+function classifyClause(terms: readonly Term[]): NameKind {
+  const words = terms.filter((term) => term.kind === 'word');
+  const classes = new Set(words.flatMap(({ token }) => [...token.classes]));
+  if (isDayNumber(terms, 0) && !isSentence(terms)) return 'numberedDay';
+  if (classes.has('app') || isSentence(terms)) return 'sentence';
+  if (terms.some((_, index) => isDayNumber(terms, index))) return 'numberedDay';
+
+  const isExercise = classes.has('exercise') || classes.has('hold') || classes.has('cardio');
+  const isHeading = words.every(
+    (word) => isWordOf(word, HEADING_CLASSES) || word.token.key.length < 3,
+  );
+  const hasTitleWord = classes.has('day') || classes.has('session');
+  if (isExercise && !isHeading && !hasTitleWord) return 'exercise';
+  if (classes.has('note')) return 'advice';
+  if (classes.has('program')) return 'program';
+  if (classes.has('day')) return 'focusDay';
+  if (classes.has('section')) return 'section';
+  if (classes.has('split') && (isHeading || hasTitleWord || startsWithSplit(words)))
+    return 'focusDay';
+  if (!isHeading) return 'unknown';
+  if (words.some((word) => isWordOf(word, ['muscle']) && !isWordOf(word, ['topic'])))
+    return 'muscle';
+  if (classes.has('topic')) return 'topic';
+  return hasWordOf(words, ['movement', 'setType']) ? 'section' : 'unknown';
+}
+
+/** "Upper body power" is a day, but "Leg lowers" is not. */
+function startsWithSplit([firstWord]: readonly Term[]): boolean {
+  return isWordOf(firstWord, ['split']) && !isWordOf(firstWord, ['side']);
+}
+
+/** Detects "Monday", "Day 2" or "Workout B" at `index`. */
+function isDayNumber(terms: readonly Term[], index: number): boolean {
+  const term = terms[index];
+  const next = terms[index + 1];
+  if (term?.kind !== 'word') return false;
+  if (term.token.classes.has('weekday')) {
+    // A short form is also an ordinary word, as in "Sun salutation".
+    const isShortForm = term.token.key.length <= 3;
+    return (
+      !isShortForm || (index === 0 && (next?.kind !== 'word' || isWordOf(next, HEADING_CLASSES)))
+    );
+  }
+  if (next === undefined || !isWordOf(term, ['day', 'session'])) return false;
+  return (
+    next.kind === 'number' ||
+    (next.kind !== 'scheme' &&
+      /^ ?(?:[a-f#]|i{1,3}|one|two|three)$/i.test(next.text) &&
+      terms[index + 2]?.token.key !== "'")
+  );
+}

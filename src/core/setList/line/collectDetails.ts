@@ -1,0 +1,152 @@
+import { mergeScheme } from './mergeScheme';
+import { resolveTerm, type TermContext } from './resolveTerm';
+import { createDetails, type Details } from './statement';
+import { hasSets, isLoneDuration, type Scheme } from '../terms/scheme';
+import {
+  hasWordOf,
+  isSeparator,
+  isSymbol,
+  isWordOf,
+  joinTerms,
+  splitTerms,
+  trimTerms,
+  type Term,
+} from '../terms/term';
+import type { WordClass } from '../vocabulary/vocabulary';
+
+/** A time after the sets is their rest from this value on; a shorter one describes the rep. */
+const MIN_IMPLICIT_REST_SEC = 15;
+/** How many terms ahead the next value of a line is looked for. */
+const LOOKAHEAD_LENGTH = 4;
+
+const CONNECTOR_CLASSES: WordClass[] = [
+  'of',
+  'with',
+  'and',
+  'leadIn',
+  'set',
+  'rep',
+  'load',
+  'duration',
+  'repeat',
+  'each',
+];
+
+/** Collects the sets, loads and rests in `terms`. The terms that remain become the note. */
+export function collectDetails(terms: readonly Term[]): Details {
+  const details = createDetails();
+  const comments: string[] = [];
+  const clauses = splitTerms(
+    terms,
+    (index) => isSeparator(terms, index) || isSymbol(terms[index], '()'),
+  );
+  let index = 0;
+  for (const clause of clauses) {
+    const isComment = details.schemes.some(hasSets) && hasWordOf(clause, ['condition']);
+    const startIndex = index;
+    index += clause.length;
+    const unusedTerms = clause.filter(
+      (term, offset) =>
+        term.kind === 'word' ||
+        term.kind === 'symbol' ||
+        (isComment && term.kind !== 'rest') ||
+        !applyTerm(details, term, getContext(details, terms, startIndex + offset)),
+    );
+    if (applyAmrapRemark(details, unusedTerms)) continue;
+    for (const term of unusedTerms.filter(isUnusedNumber)) {
+      details.warnings.push({ code: 'unusedNumber', text: term.text.trim() });
+    }
+    if (unusedTerms.some(isNoteworthy)) {
+      comments.push(joinTerms(trimTerms(unusedTerms, (term) => term.kind === 'symbol')));
+    }
+    for (const term of clause.filter(hasDistance)) comments.push(term.text.trim());
+  }
+  if (comments.length > 0) details.note = comments.join(', ');
+  spreadLeadingLoad(details.schemes, terms);
+  return details;
+}
+
+function getContext(details: Details, terms: readonly Term[], index: number): TermContext {
+  return {
+    current: details.schemes.at(-1) ?? {},
+    previous: terms[index - 1],
+    next: terms[index + 1],
+    nextValue: terms
+      .slice(index + 1, index + 1 + LOOKAHEAD_LENGTH)
+      .find(
+        (term) =>
+          term.kind !== 'symbol' && term.kind !== 'perSide' && !isWordOf(term, CONNECTOR_CLASSES),
+      ),
+  };
+}
+
+/** Adds `term` to `details`. Returns false if no rule consumes it. */
+function applyTerm(details: Details, term: Term, context: TermContext): boolean {
+  if (term.kind === 'filler') return true;
+  if (term.kind === 'rest') {
+    if (details.rests.some(({ scope }) => scope === term.rest.scope)) return false;
+    details.rests.push(term.rest);
+    return true;
+  }
+  if (term.kind === 'perSide') {
+    const { previous } = context;
+    const isAfterLoad =
+      previous?.kind === 'scheme' && /(?:kg|lb|pound|kilo)s?$/i.test(previous.text);
+    if (term.isImplicit && isAfterLoad) return false;
+    details.isPerSide = true;
+    return true;
+  }
+  const restSec = details.rests.length === 0 ? getImplicitRestSec(term, context) : undefined;
+  if (restSec !== undefined) {
+    details.rests.push({ restSec });
+    return true;
+  }
+  const scheme = resolveTerm(term, context);
+  if (scheme !== null) mergeScheme(details.schemes, scheme);
+  return scheme !== null;
+}
+
+/** Reads the last term of "4x8 90s" as a rest. */
+function getImplicitRestSec(
+  term: Term,
+  { current, previous, next }: TermContext,
+): number | undefined {
+  if (term.kind !== 'scheme' || !isLoneDuration(term.scheme)) return undefined;
+  const durationSec = term.scheme.targets?.[0]?.durationSec ?? 0;
+  const isAfterSets = current.setCount !== undefined && current.targets !== undefined;
+  const isAlone = previous?.kind !== 'word' && next?.kind !== 'word' && next?.kind !== 'perSide';
+  return isAfterSets && isAlone && durationSec >= MIN_IMPLICIT_REST_SEC ? durationSec : undefined;
+}
+
+/** Applies "last set AMRAP" or "all sets AMRAP" to the sets before it. */
+function applyAmrapRemark(details: Details, terms: readonly Term[]): boolean {
+  const scheme = details.schemes.at(-1);
+  const hasAmrap = terms.some((term) => term.kind === 'scheme' && term.token.classes.has('amrap'));
+  if (!hasAmrap || scheme?.targets?.length !== 1) return false;
+  const isLastOnly = hasWordOf(terms, ['last']);
+  if (!isLastOnly && !hasWordOf(terms, ['all'])) return false;
+  scheme.targets = [{ ...scheme.targets[0], [isLastOnly ? 'isOpenEnded' : 'isAmrap']: true }];
+  return true;
+}
+
+/** Gives the load of "100 kg 2x5, 1x5+" to every scheme. */
+function spreadLeadingLoad(schemes: Scheme[], terms: readonly Term[]): void {
+  const firstTerm = terms.find((term) => term.kind === 'scheme');
+  if (firstTerm === undefined || hasSets(firstTerm.scheme)) return;
+  schemes.forEach((scheme, index) => {
+    scheme.loads ??= schemes[index - 1]?.loads;
+  });
+}
+
+function isUnusedNumber(term: Term): boolean {
+  return term.kind !== 'remark' && term.kind !== 'symbol' && /\d/.test(term.text);
+}
+
+function isNoteworthy(term: Term): boolean {
+  return term.kind !== 'symbol' && !isWordOf(term, CONNECTOR_CLASSES);
+}
+
+/** A step has no field for a distance, so the note shows it. */
+function hasDistance(term: Term): boolean {
+  return term.kind === 'scheme' && term.scheme.targets?.[0]?.isDistance === true;
+}

@@ -1,0 +1,115 @@
+import { MAX_UNITLESS_SET_COUNT } from '../terms/interpretProduct';
+import type { Factor } from '../terms/readFactors';
+import {
+  convertToLoads,
+  convertToTargets,
+  hasSets,
+  isComplete,
+  type Scheme,
+} from '../terms/scheme';
+import { isWordOf, type Term } from '../terms/term';
+
+/** What surrounds a term in its line. */
+export interface TermContext {
+  /** The sets that were read last; empty at first. */
+  current: Scheme;
+  previous: Term | undefined;
+  next: Term | undefined;
+  /** The next term that holds a number. */
+  nextValue: Term | undefined;
+}
+
+/** The largest unitless number that is read as a set count before a target, as in "Row 4 12". */
+const MAX_BARE_SET_COUNT = 6;
+
+/** Returns what `term` adds to the sets of its line, or null if it is part of a comment. */
+export function resolveTerm(term: Term, context: TermContext): Scheme | null {
+  switch (term.kind) {
+    case 'scheme':
+      return resolveScheme(term.scheme, term, context);
+    case 'number':
+      return resolveNumber(term.factor, context);
+    case 'multiplier':
+      return resolveMultiplier(term.factor, context);
+    case 'rounds':
+      return context.current.setCount === undefined ? { setCount: term.count } : null;
+    default:
+      return null;
+  }
+}
+
+function resolveScheme(scheme: Scheme, term: Term, { current, next }: TermContext): Scheme | null {
+  if (!hasSets(scheme)) return term.isBracketed && current.loads ? null : scheme;
+  if (current.targets === undefined) return scheme;
+  if (current.setCount !== undefined && isDumbbellPair(scheme, term))
+    return { loads: scheme.loads };
+  if (scheme.targets === undefined && current.setCount === undefined) return scheme;
+  if (term.isBracketed) return null;
+  if (scheme.targets === undefined) return next?.kind === 'scheme' ? scheme : null;
+  if (isComplete(scheme)) return scheme;
+  const isSameMeasure =
+    'reps' in (scheme.targets[0] ?? {}) === 'reps' in (current.targets[0] ?? {});
+  return current.setCount === undefined && isSameMeasure && next?.kind !== 'word' ? scheme : null;
+}
+
+/** Detects "2x24kg", which names two dumbbells. */
+export function isDumbbellPair(scheme: Scheme, term: Term): boolean {
+  const isRepsByLoad = scheme.setCount === undefined && scheme.loads !== undefined;
+  return isRepsByLoad && term.token.value === 2 && scheme.targets?.[0]?.reps === 2;
+}
+
+function resolveNumber(factor: Factor, context: TermContext): Scheme | null {
+  const { current, previous, next, nextValue } = context;
+  const { value } = factor[0];
+  if (current.targets === undefined) {
+    if (current.setCount !== undefined || !givesTarget(nextValue)) {
+      return Number.isInteger(value)
+        ? { targets: convertToTargets(factor) }
+        : { loads: convertToLoads(factor) };
+    }
+    if (isBareSetCount(factor, nextValue)) return { setCount: value };
+    const isFirstOfList = nextValue?.kind === 'number' && value <= nextValue.factor[0].value * 2;
+    return isFirstOfList
+      ? { targets: convertToTargets(factor) }
+      : { loads: convertToLoads(factor) };
+  }
+  const isInComment = previous?.kind === 'word' && !isWordOf(previous, ['with', 'and', 'leadIn']);
+  if (isInComment || (next?.kind === 'word' && value <= MAX_UNITLESS_SET_COUNT)) return null;
+  if (current.setCount === undefined && value <= (current.targets.at(-1)?.reps ?? 0) * 2) {
+    return { targets: convertToTargets(factor), loads: current.loads };
+  }
+  const isLoggedReps = factor.length > 1 && value <= MAX_UNITLESS_SET_COUNT;
+  const isLoad =
+    current.loads === undefined && !isLoggedReps && (value > 10 || !Number.isInteger(value));
+  return isLoad ? { loads: convertToLoads(factor) } : null;
+}
+
+function isBareSetCount(factor: Factor, nextValue: Term | undefined): boolean {
+  const { value } = factor[0];
+  if (factor.length > 1 || !isSetCount(value) || value > MAX_BARE_SET_COUNT) return false;
+  if (nextValue?.kind === 'scheme') return nextValue.scheme.setCount === undefined;
+  return nextValue?.kind !== 'number' || nextValue.factor[0].value >= value;
+}
+
+function resolveMultiplier(
+  factor: Factor,
+  { current, previous, nextValue }: TermContext,
+): Scheme | null {
+  const { value } = factor[0];
+  if (current.setCount !== undefined && current.targets !== undefined) return null;
+  const isListed = previous?.token.key === ',' && current.targets?.[0]?.unitlessValue !== undefined;
+  const hasTarget =
+    current.targets !== undefined || (givesTarget(nextValue) && nextValue?.kind !== 'multiplier');
+  const isSets = current.setCount === undefined && hasTarget && !isListed && factor.length === 1;
+  if (isSets && isSetCount(value)) return { setCount: value };
+  return { targets: convertToTargets(factor), loads: isListed ? current.loads : undefined };
+}
+
+function isSetCount(value: number): boolean {
+  return Number.isInteger(value) && value >= 1;
+}
+
+function givesTarget(term: Term | undefined): boolean {
+  if (term?.kind === 'scheme') return term.scheme.targets !== undefined && !term.isBracketed;
+  return term?.kind === 'number' && !term.isBracketed;
+}

@@ -1,0 +1,127 @@
+import { isSentence } from './classifyName';
+import { isNameWord } from './splitName';
+import { hasSets, isComplete } from '../terms/scheme';
+import {
+  hasExerciseWord,
+  hasWordOf,
+  isSeparator,
+  isSymbol,
+  isWordOf,
+  splitTerms,
+  type Term,
+} from '../terms/term';
+
+/** Splits a line such as "Squat 3x5, dips 3x8 SS curls 3x12" into the terms of each exercise. */
+export function splitExercises(terms: readonly Term[]): Term[][] {
+  const segments: Term[][] = [];
+  let hasName = false;
+  let hasValue = false;
+  const clauses = splitTerms(terms, (index) => isJoint(terms, index)).flatMap(splitUnpunctuated);
+  clauses.forEach((clause, index) => {
+    const segment = segments.at(-1);
+    const isNext =
+      segment === undefined ||
+      (hasName && hasValue && startsExercise(clause, clauses[index + 1], segment));
+    if (isNext) segments.push(clause);
+    else for (const term of clause) segment.push(term);
+    hasName = (hasName && !isNext) || clause.some(isNameWord);
+    hasValue = (hasValue && !isNext) || clause.some(givesSets);
+  });
+  return segments;
+}
+
+/** Splits the name "Curl + Pushdown" into the members of a superset. */
+export function splitMembers(nameTerms: readonly Term[], isSuperset: boolean): Term[][] {
+  const isMemberJoint = (term: Term | undefined): boolean =>
+    term?.isBracketed === false &&
+    (isSymbol(term, isSuperset ? '+/&,→' : '+') ||
+      isWordOf(term, isSuperset ? ['superset', 'and'] : ['superset']));
+  if (!nameTerms.some(isMemberJoint)) return [[...nameTerms]];
+  const members = splitTerms(nameTerms, (index) => isMemberJoint(nameTerms[index])).map(
+    (member, index) =>
+      index === 0 ? member : member.slice(Math.max(1, member.findIndex(isNameWord))),
+  );
+  const areExercises = members.every((member) =>
+    isSuperset ? member.some(isNameWord) : hasWordOf(member, ['exercise', 'hold', 'muscle']),
+  );
+  return areExercises ? members : [[...nameTerms]];
+}
+
+export function givesSets(term: Term): boolean {
+  if (term.kind === 'scheme') return hasSets(term.scheme);
+  return term.kind === 'number' || term.kind === 'multiplier';
+}
+
+function isJoint(terms: readonly Term[], index: number): boolean {
+  const term = terms[index];
+  if (term === undefined || term.isBracketed) return false;
+  if (term.kind === 'symbol')
+    return isSymbol(term, '&') || (!isSymbol(term, ':=') && isSeparator(terms, index));
+  const previous = terms[index - 1];
+  const continuesJoint =
+    previous?.kind === 'symbol' ? !isSymbol(previous, ')') : isWordOf(previous, ['and', 'leadIn']);
+  return !continuesJoint && isWordOf(term, ['superset', 'and', 'leadIn']);
+}
+
+function isFullScheme(term: Term | undefined): boolean {
+  return term?.kind === 'scheme' && isComplete(term.scheme) && term.scheme.targets !== undefined;
+}
+
+/** Splits "squat 3x5 bench 3x5" after each scheme, and "3x5 squat 3x5 bench" before each. */
+function splitUnpunctuated(clause: Term[]): Term[][] {
+  const schemes = clause.filter((term) => isFullScheme(term) && !term.isBracketed);
+  if (schemes.length < 2) return [clause];
+  if (clause.findIndex(isFullScheme) < clause.findIndex(isNameWord)) {
+    return splitTerms(
+      clause,
+      (index) =>
+        isFullScheme(clause[index]) &&
+        !clause[index]?.isBracketed &&
+        !isWordOf(clause[index - 1], ['or']),
+    );
+  }
+  return splitTerms(clause, (index) => {
+    const previousKind = clause[index - 1]?.kind;
+    return (
+      clause[index]?.kind === 'word' &&
+      !clause[index].isBracketed &&
+      previousKind !== 'word' &&
+      previousKind !== 'symbol'
+    );
+  });
+}
+
+function startsExercise(
+  clause: readonly Term[],
+  nextClause: readonly Term[] | undefined,
+  segment: readonly Term[],
+): boolean {
+  const nameWords = clause.filter(isNameWord);
+  const firstWord = clause.find((term) => term.kind === 'word');
+  if (
+    nameWords.length === 0 ||
+    isSentence(clause) ||
+    isWordOf(firstWord, ['or', 'note', 'condition'])
+  )
+    return false;
+  const isKnown = hasExerciseWord(nameWords);
+  const values = clause.filter(
+    (term) => givesSets(term) && (!term.isBracketed || isFullScheme(term)),
+  );
+  // "Squat - 3x5, Bench - 3x5"
+  if (values.length === 0) {
+    return (
+      isKnown &&
+      nextClause?.some(isFullScheme) === true &&
+      (!nextClause.some(isNameWord) || !isSymbol(nextClause[0], ',;.'))
+    );
+  }
+  if (isKnown) return true;
+  if (values.some(isFullScheme)) {
+    const isNameFirst = (terms: readonly Term[]): boolean =>
+      terms.findIndex(isNameWord) < terms.findIndex(givesSets);
+    return isNameFirst(clause) === isNameFirst(segment) && !hasWordOf(clause, ['set', 'setType']);
+  }
+  // In a list of counts such as "10 burpees, 15 tuck-ups" any name will do.
+  return values[0]?.kind === 'number' && segment.find(givesSets)?.kind === 'number';
+}

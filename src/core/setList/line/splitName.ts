@@ -1,0 +1,219 @@
+import { isSentence } from './classifyName';
+import { isDumbbellPair } from './resolveTerm';
+import { hasSets, isComplete, isLoneDuration } from '../terms/scheme';
+import {
+  hasExerciseWord,
+  hasWordOf,
+  isSeparator,
+  isSymbol,
+  isWordOf,
+  splitTerms,
+  type Term,
+} from '../terms/term';
+import type { WordClass } from '../vocabulary/vocabulary';
+
+/** Words that can surround a scheme without naming an exercise. */
+const SCHEME_CLASSES: WordClass[] = [
+  'of',
+  'to',
+  'with',
+  'and',
+  'or',
+  'leadIn',
+  'set',
+  'rep',
+  'load',
+  'duration',
+  'each',
+  'all',
+  'repeat',
+  'last',
+  'setType',
+  'remark',
+  'movement',
+  'superset',
+  'effort',
+];
+const LEADING_CLASSES: WordClass[] = ['of', 'with', 'and', 'leadIn', 'superset'];
+const TRAILING_CLASSES: WordClass[] = [
+  'of',
+  'to',
+  'with',
+  'and',
+  'leadIn',
+  'set',
+  'rep',
+  'superset',
+];
+const VARIATION_CLASSES: WordClass[] = ['exercise', 'equipment', 'muscle'];
+const COMMENT_CLASSES: WordClass[] = [
+  'prose',
+  'condition',
+  'remark',
+  'or',
+  'superset',
+  'setType',
+  'section',
+  'set',
+  'rep',
+  'note',
+];
+const MAX_VARIATION_WORD_COUNT = 4;
+
+export interface NameSplit {
+  nameTerms: Term[];
+  otherTerms: Term[];
+  isNameLast: boolean;
+}
+
+/** Splits the terms of one exercise into its name and everything else. */
+export function splitName(terms: readonly Term[]): NameSplit {
+  const mainIndex = findMainIndex(terms);
+  const before = terms.slice(0, findNameEnd(terms, mainIndex));
+  const isNameLast = mainIndex < terms.length && !before.some(isNameWord);
+  const nameTerms = cleanName(isNameLast ? findTrailingName(terms, mainIndex) : before);
+  const nameSet = new Set(nameTerms);
+  return { nameTerms, otherTerms: terms.filter((term) => !nameSet.has(term)), isNameLast };
+}
+
+export function isNameWord(term: Term): boolean {
+  if (term.kind !== 'word' || term.isBracketed) return false;
+  return !isWordOf(term, SCHEME_CLASSES) || isWordOf(term, ['exercise', 'section']);
+}
+
+/** Returns the index of the term that most surely gives the sets, or the length of `terms`. */
+function findMainIndex(terms: readonly Term[]): number {
+  let mainIndex = terms.length;
+  let mainRank = 0;
+  terms.forEach((term, index) => {
+    const rank = rankTerm(term, terms[index - 1], terms[index + 1]);
+    if (rank > mainRank) [mainIndex, mainRank] = [index, rank];
+  });
+  return mainIndex;
+}
+
+function rankTerm(term: Term, previous: Term | undefined, next: Term | undefined): number {
+  if (term.kind === 'number') {
+    // A number between two words is part of the name, as in "Figure 4 stretch".
+    const isInName =
+      previous !== undefined && isNameWord(previous) && next !== undefined && isNameWord(next);
+    return isInName || term.isBracketed ? 0 : 2;
+  }
+  if (term.kind === 'multiplier' || term.kind === 'rounds') return term.isBracketed ? 1 : 3;
+  if (term.kind !== 'scheme' || !hasSets(term.scheme)) return 0;
+  if (isComplete(term.scheme) && !isDumbbellPair(term.scheme, term))
+    return term.isBracketed ? 3 : 4;
+  return term.isBracketed ? 1 : 3;
+}
+
+/** Returns where a name before the main term ends: at the first value that is not part of it. */
+function findNameEnd(terms: readonly Term[], mainIndex: number): number {
+  const main = terms[mainIndex];
+  const hasMainTarget = main?.kind === 'scheme' && main.scheme.targets !== undefined;
+  const endIndex = terms.findIndex((term, index) => {
+    if (index >= mainIndex) return true;
+    if (term.kind === 'word' || term.kind === 'symbol' || term.isBracketed) return false;
+    const next = terms[index + 1];
+    const precedesName = next !== undefined && isNameWord(next);
+    if (term.kind !== 'scheme')
+      return !precedesName || (index === 0 && !hasMainTarget && term.kind === 'number');
+    if (!hasSets(term.scheme) || term.token.kind === 'word') return !precedesName;
+    // "21s" and "3s pause squat" are names when the sets have a target of their own.
+    return !(hasMainTarget && isLoneDuration(term.scheme) && isComplete(main.scheme));
+  });
+  return endIndex < 0 ? terms.length : endIndex;
+}
+
+function findTrailingName(terms: readonly Term[], mainIndex: number): Term[] {
+  const firstValueIndex = Math.min(mainIndex, findNameEnd(terms, mainIndex));
+  let startIndex = terms.findIndex((term, index) => index > firstValueIndex && isNameWord(term));
+  if (startIndex < 0) return [];
+  const endIndex = terms.findIndex(
+    (term, index) =>
+      index > startIndex && !term.isBracketed && term.kind !== 'word' && term.kind !== 'symbol',
+  );
+  while (startIndex > firstValueIndex + 1 && isAdjective(terms[startIndex - 1])) startIndex--;
+  return terms.slice(startIndex, endIndex < 0 ? terms.length : endIndex);
+}
+
+/** Detects the first word of "bodyweight squats" or "slow push-ups". */
+function isAdjective(term: Term | undefined): boolean {
+  return (
+    isWordOf(term, ['remark', 'effort']) ||
+    (term?.token.classes.has('bodyweight') === true && !/\d/.test(term.text))
+  );
+}
+
+/** Removes loads, comments and connecting words from the span of a name. */
+export function cleanName(span: readonly Term[]): Term[] {
+  const parts = splitTerms(
+    span,
+    (index) => isSymbol(span[index], '(') || isSymbol(span[index - 1], ')'),
+  );
+  const terms = cutComment(
+    parts.flatMap((part) => {
+      if (!part[0]?.isBracketed)
+        return part.filter((term) => !isLoad(term) && term.kind !== 'filler');
+      return isBracketedVariation(part) ? part : [];
+    }),
+  );
+  const startIndex = terms.findIndex(
+    (term, index) => term.kind !== 'symbol' && !term.isBracketed && !isLeadingWord(terms, index),
+  );
+  const lastIndex = terms.findLastIndex((term) =>
+    term.kind === 'symbol'
+      ? isSymbol(term, ')')
+      : !isWordOf(term, TRAILING_CLASSES) || /^ [A-Z]$/.test(term.text),
+  );
+  return startIndex < 0 ? [] : terms.slice(startIndex, lastIndex + 1);
+}
+
+/** A single letter starts names such as "Z press" and "Y-raise", although it is also a connector. */
+function isLeadingWord(terms: readonly Term[], index: number): boolean {
+  const term = terms[index];
+  if (!isWordOf(term, LEADING_CLASSES)) return false;
+  const next = terms[index + 1];
+  const isLetter = term?.text.trim().length === 1;
+  return !next?.token.isAttached || next.token.key !== '-'
+    ? !isLetter || isWordOf(next, LEADING_CLASSES)
+    : false;
+}
+
+function isLoad(term: Term): boolean {
+  return term.kind === 'scheme' && term.scheme.loads !== undefined && /\d/.test(term.text);
+}
+
+function isBracketedVariation(part: readonly Term[]): boolean {
+  const content = part.filter((term) => term.kind !== 'symbol');
+  const isChoiceOfEquipment =
+    isWordOf(content[0], ['equipment']) && isWordOf(content.at(-1), ['equipment']);
+  return (
+    content.length > 0 &&
+    content.length <= MAX_VARIATION_WORD_COUNT &&
+    content.every((term) => term.kind === 'word') &&
+    (isChoiceOfEquipment || !hasWordOf(content, COMMENT_CLASSES))
+  );
+}
+
+/** Keeps the first clause with a name, and the clauses after it that name a variation. */
+function cutComment(terms: readonly Term[]): Term[] {
+  const clauses = splitTerms(
+    terms,
+    (index) => !terms[index]?.isBracketed && isSeparator(terms, index),
+  );
+  const startIndex = Math.max(
+    0,
+    clauses.findIndex((clause) => clause.some(isNameWord)),
+  );
+  const endIndex = clauses.findIndex((clause, index) => {
+    if (index <= startIndex) return false;
+    if (isSymbol(clause[0], '+/') && clause.some(isNameWord)) return false;
+    if (!isSymbol(clause[0], ',-.') && hasExerciseWord(clauses[startIndex] ?? [])) return true;
+    return (
+      !hasWordOf(clause, VARIATION_CLASSES) ||
+      hasWordOf(clause, COMMENT_CLASSES) ||
+      isSentence(clause)
+    );
+  });
+  return clauses.slice(startIndex, endIndex < 0 ? clauses.length : endIndex).flat();
+}

@@ -1,0 +1,56 @@
+import { collectDetails } from './line/collectDetails';
+import { parseLine } from './line/parseLine';
+import { splitTag } from './line/splitTag';
+import { createHeading, type Statement, type StatementValue } from './line/statement';
+import { findTables, type TextBlock } from './table/findTables';
+import { parseTable } from './table/parseTable';
+import { readTerms } from './terms/readTerms';
+import { normalizeText } from './text/normalizeText';
+import { extractQuotedFields, type QuotedFields } from './text/quotedFields';
+import type { SourceLine } from './text/sourceLine';
+import { stripMarkup } from './text/stripMarkup';
+
+/** Parses each line or table row by itself. */
+export function readStatements(rawLines: readonly string[]): Statement[] {
+  // Quoted fields are verbatim, so they are taken out before normalization.
+  const lines = rawLines.map(extractQuotedFields);
+  const texts = lines.map(({ remainder }) => normalizeText(remainder));
+  return findTables(texts).flatMap((block): Statement[] => {
+    if (block.kind === 'header') return [{ kind: 'layout', line: block.line }];
+    if (block.kind === 'table') return parseTable(block.columns, block.rows);
+    return parseTextBlock(block, lines[block.lineNumber - 1]?.fields ?? {});
+  });
+}
+
+function parseTextBlock(
+  { text, lineNumber, startsParagraph }: TextBlock,
+  fields: QuotedFields,
+): Statement[] {
+  const line: SourceLine = { lineNumber, startsParagraph, ...stripMarkup(text) };
+  return parseValues(line, fields).map((value) => {
+    if ('details' in value) {
+      const { details } = value;
+      const { load, note = details.note } = fields;
+      details.note = note;
+      if (load !== undefined)
+        details.schemes = details.schemes.map((scheme) => ({ ...scheme, loads: [load] }));
+    }
+    return Object.assign(value, { line });
+  });
+}
+
+function parseValues(line: SourceLine, { workout, exercise }: QuotedFields): StatementValue[] {
+  if (workout !== undefined) return [createHeading(workout, 'numberedDay')];
+  if (exercise === undefined) return parseLine(line);
+  const { groupKey, text } = splitTag(line.text);
+  const details = collectDetails(readTerms(text.replace(/^exercise/i, '')));
+  return [
+    {
+      ...createHeading(exercise, 'exercise'),
+      details,
+      groupKey,
+      isExplicit: true,
+      isVerbatim: true,
+    },
+  ];
+}

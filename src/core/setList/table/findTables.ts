@@ -1,0 +1,124 @@
+import { matchColumns, type Column } from './matchColumns';
+import type { Row } from './parseTable';
+import { inferColumns } from './refineColumns';
+import { DELIMITERS, hasOpenQuote, splitCells, type Delimiter } from './splitCells';
+import { PLAIN_LEVEL, type SourceLine } from '../text/sourceLine';
+
+/** A line that is not a table row. */
+export interface TextBlock {
+  kind: 'text';
+  lineNumber: number;
+  text: string;
+  startsParagraph: boolean;
+}
+
+/** Adjacent rows with the same columns. */
+interface TableBlock extends Table {
+  kind: 'table';
+  rows: Row[];
+}
+
+type Block = TextBlock | TableBlock | { kind: 'header'; line: SourceLine };
+
+export interface Table {
+  delimiter: Delimiter;
+  columns: Column[];
+}
+
+const MAX_LINES_PER_ROW = 8;
+const HAS_CONTENT = /[\p{L}\d]/u;
+const MARKDOWN_RULER = /^[\s|:]*-[\s|:-]*$/;
+
+/** Splits normalized lines into tables and lines of text. Lines without letters or digits are dropped. */
+export function findTables(lines: readonly string[]): Block[] {
+  const blocks: Block[] = [];
+  let table: Table | null = null;
+  for (let index = 0; index < lines.length; index++) {
+    const text = lines[index] ?? '';
+    if (!HAS_CONTENT.test(text)) continue;
+    const line = createRowLine(lines, index);
+    const header = findTable(text, matchColumns);
+    if (header !== null || (text.includes('|') && isRuler(lines[index + 1]))) {
+      table = header;
+      if (header !== null) blocks.push({ kind: 'header', line });
+      continue;
+    }
+
+    const rowTable =
+      table && text.includes(table.delimiter) ? table : findTable(text, inferColumns);
+    const rowLines = rowTable === null ? [text] : takeRowLines(lines, index, rowTable.delimiter);
+    const cells = rowTable === null ? [] : splitCells(rowLines.join(' '), rowTable.delimiter);
+    if (rowTable !== null && isRow(cells, rowTable)) {
+      addRow(blocks, rowTable, { line, cells });
+      index += rowLines.length - 1;
+    } else {
+      const { lineNumber, startsParagraph } = line;
+      blocks.push({ kind: 'text', lineNumber, startsParagraph, text: removeEmptyCells(text) });
+    }
+  }
+  return blocks;
+}
+
+function findTable(text: string, getColumns: (cells: string[]) => Column[] | null): Table | null {
+  const trimmedText = text.trim();
+  for (const delimiter of DELIMITERS) {
+    if (!trimmedText.includes(delimiter)) continue;
+    // Text with a space after each comma is a table only if it is a header, which has no digits.
+    if (delimiter === ',' && !/,\S/.test(text) && /\d/.test(text)) continue;
+    const columns = getColumns(splitCells(text, delimiter));
+    if (columns !== null) return { delimiter, columns };
+  }
+  return null;
+}
+
+/** A single filled cell is a title, and a sentence with a comma has too few cells. */
+function isRow(cells: readonly string[], { columns, delimiter }: Table): boolean {
+  const minCellCount = delimiter === '|' || delimiter === '\t' ? 2 : Math.min(3, columns.length);
+  const filledCells = cells.filter((cell) => cell !== '');
+  const isDayCell = columns[cells.indexOf(filledCells[0] ?? '')]?.role === 'day';
+  return cells.length >= minCellCount && (filledCells.length > 1 || isDayCell);
+}
+
+function takeRowLines(lines: readonly string[], index: number, delimiter: Delimiter): string[] {
+  for (let lineCount = 1; lineCount <= MAX_LINES_PER_ROW; lineCount++) {
+    const rowLines = lines.slice(index, index + lineCount);
+    if (!hasOpenQuote(rowLines.join(' '), delimiter)) return rowLines;
+  }
+  return lines.slice(index, index + 1);
+}
+
+function addRow(blocks: Block[], { columns, delimiter }: Table, row: Row): void {
+  const last = blocks.at(-1);
+  const isSameTable =
+    last?.kind === 'table' &&
+    last.columns.length === columns.length &&
+    last.columns.every(({ role }, index) => role === columns[index]?.role);
+  if (isSameTable) last.rows.push(row);
+  else blocks.push({ kind: 'table', columns, delimiter, rows: [row] });
+}
+
+function createRowLine(lines: readonly string[], index: number): SourceLine {
+  const previous = lines[index - 1];
+  return {
+    lineNumber: index + 1,
+    text: '',
+    indent: 0,
+    marker: 'none',
+    level: PLAIN_LEVEL,
+    isComment: false,
+    startsParagraph: !HAS_CONTENT.test(previous ?? '') && !isRuler(previous),
+  };
+}
+
+function isRuler(text: string | undefined): boolean {
+  return text !== undefined && text.includes('|') && MARKDOWN_RULER.test(text);
+}
+
+/** Removes the delimiters and quotes that a spreadsheet puts around a title. */
+function removeEmptyCells(text: string): string {
+  return text
+    .replace(/^\s*[|;,]+ ?/, '')
+    .replace(/^"([^"]+)"[;,\t]+$/, '$1')
+    .replace(/([^\s|;,])[\s|;,]+$/, '$1')
+    .replace(/<br ?\/?>/gi, '; ');
+}

@@ -1,0 +1,126 @@
+import type { Column, ColumnRole } from './matchColumns';
+import { refineColumns } from './refineColumns';
+import { collectDetails } from '../line/collectDetails';
+import { parseNamedFields } from '../line/parseExercises';
+import { parseLine } from '../line/parseLine';
+import { splitTag } from '../line/splitTag';
+import { createHeading, type Statement, type StatementValue } from '../line/statement';
+import { readTerms } from '../terms/readTerms';
+import { hasWordOf } from '../terms/term';
+import type { SourceLine } from '../text/sourceLine';
+
+export interface Row {
+  line: SourceLine;
+  cells: string[];
+}
+
+/** A non-empty cell with its column. */
+type Cell = Column & { text: string };
+
+/** Parses the rows below a header. Each row is rewritten as fields, which the line rules read. */
+export function parseTable(headerColumns: readonly Column[], rows: readonly Row[]): Statement[] {
+  const columns = refineColumns(
+    headerColumns,
+    rows.map((row) => row.cells),
+  );
+  const statements: Statement[] = [];
+  let currentDate = '';
+  let currentDay = '';
+  for (const { line, cells: texts } of rows) {
+    const cells = columns
+      .map((column, index) => ({ ...column, text: texts[index] ?? '' }))
+      .filter(({ text }) => /[\p{L}\d]/u.test(text));
+    const date = getText(cells, 'date').replace(/[ T]\d\d?:\d\d.*/, '') || currentDate;
+    const day = getText(cells, 'day') || currentDay;
+    const values: StatementValue[] = [];
+    if (date !== currentDate) values.push({ kind: 'date' });
+    if (day !== '' && (date !== currentDate || day !== currentDay))
+      values.push(parseDay(day, columns));
+    [currentDate, currentDay] = [date, day];
+    values.push(...parseRow(cells, line));
+    statements.push(...values.map((value) => ({ ...value, line })));
+  }
+  return statements;
+}
+
+/** A cell that only numbers the day is named after its header, as in "Day 2". */
+function parseDay(day: string, columns: readonly Column[]): StatementValue {
+  const header = columns.find(({ role }) => role === 'day')?.header ?? '';
+  return createHeading(/^\d+$/.test(day) ? `${header} ${day}`.trim() : day, 'numberedDay');
+}
+
+function parseRow(cells: readonly Cell[], line: SourceLine): StatementValue[] {
+  const fields = formatFields(cells);
+  const name = getText(cells, 'exercise');
+  if (fields === '') return name === '' ? [] : parseLine({ ...line, text: name });
+
+  const fieldTerms = readTerms(fields);
+  const tag = splitTag(name);
+  const statements: StatementValue[] =
+    tag.text === ''
+      ? [{ kind: 'details', details: collectDetails(fieldTerms) }]
+      : parseNamedFields(readTerms(tag.text), fieldTerms);
+  const group = getText(cells, 'group');
+  const notes = cells.flatMap(formatNote);
+  for (const statement of statements) {
+    if ('details' in statement && notes.length > 0) {
+      statement.details.note = [statement.details.note ?? [], notes].flat().join(', ');
+    }
+    if (statement.kind !== 'named') continue;
+    statement.isExplicit = true;
+    statement.groupKey = group === '' ? tag.groupKey : (splitTag(group).groupKey ?? group);
+    if (hasWordOf(readTerms(getText(cells, 'note')), ['superset'])) statement.link ??= 'either';
+  }
+  return statements;
+}
+
+function formatFields(cells: readonly Cell[]): string {
+  const values = cells.filter(({ text, role }) => role === 'rest' || !/^[0.,:]+$/.test(text));
+  const select = (role: ColumnRole): Cell[] => values.filter((cell) => cell.role === role);
+  // Of "Duration" and "Seconds" in one export, the later is the set's.
+  const durations = select('duration')
+    .filter(({ text }) => !/\d{4}|\d ?h|\d\dm$/.test(text))
+    .slice(-1);
+  if (hasWordOf(readTerms(getText(cells, 'setNumber')), ['rest'])) {
+    return durations.map((cell) => `rest: ${addUnit(cell, 's')}`).join();
+  }
+
+  const unit = getText(cells, 'unit');
+  const singleSets = select('singleSet')
+    .map(({ text }) => text)
+    .join(', ');
+  const targets = [
+    singleSets === '' ? [] : [singleSets],
+    select('reps').map(({ text }) => text),
+    durations.map((cell) => addUnit(cell, 's')),
+    select('distance')
+      .slice(0, 1)
+      .map((cell) => addUnit(cell, /km/i.test(cell.header) ? 'km' : 'metres')),
+  ];
+  return [
+    ...select('sets')
+      .slice(0, 1)
+      .map(({ text }) => `sets: ${text}`),
+    ...(targets.find((texts) => texts.length > 0) ?? []),
+    ...select('load')
+      .slice(0, 1)
+      .map((cell) => `load: ${addUnit(cell, unit)}`),
+    ...select('rest')
+      .slice(0, 1)
+      .map((cell) => `rest: ${addUnit(cell, '')}`),
+  ].join(' | ');
+}
+
+function addUnit({ text, unit }: Cell, defaultUnit: string): string {
+  const number = text.replace(/^(\d+),(\d\d?)$/, '$1.$2');
+  return /^[\d\s.,/+~–-]+$/.test(text) ? `${number} ${unit || defaultUnit}` : text;
+}
+
+function formatNote({ role, header, text }: Cell): string[] {
+  if (role === 'effort') return [/^\d/.test(text) ? `${header} ${text}` : text];
+  return role === 'note' ? [text] : [];
+}
+
+function getText(cells: readonly Cell[], role: ColumnRole): string {
+  return cells.find((cell) => cell.role === role)?.text ?? '';
+}

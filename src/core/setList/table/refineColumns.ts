@@ -1,0 +1,63 @@
+import { findColumn, type Column, type ColumnRole } from './matchColumns';
+import { readTerms } from '../terms/readTerms';
+import { hasExerciseWord } from '../terms/term';
+
+type Rows = readonly (readonly string[])[];
+
+const SCHEME = /^\d\d?(?: ?[x×]| sets? )/i;
+const SET_COUNT = /^(?:[1-9]|10)(?: ?[-–] ?\d)?$/;
+const GROUP_TAG = /^(?:[a-h][1-9]|\d[a-e])[.)]?$/i;
+
+/** Settles the roles that a header leaves open by looking at the cells below it. */
+export function refineColumns(headerColumns: readonly Column[], rows: Rows): Column[] {
+  const columns = headerColumns.map((column) => ({ ...column }));
+  columns.forEach((column, index) => {
+    const cells = rows.map((row) => row[index] ?? '');
+    if (column.role === 'unit' && !cells.some((cell) => /^(?:kg|lb)s?$/i.test(cell)))
+      column.role = 'day';
+    if (column.role !== 'other' && column.role !== 'day') return;
+    if (!findColumn(columns, 'exercise') && hasMostlyExercises(cells)) column.role = 'exercise';
+    else if (!findColumn(columns, 'sets') && cells.some((cell) => SCHEME.test(cell)))
+      column.role = 'sets';
+    else if (column.role === 'other' && cells.some((cell) => GROUP_TAG.test(cell)))
+      column.role = 'group';
+  });
+  const setsColumn = findColumn(columns, 'sets');
+  if (setsColumn && numbersSets(columns, rows)) setsColumn.role = 'setNumber';
+  return columns;
+}
+
+/** Returns the columns of a row such as "Bench, 4, 8" that has no header, or null. */
+export function inferColumns(cells: readonly string[]): Column[] | null {
+  const setsIndex = cells.findIndex(
+    (cell, index) => index > 0 && /^\d/.test(cell) && !/\p{L}{4}/u.test(cell),
+  );
+  const [name = '', sets = '', reps = '', next = ''] = cells.slice(Math.max(0, setsIndex - 1));
+  if (setsIndex < 1 || setsIndex > 2 || !SET_COUNT.test(sets) || reps === '' || /\d$|:/.test(name))
+    return null;
+  const isRepList = Number(sets) >= Number(reps) && next !== '' && Number(reps) >= Number(next);
+  if (isRepList) return null;
+  const roles: ColumnRole[] = ['exercise', 'sets'];
+  if (setsIndex === 2) roles.unshift(/^.?\d\d?.?$/.test(cells[0] ?? '') ? 'other' : 'day');
+  return cells.map((_, index) => ({ role: roles[index] ?? 'reps', header: '', unit: '' }));
+}
+
+function hasMostlyExercises(cells: readonly string[]): boolean {
+  return cells.filter((cell) => hasExerciseWord(readTerms(cell))).length * 3 > cells.length;
+}
+
+/** Tells a "Set" column that counts 1, 2, 3 within each exercise from one that holds set counts. */
+function numbersSets(columns: readonly Column[], rows: Rows): boolean {
+  const setsIndex = columns.findIndex(({ role }) => role === 'sets');
+  const nameIndex = columns.findIndex(({ role }) => role === 'exercise');
+  let hasSecondSet = false;
+  const isNumbered = rows.every((row, index) => {
+    const previous = rows[index - 1];
+    const value = Number(row[setsIndex]);
+    if (!(value > 1)) return true;
+    hasSecondSet = true;
+    const isSameExercise = !row[nameIndex] || row[nameIndex] === previous?.[nameIndex];
+    return isSameExercise && Number(previous?.[setsIndex]) === value - 1;
+  });
+  return isNumbered && hasSecondSet;
+}

@@ -1,0 +1,77 @@
+import type { Factor } from './readFactors';
+import { isLoadUnit, type Unit } from './readQuantity';
+import { convertToLoads, convertToTargets, type Scheme } from './scheme';
+
+type Role = 'sets' | 'target' | 'load';
+
+/** A first factor up to this value is a set count. */
+export const MAX_USUAL_SET_COUNT = 12;
+/** A first factor over this value is a load. */
+export const MAX_UNITLESS_SET_COUNT = 20;
+
+/** Gives each factor of a product its role. Returns null when the product describes no sets. */
+export function interpretProduct(factors: readonly Factor[]): Scheme | null {
+  if (factors.some((factor) => factor[0].unit === 'other')) return null;
+  if (factors.length > 3) return interpretChain(factors);
+  const roles = assignRoles(factors);
+  if (new Set(roles).size < factors.length) return null;
+
+  const sets = factors[roles.indexOf('sets')]?.[0];
+  const target = factors[roles.indexOf('target')];
+  const load = factors[roles.indexOf('load')];
+  if (sets && (!Number.isInteger(sets.value) || sets.value < 1)) return null;
+  const scheme: Scheme = {
+    setCount: sets?.value,
+    targets: target && convertToTargets(target),
+    loads: load && convertToLoads(load),
+  };
+  if (sets?.unit !== 'none' || target === undefined) return scheme;
+  if (roles[0] === 'load' && target[0].unit === 'none') {
+    scheme.assumption = { code: 'factorOrderAssumed', reps: target[0].value, setCount: sets.value };
+  } else if (sets.value > MAX_USUAL_SET_COUNT) {
+    scheme.assumption = { code: 'setCountAssumed', setCount: sets.value };
+  }
+  return scheme;
+}
+
+/** Reads "60 kg x10 x10 x8" as a load and the reps of each set. */
+function interpretChain([first, ...others]: readonly Factor[]): Scheme | null {
+  if (first === undefined || others.some((factor) => factor[0].unit !== 'none')) return null;
+  if (!isLoadUnit(first[0].unit) && isCount(first)) {
+    return { targets: [first, ...others].flatMap(convertToTargets) };
+  }
+  return { loads: convertToLoads(first), targets: others.flatMap(convertToTargets) };
+}
+
+/** Takes roles from units first, then from the size and order of the unitless factors. */
+function assignRoles(factors: readonly Factor[]): Role[] {
+  const roles = factors.map((factor) => getUnitRole(factor[0].unit));
+  const loadIndex = roles.includes('load') ? -1 : findUnitlessLoadIndex(factors, roles);
+  if (loadIndex >= 0) roles[loadIndex] = 'load';
+
+  const hasOneOpenRole = roles.indexOf(null) === roles.lastIndexOf(null);
+  const order: Role[] =
+    hasOneOpenRole || roles[0] === 'load' ? ['target', 'sets'] : ['sets', 'target'];
+  const openRoles = order.filter((role) => !roles.includes(role));
+  return roles.map((role) => role ?? openRoles.shift() ?? 'load');
+}
+
+function findUnitlessLoadIndex(factors: readonly Factor[], roles: (Role | null)[]): number {
+  if (factors.length === 3) {
+    const values = factors.map((factor, index) => (roles[index] === null ? factor[0].value : -1));
+    return roles.includes(null) ? values.lastIndexOf(Math.max(...values)) : -1;
+  }
+  const index = roles.indexOf(null);
+  const factor = factors[index];
+  return factor === undefined || roles.includes('sets') || isCount(factor) ? -1 : index;
+}
+
+function isCount([{ value }]: Factor): boolean {
+  return Number.isInteger(value) && value >= 1 && value <= MAX_UNITLESS_SET_COUNT;
+}
+
+function getUnitRole(unit: Unit): Role | null {
+  if (unit === 'none') return null;
+  if (unit === 'sets' || unit === 'rounds' || unit === 'times') return 'sets';
+  return isLoadUnit(unit) ? 'load' : 'target';
+}

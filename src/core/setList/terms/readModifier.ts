@@ -1,0 +1,77 @@
+import { readQuantity } from './readQuantity';
+import type { TermValue } from './term';
+import { hasAnyClass, hasClass, skipWord, type Match, type Token } from '../tokens/token';
+
+/** Reads "each leg", "/side", "e/s" or "per hand". */
+export function readPerSide(tokens: readonly Token[], index: number): Match<TermValue> | null {
+  const token = tokens[index];
+  const next = tokens[index + 1];
+  if (hasClass(token, 'perSide')) {
+    return { value: { kind: 'perSide', isImplicit: false }, nextIndex: index + 1 };
+  }
+  if (token?.key !== '/' && !hasClass(token, 'each')) return null;
+  // In "Lunge / Leg press" the word starts a name.
+  if (hasClass(next, 'side') && !hasAnyClass(tokens[index + 2], ['exercise', 'hold'])) {
+    return {
+      value: { kind: 'perSide', isImplicit: false },
+      nextIndex: skipWord(tokens, index + 1),
+    };
+  }
+  const isAfterLoad = hasAnyClass(tokens[index - 1], ['kilogram', 'pound']);
+  if (hasClass(next, 'hand') && (isAfterLoad || token?.key !== '/')) {
+    return { value: { kind: 'perSide', isImplicit: true }, nextIndex: index + 2 };
+  }
+  const endsClause =
+    next === undefined || next.kind === 'symbol' || hasAnyClass(next, ['rest', 'with']);
+  if (token?.kind !== 'word' || !endsClause) return null;
+  return { value: { kind: 'perSide', isImplicit: true }, nextIndex: skipWord(tokens, index) };
+}
+
+/** Reads "RPE 8", "tempo 3-1-X-0", "2 RIR" or "2s pause". */
+export function readRemark(tokens: readonly Token[], index: number): Match<TermValue> | null {
+  const token = tokens[index];
+  if (token?.kind === 'number') {
+    const quantity = readQuantity(tokens, index);
+    if (quantity === null) return null;
+    const word = tokens[quantity.nextIndex];
+    const isRemark =
+      quantity.unit === 'none'
+        ? hasClass(word, 'effort') && !hasEffortValue(tokens, quantity.nextIndex)
+        : quantity.unit === 'seconds' && quantity.value < 10 && hasClass(word, 'pause');
+    return isRemark ? { value: { kind: 'remark' }, nextIndex: quantity.nextIndex + 1 } : null;
+  }
+  if (!hasClass(token, 'effort') || !hasEffortValue(tokens, index)) return null;
+  let nextIndex = getValueIndex(tokens, index) + 1;
+  while (isEffortPart(tokens[nextIndex])) nextIndex++;
+  return { value: { kind: 'remark' }, nextIndex };
+}
+
+/** Reads the "Set 2:" that numbers a set in a log. */
+export function readSetNumber(tokens: readonly Token[], index: number): Match<TermValue> | null {
+  if (!hasClass(tokens[index], 'set')) return null;
+  const numberIndex = tokens[index + 1]?.key === '#' ? index + 2 : index + 1;
+  const [number, next, afterNext] = tokens.slice(numberIndex, numberIndex + 3);
+  if (number?.kind !== 'number') return null;
+  const isDash = next?.key === '-' && !afterNext?.isAttached && !hasClass(afterNext, 'rep');
+  const isLabel = isDash || next?.kind === 'number' || ':()=→'.includes(next?.key ?? ':');
+  return isLabel ? { value: { kind: 'filler' }, nextIndex: numberIndex + 1 } : null;
+}
+
+/** Returns the index of the value after the field name at `index`, as in "Reps: 8". */
+export function getValueIndex(tokens: readonly Token[], index: number): number {
+  let valueIndex = skipWord(tokens, index);
+  if (':='.includes(tokens[valueIndex]?.key ?? ' ')) valueIndex++;
+  return tokens[valueIndex]?.key === '~' ? valueIndex + 1 : valueIndex;
+}
+
+function hasEffortValue(tokens: readonly Token[], index: number): boolean {
+  const valueIndex = getValueIndex(tokens, index);
+  const quantity = readQuantity(tokens, valueIndex);
+  if (quantity?.unit !== 'none') return false;
+  // "Tempo 3x10" is a scheme, but "tempo 30X0" is not.
+  return tokens[quantity.nextIndex]?.key !== 'x' || quantity.value > 12;
+}
+
+function isEffortPart(token: Token | undefined): boolean {
+  return token?.isAttached === true && (token.kind === 'number' || '-/:x'.includes(token.key));
+}

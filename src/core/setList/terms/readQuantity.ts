@@ -1,0 +1,163 @@
+import { readDuration } from './readDuration';
+import { hasAnyClass, hasClass, isAttachedKey, skipWord, type Token } from '../tokens/token';
+import type { WordClass } from '../vocabulary/vocabulary';
+
+export type Unit =
+  | 'none'
+  | 'sets'
+  | 'reps'
+  | 'rounds'
+  | 'times'
+  | 'seconds'
+  | 'distance'
+  | 'amrap'
+  | 'kg'
+  | 'lb'
+  | '%'
+  | 'load'
+  | 'other';
+
+/** A number or range with its unit. Bodyweight is a load of 0. */
+export interface Quantity {
+  value: number;
+  unit: Unit;
+  /** Upper bound of a range. */
+  max?: number;
+  sign?: string;
+  /** True for "5+". */
+  isOpenEnded?: boolean;
+  nextIndex: number;
+}
+
+const UNIT_BY_CLASS: [WordClass, Unit][] = [
+  ['set', 'sets'],
+  ['rep', 'reps'],
+  ['round', 'rounds'],
+  ['times', 'times'],
+  ['kilogram', 'kg'],
+  ['pound', 'lb'],
+  ['distance', 'distance'],
+  ['otherUnit', 'other'],
+];
+
+const UNIT_BY_KEY = new Map<string, Unit>([
+  ['%', '%'],
+  ['#', 'lb'],
+  ['°', 'other'],
+  ['m', 'distance'],
+]);
+
+export function isLoadUnit(unit: Unit): boolean {
+  return unit === 'kg' || unit === 'lb' || unit === '%' || unit === 'load';
+}
+
+/** Reads "8", "8-10 reps", "5+", "90 s", "+20 kg", "BW" or "AMRAP". */
+export function readQuantity(tokens: readonly Token[], index: number): Quantity | null {
+  const token = tokens[index];
+  if (token === undefined) return null;
+  if (token.kind === 'number') return readRange(tokens, index, readNumber(tokens, index));
+  if (token.kind === 'symbol') return readSignedLoad(tokens, index, token);
+  if (hasClass(token, 'bodyweight')) return readBodyweight(tokens, index);
+  if (!hasClass(token, 'amrap') && (token.key !== 'f' || tokens[index - 1]?.key !== 'x')) {
+    return null;
+  }
+  const unitIndex = skipWord(tokens, index);
+  const hasUnit = hasAnyClass(tokens[unitIndex], ['rep', 'duration']);
+  return { value: 0, unit: 'amrap', nextIndex: hasUnit ? skipWord(tokens, unitIndex) : unitIndex };
+}
+
+function readNumber(tokens: readonly Token[], index: number): Quantity {
+  const duration = readDuration(tokens, index);
+  if (duration !== null)
+    return { value: duration.value, unit: 'seconds', nextIndex: duration.nextIndex };
+
+  const value = tokens[index]?.value ?? 0;
+  const afterPlus = tokens[index + 2];
+  const isOpenEnded =
+    isAttachedKey(tokens[index + 1], '+') &&
+    !(afterPlus?.kind === 'number' && afterPlus.isAttached);
+  const endIndex = isOpenEnded ? index + 2 : index + 1;
+  // "2 warm-up sets", "50 total reps"
+  const hasAdjective =
+    hasAnyClass(tokens[endIndex], ['setType', 'remark', 'total']) &&
+    hasAnyClass(tokens[endIndex + 1], ['set', 'rep', 'round']);
+  const unitIndex = hasAdjective ? endIndex + 1 : endIndex;
+  const unit = getUnit(tokens[unitIndex]);
+  const nextIndex = unit === 'none' ? endIndex : skipWord(tokens, unitIndex);
+  return { value, unit, isOpenEnded, nextIndex };
+}
+
+function getUnit(token: Token | undefined): Unit {
+  if (token === undefined) return 'none';
+  if (token.classes.size === 0) return UNIT_BY_KEY.get(token.key) ?? 'none';
+  return UNIT_BY_CLASS.find((pair) => token.classes.has(pair[0]))?.[1] ?? 'none';
+}
+
+/** Extends `lower`, which starts at `index`, to a range if an upper bound follows. */
+function readRange(tokens: readonly Token[], index: number, lower: Quantity): Quantity {
+  const connector = tokens[lower.nextIndex];
+  const upperToken = tokens[lower.nextIndex + 1];
+  if (connector?.key !== '-' && !hasClass(connector, 'to')) return lower;
+  if (upperToken?.kind !== 'number') return lower;
+
+  const upper = readNumber(tokens, lower.nextIndex + 1);
+  const sharesUnit = lower.unit === 'none';
+  const max = sharesUnit ? upperToken.value : upper.value;
+  const isAscending = max > lower.value || (max === lower.value && upper.value > max);
+  if (!isAscending || (!sharesUnit && upper.unit !== lower.unit)) return lower;
+  if (isDashedNumber(tokens, upper.nextIndex, 1) || isDashedNumber(tokens, index - 1, -1)) {
+    return lower;
+  }
+  if (!upperToken.isAttached && isSeparateField(tokens, index, lower, upper)) return lower;
+
+  const isMinutes = sharesUnit && upper.unit === 'seconds' && upper.value >= max * 45;
+  return { ...upper, value: isMinutes ? Math.round(lower.value * 60) : lower.value, max };
+}
+
+/** Detects the third number of a list such as "8-10-12". */
+function isDashedNumber(tokens: readonly Token[], dashIndex: number, direction: 1 | -1): boolean {
+  return (
+    isAttachedKey(tokens[dashIndex], '-') &&
+    tokens[dashIndex + 1]?.isAttached === true &&
+    tokens[dashIndex + direction]?.kind === 'number'
+  );
+}
+
+/** Tells "3x10 - 60 kg" and "3x10 - 60s rest" from the range "3 x 8 - 10". */
+function isSeparateField(
+  tokens: readonly Token[],
+  index: number,
+  lower: Quantity,
+  upper: Quantity,
+): boolean {
+  const next = tokens[upper.nextIndex];
+  const isTarget = tokens[index - 1]?.key === 'x' || hasClass(tokens[index - 2], 'set');
+  if (!isTarget) return false;
+  const isRest =
+    hasAnyClass(next, ['rest', 'pause']) && tokens[upper.nextIndex + 1]?.kind !== 'number';
+  const maxRatio = upper.unit === 'seconds' ? 2 : 3;
+  return (
+    isRest || next?.key === 'x' || isLoadUnit(upper.unit) || upper.value > lower.value * maxRatio
+  );
+}
+
+function readSignedLoad(tokens: readonly Token[], index: number, sign: Token): Quantity | null {
+  const number = tokens[index + 1];
+  if (number?.kind !== 'number') return null;
+  const isPrefix = number.isAttached && (!sign.isAttached || tokens[index - 1]?.kind === 'symbol');
+  if (sign.key !== '+' && (sign.key !== '-' || !isPrefix)) return null;
+  const load = readRange(tokens, index + 1, readNumber(tokens, index + 1));
+  if (isLoadUnit(load.unit)) return { ...load, sign: sign.key };
+  const isAddedLoad = sign.key === '+' && isPrefix && load.unit === 'none' && load.value >= 5;
+  return isAddedLoad ? { ...load, unit: 'load', sign: '+' } : null;
+}
+
+function readBodyweight(tokens: readonly Token[], index: number): Quantity {
+  const sign = tokens[index + 1];
+  const hasSign = sign?.key === '+' || isAttachedKey(sign, '-');
+  if (!hasSign || tokens[index + 2]?.kind !== 'number') {
+    return { value: 0, unit: 'load', nextIndex: index + 1 };
+  }
+  const load = readNumber(tokens, index + 2);
+  return { ...load, unit: isLoadUnit(load.unit) ? load.unit : 'load', sign: sign?.key };
+}

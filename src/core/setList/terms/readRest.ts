@@ -1,0 +1,106 @@
+import { readQuantity, type Quantity } from './readQuantity';
+import { hasAnyClass, hasClass, skipWord, type Match, type Token } from '../tokens/token';
+
+/** What a rest separates, when the text says so. */
+type RestScope = 'sets' | 'exercises' | 'rounds';
+
+export interface Rest {
+  restSec: number;
+  scope?: RestScope;
+}
+
+/** A unitless rest up to this value is in minutes. */
+const MAX_UNITLESS_MINUTES = 5;
+/** A "pause" that is shorter than this is part of a rep. */
+const MIN_PAUSE_SEC = 10;
+/** The most tokens between a rest word and its time, as in "rest for about 90 s". */
+const MAX_GAP_LENGTH = 4;
+const GAP_SYMBOLS = [':', '=', '~', '-', '(', '.', '<', '→'];
+
+/** Reads "rest 90s", "2 min rest between sets", "60s between rounds", "r75" or "no rest". */
+export function readRest(tokens: readonly Token[], index: number): Match<Rest> | null {
+  const token = tokens[index];
+  if (token?.kind === 'number') return readTimeFirst(tokens, index);
+  if (hasClass(token, 'noRest')) return addScope(tokens, index + 1, 0);
+  return token?.kind === 'word' ? readWordFirst(tokens, index) : null;
+}
+
+export function convertToRestSec({ unit, value }: Quantity): number {
+  return Math.round(unit === 'none' && value <= MAX_UNITLESS_MINUTES ? value * 60 : value);
+}
+
+function readWordFirst(tokens: readonly Token[], index: number): Match<Rest> | null {
+  const word = tokens[index];
+  const isInitial = word?.key === 'r' || word?.key === 'p';
+  if (!isInitial && !hasAnyClass(word, ['rest', 'pause', 'between'])) return null;
+  const scopeIndex = hasClass(word, 'between') ? index : skipWord(tokens, index);
+  const scope = readScope(tokens, scopeIndex);
+  if (scopeIndex === index && scope === null) return null;
+
+  const gapIndex = scope?.nextIndex ?? scopeIndex;
+  let timeIndex = gapIndex;
+  while (timeIndex < gapIndex + MAX_GAP_LENGTH && isGapToken(tokens[timeIndex])) timeIndex++;
+  const hasWordInGap = tokens.slice(gapIndex, timeIndex).some(({ kind }) => kind === 'word');
+  const time = readQuantity(tokens, timeIndex);
+  if (time === null || !isRestTime(tokens, time, word)) return null;
+  if (hasWordInGap && (isInitial || time.unit === 'none')) return null;
+  if (isInitial && time.value < MIN_PAUSE_SEC) return null;
+
+  const restSec = convertToRestSec(time);
+  if (scope === null) return addScope(tokens, time.nextIndex, restSec);
+  return { value: { restSec, scope: scope.value }, nextIndex: time.nextIndex };
+}
+
+function readTimeFirst(tokens: readonly Token[], index: number): Match<Rest> | null {
+  const time = readQuantity(tokens, index);
+  if (time === null) return null;
+  const wordIndex = hasClass(tokens[time.nextIndex], 'of') ? time.nextIndex + 1 : time.nextIndex;
+  const word = tokens[wordIndex];
+  if (word?.kind !== 'word' || !isRestTime(tokens, time, word)) return null;
+  if (time.unit === 'seconds' && readScope(tokens, wordIndex) !== null) {
+    return addScope(tokens, wordIndex, convertToRestSec(time));
+  }
+  // In "plank 45s rest 30s" the word belongs to the time after it.
+  if (!hasAnyClass(word, ['rest', 'pause']) || readWordFirst(tokens, wordIndex)) return null;
+  if (time.unit === 'none' && time.value < MIN_PAUSE_SEC) return null;
+  return addScope(tokens, skipWord(tokens, wordIndex), convertToRestSec(time));
+}
+
+function isGapToken(token: Token | undefined): boolean {
+  if (token?.kind !== 'word') return GAP_SYMBOLS.includes(token?.key ?? '');
+  return !hasAnyClass(token, [
+    'exercise',
+    'hold',
+    'cardio',
+    'day',
+    'and',
+    'or',
+    'leadIn',
+    'effort',
+  ]);
+}
+
+function isRestTime(tokens: readonly Token[], time: Quantity, word: Token | undefined): boolean {
+  if (tokens[time.nextIndex]?.key === 'x' && time.unit === 'none') return false;
+  if (time.unit !== 'seconds') return time.unit === 'none';
+  return !hasClass(word, 'pause') || time.value >= MIN_PAUSE_SEC || time.value === 0;
+}
+
+function addScope(tokens: readonly Token[], index: number, restSec: number): Match<Rest> {
+  const scope = readScope(tokens, index);
+  return { value: { restSec, scope: scope?.value }, nextIndex: scope?.nextIndex ?? index };
+}
+
+/** Reads "between sets" or "after each round". */
+function readScope(tokens: readonly Token[], index: number): Match<RestScope> | null {
+  if (!hasClass(tokens[index], 'between')) return null;
+  for (let nounIndex = index + 1; nounIndex <= index + 3; nounIndex++) {
+    const noun = tokens[nounIndex];
+    const nextIndex = nounIndex + 1;
+    if (noun?.kind !== 'word') return null;
+    if (hasClass(noun, 'set')) return { value: 'sets', nextIndex };
+    if (hasClass(noun, 'movement')) return { value: 'exercises', nextIndex };
+    if (hasAnyClass(noun, ['round', 'superset', 'circuit'])) return { value: 'rounds', nextIndex };
+  }
+  return null;
+}

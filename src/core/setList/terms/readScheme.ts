@@ -1,0 +1,107 @@
+import { interpretProduct } from './interpretProduct';
+import { getNextIndex, readFactor, readFactors, type Factor } from './readFactors';
+import { getValueIndex } from './readModifier';
+import { isLoadUnit, type Unit } from './readQuantity';
+import { convertToLoads, convertToTargets } from './scheme';
+import type { TermValue } from './term';
+import { getLast, type NonEmptyArray } from '../../collections';
+import { hasClass, isAttachedKey, type Match, type Token } from '../tokens/token';
+import type { WordClass } from '../vocabulary/vocabulary';
+
+/** A unitless number after "@" is an RPE up to this value, and a load above it. */
+const MAX_RPE = 10;
+
+const UNIT_BY_FIELD: [WordClass, Unit][] = [
+  ['set', 'sets'],
+  ['rep', 'reps'],
+  ['round', 'rounds'],
+  ['load', 'load'],
+  ['kilogram', 'kg'],
+];
+
+/** Reads a quantity or a product: "10", "3x", "4 rounds", "3x10", "60 kg x 8". */
+export function readProduct(tokens: readonly Token[], index: number): Match<TermValue> | null {
+  const factors = readFactors(tokens, index);
+  if (factors === null) return null;
+  const factor = factors[0];
+  const nextIndex = getNextIndex(getLast(factors));
+  if (factors.length === 1 && factor[0].unit === 'none') {
+    if (tokens[nextIndex]?.key === 'x') {
+      return { value: { kind: 'multiplier', factor }, nextIndex: nextIndex + 1 };
+    }
+    if (isPartOfWord(tokens, index, nextIndex))
+      return { value: { kind: 'word' }, nextIndex: index + 1 };
+  }
+  return { value: convertFactors(factors), nextIndex };
+}
+
+/** Reads "x10" or "x10 x10 x8". */
+export function readMultiplier(tokens: readonly Token[], index: number): Match<TermValue> | null {
+  const factors = tokens[index]?.key === 'x' ? readFactors(tokens, index + 1) : null;
+  if (factors === null) return null;
+  const nextIndex = getNextIndex(getLast(factors));
+  if (factors.some((factor) => factor[0].unit !== 'none')) {
+    return { value: convertFactors(factors), nextIndex };
+  }
+  if (factors.length === 1) return { value: { kind: 'multiplier', factor: factors[0] }, nextIndex };
+  const targets = factors.flatMap(convertToTargets);
+  return { value: { kind: 'scheme', scheme: { targets } }, nextIndex };
+}
+
+/** Reads "@ 135" as a load and "@ 8" as an RPE. */
+export function readAtSign(tokens: readonly Token[], index: number): Match<TermValue> | null {
+  if (tokens[index]?.key !== '@') return null;
+  const valueIndex = getValueIndex(tokens, index);
+  const isSlashList = isAttachedKey(tokens[valueIndex + 1], '/');
+  const factor = readFactor(tokens, valueIndex, isSlashList);
+  if (factor === null) return null;
+  const { unit, value } = factor[0];
+  const nextIndex = getNextIndex(factor);
+  if (unit === 'none' && value <= MAX_RPE) return { value: { kind: 'remark' }, nextIndex };
+  if (unit !== 'none' && !isLoadUnit(unit)) return null;
+  return { value: { kind: 'scheme', scheme: { loads: convertToLoads(factor) } }, nextIndex };
+}
+
+/** Reads a value after its name: "Sets: 4", "Reps 6-8", "Weight: 80". */
+export function readField(tokens: readonly Token[], index: number): Match<TermValue> | null {
+  const unit = UNIT_BY_FIELD.find((pair) => hasClass(tokens[index], pair[0]))?.[1];
+  const factors = unit && readFactors(tokens, getValueIndex(tokens, index));
+  if (!factors) return null;
+  const factor = factors[0];
+  let nextIndex = getNextIndex(getLast(factors));
+  // In "Sets: 4 Reps: 8" the word after the value names the next field.
+  const hasNextField =
+    ['sets', 'reps'].includes(factor[0].unit) &&
+    factor[0].unit !== unit &&
+    tokens[getValueIndex(tokens, nextIndex - 1)]?.kind === 'number';
+  if (factors.length === 1 && (hasNextField || factor[0].unit === 'none')) {
+    if (hasNextField) nextIndex--;
+    for (const quantity of factor) if (quantity.unit !== 'amrap') quantity.unit = unit;
+  }
+  const isNamePart = factor[0].unit === 'amrap' && unit !== 'reps';
+  return isNamePart ? null : { value: convertFactors(factors), nextIndex };
+}
+
+function convertFactors(factors: NonEmptyArray<Factor>): TermValue {
+  const factor = factors[0];
+  if (factors.length === 1) {
+    const { unit, value } = factor[0];
+    if (unit === 'none') return { kind: 'number', factor };
+    if (unit === 'times') return { kind: 'multiplier', factor };
+    if (unit === 'rounds' && value >= 1) return { kind: 'rounds', count: Math.floor(value) };
+  }
+  const scheme = interpretProduct(factors);
+  return scheme === null ? { kind: 'word' } : { kind: 'scheme', scheme };
+}
+
+/** Detects the digits of "B2", "2nd" and "1-arm". */
+function isPartOfWord(tokens: readonly Token[], index: number, nextIndex: number): boolean {
+  if (tokens[index]?.isAttached && tokens[index - 1]?.kind === 'word') return true;
+  const next = tokens[isAttachedKey(tokens[nextIndex], '-') ? nextIndex + 1 : nextIndex];
+  return (
+    next?.kind === 'word' &&
+    next.isAttached &&
+    !hasClass(next, 'each') &&
+    !hasClass(next, 'perSide')
+  );
+}

@@ -1,0 +1,70 @@
+import type { Factor } from './readFactors';
+import type { Quantity } from './readQuantity';
+import type { Assumption } from '../types';
+
+/** What one set asks for. An empty target waits for Done. */
+export interface Target {
+  reps?: number;
+  repsMax?: number;
+  durationSec?: number;
+  isAmrap?: boolean;
+  /** True for "5+": only the last of the sets is AMRAP. */
+  isOpenEnded?: boolean;
+  /** The number as typed, when no unit said that it counts reps. */
+  unitlessValue?: number;
+  isDistance?: boolean;
+}
+
+/** Any part of "3 × 10 @ 60 kg". A list has one item for all sets, or one per set. */
+export interface Scheme {
+  setCount?: number;
+  targets?: Target[];
+  /** Display texts. An empty text is bodyweight. */
+  loads?: string[];
+  assumption?: Assumption;
+}
+
+/** Returns true when `scheme` is unmistakably sets: "3x10", "3 sets" or "60 kg x 10". */
+export function isComplete({ setCount, targets, loads }: Scheme): boolean {
+  return setCount !== undefined || (targets !== undefined && loads !== undefined);
+}
+
+export function hasSets({ setCount, targets }: Scheme): boolean {
+  return setCount !== undefined || targets !== undefined;
+}
+
+export function isLoneDuration(scheme: Scheme): boolean {
+  return (
+    !isComplete(scheme) &&
+    scheme.targets?.length === 1 &&
+    'durationSec' in (scheme.targets[0] ?? {})
+  );
+}
+
+export function convertToTargets(factor: Factor): Target[] {
+  return factor.map(({ unit, value, max, isOpenEnded }) => {
+    if (unit === 'amrap') return { isAmrap: true };
+    if (unit === 'distance') return { isDistance: true };
+    if (value < 1) return {};
+    if (unit === 'seconds') return { durationSec: Math.round(value) };
+    const repsMax = max === undefined ? undefined : Math.ceil(max);
+    return {
+      reps: Math.floor(value),
+      repsMax,
+      isOpenEnded,
+      unitlessValue: unit === 'none' ? value : undefined,
+    };
+  });
+}
+
+export function convertToLoads(factor: Factor): string[] {
+  return factor.map(formatLoad);
+}
+
+function formatLoad({ value, unit, sign = '' }: Quantity): string {
+  if (value === 0) return '';
+  // App exports hold converted weights such as 61.23496995.
+  const number = `${sign}${Math.round(value * 100) / 100}`;
+  if (unit === '%') return `${number}%`;
+  return unit === 'kg' || unit === 'lb' ? `${number} ${unit}` : number;
+}

@@ -1,0 +1,91 @@
+import type { Factor } from './readFactors';
+import type { Rest } from './readRest';
+import type { Scheme } from './scheme';
+import { hasAnyClass, type Token } from '../tokens/token';
+import type { WordClass } from '../vocabulary/vocabulary';
+
+export type TermValue =
+  | { kind: 'scheme'; scheme: Scheme }
+  /** A number or list without a unit, whose role depends on the rest of the line. */
+  | { kind: 'number'; factor: Factor }
+  /** "x3", "3x" or "3 times": sets beside a target, otherwise reps. */
+  | { kind: 'multiplier'; factor: Factor }
+  | { kind: 'rounds'; count: number }
+  | { kind: 'rest'; rest: Rest }
+  /** A bare "each" is implicit: after a load it describes the load. */
+  | { kind: 'perSide'; isImplicit: boolean }
+  /** A number that belongs in the note, such as "RPE 8". */
+  | { kind: 'remark' }
+  /** Text with no effect, such as "Set 2:". */
+  | { kind: 'filler' }
+  | { kind: 'word' }
+  | { kind: 'symbol' };
+
+/** One or more tokens with a meaning of their own. */
+export type Term = TermValue & {
+  /** The first token. */
+  token: Token;
+  /** The text as typed, after one space if a space preceded it. */
+  text: string;
+  /** True for brackets and the terms between them. */
+  isBracketed: boolean;
+};
+
+const EXERCISE_CLASSES: WordClass[] = ['exercise', 'hold', 'cardio'];
+
+export function joinTerms(terms: readonly Term[]): string {
+  return terms
+    .map((term) => term.text)
+    .join('')
+    .trim();
+}
+
+export function isWordOf(term: Term | undefined, wordClasses: readonly WordClass[]): boolean {
+  return term?.kind === 'word' && hasAnyClass(term.token, wordClasses);
+}
+
+export function hasWordOf(terms: readonly Term[], wordClasses: readonly WordClass[]): boolean {
+  return terms.some((term) => term.kind === 'word' && hasAnyClass(term.token, wordClasses));
+}
+
+export function hasExerciseWord(terms: readonly Term[]): boolean {
+  return hasWordOf(terms, EXERCISE_CLASSES);
+}
+
+export function isSymbol(term: Term | undefined, keys: string): boolean {
+  return term?.kind === 'symbol' && keys.includes(term.token.key);
+}
+
+/** Returns true for punctuation that ends a clause, unlike the hyphen of "T-bar". */
+export function isSeparator(terms: readonly Term[], index: number): boolean {
+  const term = terms[index];
+  if (term?.kind !== 'symbol') return false;
+  if (isSymbol(term, ',;:|•→=!?')) return true;
+  if (!isSymbol(term, '-/+.')) return false;
+  const isAbbreviation = term.token.key === '.' && isShortWord(terms[index - 1]);
+  return !isAbbreviation && !(term.token.isAttached && terms[index + 1]?.token.isAttached);
+}
+
+function isShortWord(term: Term | undefined): boolean {
+  return term?.kind === 'word' && term.token.key.length <= 4;
+}
+
+/** Splits `terms` before each index for which `isBoundary` holds. */
+export function splitTerms(
+  terms: readonly Term[],
+  isBoundary: (index: number) => boolean,
+): Term[][] {
+  const parts: Term[][] = [];
+  terms.forEach((term, index) => {
+    if (index === 0 || isBoundary(index)) parts.push([term]);
+    else parts[parts.length - 1]?.push(term);
+  });
+  return parts;
+}
+
+/** Removes the terms for which `isTrimmed` holds from both ends. */
+export function trimTerms(terms: readonly Term[], isTrimmed: (term: Term) => boolean): Term[] {
+  const startIndex = terms.findIndex((term) => !isTrimmed(term));
+  if (startIndex < 0) return [];
+  return terms.slice(startIndex, terms.findLastIndex((term) => !isTrimmed(term)) + 1);
+}

@@ -1,0 +1,84 @@
+import { BOLD_LEVEL, PLAIN_LEVEL, type SourceLine } from './sourceLine';
+
+type Layout = Omit<SourceLine, 'lineNumber' | 'startsParagraph'>;
+
+const TAB_WIDTH = 4;
+
+/** The timestamp and sender that messengers put before a copied message. */
+const CHAT_PREFIXES = [
+  /^\[[^\]]{0,14}\d:\d\d[^\]]{0,20}\] ?(?:[^:]{1,30}:(?: |$))?/,
+  /^[\d./]{6,10},? \d\d?:\d\d[ apm.]{0,6}- [^:]{1,30}: /i,
+];
+
+const NOISE_PATTERNS = [
+  /(?:https?:\/\/|www\.)\S+/gi,
+  /\[(?:cite[^\]]{0,30}|\^?\d{1,2})\]|【[^】]{0,40}】/gi,
+  /<\/?[a-z][^<>]{0,80}>|&nbsp;/gi,
+];
+
+const LINK = /!?\[([^[\]]*)\]\([^()]*\)/g;
+const KEYCAP = /\d\uFE0F?\u20E3|🔟|[①-⑳]/gu;
+const EMOJI = /[\p{Extended_Pictographic}\u{1F1E6}-\u{1F1FF}\u{1F3FB}-\u{1F3FF}✓✗☐]/gu;
+const EMOJI_JOINER = /\uFE0F|\u200D/g;
+const HASHTAG = /(?:^|\s)#\d*\p{L}[\p{L}\d_]*/gu;
+const BULLET = /^(?:[-–—*+](?=[\s\p{L}[])|-(?=\d+ ?[x×\s])|[•·◦▪▸►●○■□‣⁃→➤➜]|[-=]>)\s*/u;
+const NUMBERING = /^(?:\d\d?(?:\.(?!\d)-?|\)| ?[-–] (?=[\p{L}*]))|\(\d\d?\)|#\d\d?\b[.:]?)\s*/u;
+const CHECKBOX = /^\[[ x]?\]\s*/i;
+const DECORATION = /^[=~#-]{2,}|[=~#-]{2,40}$/g;
+
+/** Splits a normalized line into its text and its layout. */
+export function stripMarkup(rawLine: string): Layout {
+  const indentation = rawLine.slice(0, rawLine.length - rawLine.trimStart().length);
+  let text = removeNoise(rawLine.trim()).replace(/^[>\s]+/, '');
+
+  const headingMarks = /^#{1,6}(?=\s)|^#{2,6}/.exec(text)?.[0] ?? '';
+  text = text.slice(headingMarks.length).replace(HASHTAG, '').trim();
+  const [outerMarker, itemText] = splitMarker(text);
+  const isBold = /^(?:\*\*[^*]+\*\*|__[^_]+__|==.+==)(?: ?\(.*\))?:?$/.test(itemText);
+  const [innerMarker, plainText] = splitMarker(removeEmphasis(itemText));
+
+  return {
+    text: plainText,
+    indent: indentation.replaceAll('\t', ' '.repeat(TAB_WIDTH)).length,
+    marker: outerMarker === 'none' ? innerMarker : outerMarker,
+    level: headingMarks.length || (isBold ? BOLD_LEVEL : PLAIN_LEVEL),
+    isComment: /^\/\/|^"[^"]*"$|^@[a-z][\w.]*$/i.test(plainText),
+  };
+}
+
+/** Returns the text of a table cell without Markdown, emoji and links. */
+export function stripCellMarkup(cell: string): string {
+  return removeEmphasis(removeNoise(cell));
+}
+
+function removeNoise(text: string): string {
+  let result = text.replace(LINK, '$1');
+  for (const prefix of CHAT_PREFIXES) result = result.replace(prefix, '');
+  for (const pattern of NOISE_PATTERNS) result = result.replace(pattern, ' ');
+  if (!/[^\t -~]/.test(result)) return result;
+  return result
+    .replaceAll('✖', '×')
+    .replace(KEYCAP, (_, offset) => (offset < 8 ? '1. ' : ''))
+    .replace(EMOJI_JOINER, '')
+    .replace(EMOJI, ' ');
+}
+
+function removeEmphasis(text: string): string {
+  return text
+    .replace(/(\d|kg|lbs?)( ?)\\?\*\2(?=\d|max)/gi, '$1$2×$2')
+    .replace(/[*`\\]|~~|\[\[|\]\]|\b_+|_{1,3}\b/g, '')
+    .replaceAll('&amp;', '&')
+    .replace(DECORATION, '')
+    .replace(/\s+/g, ' ')
+    .trim();
+}
+
+function splitMarker(text: string): [SourceLine['marker'], string] {
+  // An asterisk that is closed later on the line opens italics.
+  const bullet = /^\*\S.*\*/.test(text) ? '' : (BULLET.exec(text)?.[0] ?? '');
+  const itemText = text.slice(bullet.length).replace(CHECKBOX, '');
+  const numbering = NUMBERING.exec(itemText)?.[0];
+  if (numbering !== undefined) return ['number', itemText.slice(numbering.length)];
+  if (bullet.startsWith('+')) return ['plus', itemText];
+  return [itemText === text ? 'none' : 'bullet', itemText];
+}

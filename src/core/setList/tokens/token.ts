@@ -1,0 +1,41 @@
+import type { WordClass } from '../vocabulary/vocabulary';
+
+export interface Token {
+  kind: 'number' | 'word' | 'symbol';
+  /** The folded text. Every dash is "-", and every multiplication sign is "x". */
+  key: string;
+  /** The value of a number; 0 for the other kinds. */
+  value: number;
+  classes: ReadonlySet<WordClass>;
+  /** Offsets into the tokenized text. */
+  start: number;
+  end: number;
+  /** True when no space separates the token from the previous one. */
+  isAttached: boolean;
+}
+
+/** A value read from tokens, with the index of the first token after it. */
+export interface Match<Value> {
+  value: Value;
+  nextIndex: number;
+}
+
+export function hasClass(token: Token | undefined, wordClass: WordClass): boolean {
+  return token !== undefined && token.classes.has(wordClass);
+}
+
+export function hasAnyClass(token: Token | undefined, wordClasses: readonly WordClass[]): boolean {
+  if (token === undefined || token.classes.size === 0) return false;
+  return wordClasses.some((wordClass) => token.classes.has(wordClass));
+}
+
+export function isAttachedKey(token: Token | undefined, key: string): boolean {
+  return token?.key === key && token.isAttached;
+}
+
+/** Returns the index after the word at `index` and the period that abbreviates it, if any. */
+export function skipWord(tokens: readonly Token[], index: number): number {
+  const isAbbreviated =
+    isAttachedKey(tokens[index + 1], '.') && (tokens[index]?.key.length ?? 0) < 5;
+  return isAbbreviated ? index + 2 : index + 1;
+}

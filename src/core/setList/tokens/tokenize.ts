@@ -1,0 +1,77 @@
+import { getNumberWordValue, matchPhrase } from './lexicon';
+import { scanText } from './scanText';
+import { hasAnyClass, hasClass, isAttachedKey, type Token } from './token';
+import type { WordClass } from '../vocabulary/vocabulary';
+
+const COUNTED_CLASSES: WordClass[] = ['set', 'rep', 'round', 'times', 'second', 'minute'];
+const FRACTIONAL_UNITS: WordClass[] = ['kilogram', 'pound', 'minute', 'distance', 'otherUnit'];
+const PLATE_FRACTIONS = ['5', '25', '75'];
+
+/** Splits a line into numbers, symbols, and words or phrases with their classes. */
+export function tokenize(text: string): Token[] {
+  const tokens = joinDecimalCommas(joinPhrases(scanText(text)));
+  return tokens.map((token, index) => convertNumberWord(token, tokens, index));
+}
+
+function joinPhrases(tokens: Token[]): Token[] {
+  let nextIndex = 0;
+  return tokens.filter((token, index) => {
+    if (index < nextIndex) return false;
+    const match = token.kind === 'word' ? matchPhrase(tokens, index) : null;
+    if (match !== null) {
+      nextIndex = match.nextIndex;
+      token.classes = match.value;
+      token.end = tokens[nextIndex - 1]?.end ?? token.end;
+    }
+    return true;
+  });
+}
+
+function joinDecimalCommas(tokens: Token[]): Token[] {
+  let nextIndex = 0;
+  return tokens.filter((token, index) => {
+    if (index < nextIndex) return false;
+    const fraction = token.kind === 'number' ? getNumberAfterComma(tokens, index) : undefined;
+    if (fraction !== undefined && isDecimalComma(tokens, index, fraction)) {
+      nextIndex = index + 3;
+      token.key = `${token.key},${fraction.key}`;
+      token.value = Number(token.key.replace(',', '.')) || token.value;
+      token.end = fraction.end;
+    }
+    return true;
+  });
+}
+
+function getNumberAfterComma(tokens: readonly Token[], index: number): Token | undefined {
+  const token = tokens[index + 2];
+  const isMatch = isAttachedKey(tokens[index + 1], ',') && token?.kind === 'number';
+  return isMatch && token.isAttached ? token : undefined;
+}
+
+/** Tells "62,5 kg" from the rep list "8,5": a comma is decimal only where a load or time fits. */
+function isDecimalComma(tokens: readonly Token[], index: number, fraction: Token): boolean {
+  const previous = tokens[index - 1];
+  const next = tokens[index + 3];
+  const isPlateFraction = PLATE_FRACTIONS.includes(fraction.key);
+  const isSecondFactor = previous?.key === 'x';
+  if (hasAnyClass(next, FRACTIONAL_UNITS) || next?.key === '%') {
+    return isPlateFraction || !isSecondFactor;
+  }
+  if (!isPlateFraction || getNumberAfterComma(tokens, index + 2) !== undefined) return false;
+  if (!isSecondFactor) {
+    const isAfterField = previous?.key === '@' || hasAnyClass(previous, ['effort', 'rest', 'load']);
+    return isAfterField || next?.key === 'x' || next?.key === "'";
+  }
+  // "8x12,5" is reps × load, but "100x8,5" lists the reps of two sets.
+  const firstFactor = tokens[index - 2];
+  return next?.key !== 'x' && firstFactor?.kind === 'number' && firstFactor.value <= 20;
+}
+
+/** A spelled number counts only beside a unit, so that "One-arm row" stays a name. */
+function convertNumberWord(token: Token, tokens: readonly Token[], index: number): Token {
+  const value = getNumberWordValue(token.key);
+  if (value === undefined) return token;
+  const isAfterSets = hasClass(tokens[index - 1], 'of') && hasClass(tokens[index - 2], 'set');
+  if (!isAfterSets && !hasAnyClass(tokens[index + 1], COUNTED_CLASSES)) return token;
+  return { ...token, kind: 'number', value, classes: new Set() };
+}
