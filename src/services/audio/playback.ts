@@ -14,7 +14,6 @@ export function createAudioService(audioModeManager: AudioModeManager): AudioSer
   let closingLoop: SilentLoop | null = null;
 
   function openSession(listeners: AudioSessionListeners): AudioSession {
-    let isLooping = false;
     let closedAtMs: number | null = null;
 
     const loop = createSilentLoop(audioModeManager, {
@@ -34,10 +33,8 @@ export function createAudioService(audioModeManager: AudioModeManager): AudioSer
     closingLoop?.release();
 
     return {
-      setLooping(nextIsLooping) {
-        if (closedAtMs !== null) return;
-        isLooping = nextIsLooping;
-        loop.setPlaying(isLooping);
+      setLooping(isLooping) {
+        if (closedAtMs === null) loop.setPlaying(isLooping);
       },
 
       setNowPlaying({ title, subtitle }) {
@@ -48,8 +45,14 @@ export function createAudioService(audioModeManager: AudioModeManager): AudioSer
         if (closedAtMs !== null) return;
         closedAtMs = Date.now();
         soundPool.releaseSounds();
-        if (isLooping) closingLoop = loop;
-        else loop.release();
+
+        if (loop.wasPlaying()) {
+          // A run that finishes calls setLooping(false) just before close.
+          loop.setPlaying(true);
+          closingLoop = loop;
+        } else {
+          loop.release();
+        }
       },
     };
   }

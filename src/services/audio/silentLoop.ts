@@ -10,6 +10,8 @@ const TICK_INTERVAL_MS = 100;
 
 export interface SilentLoop {
   setPlaying(shouldPlay: boolean): void;
+  /** As of the last status event, so a `setPlaying` in the current tick does not count yet. */
+  wasPlaying(): boolean;
   /** Sets the text of the Android media notification. */
   setMetadata(metadata: AudioMetadata): void;
   /** Idempotent. */
@@ -92,6 +94,8 @@ export function createSilentLoop(
       shouldPlay = nextShouldPlay;
       syncPlayer();
     },
+
+    wasPlaying: () => wasPlaying,
 
     setMetadata(nextMetadata) {
       if (nextMetadata.title === metadata.title && nextMetadata.artist === metadata.artist) return;
