@@ -1,6 +1,8 @@
 // Expo compiles only this file; tsx compiles the TypeScript that it imports.
 import 'tsx/cjs';
 
+import path from 'node:path';
+
 import type { ExpoConfig } from 'expo/config';
 
 import { createAppConfig } from '../app.config';
@@ -9,6 +11,7 @@ export default function getAppConfig(): ExpoConfig {
   return {
     ...createAppConfig('development', '../assets'),
     platforms: ['ios', 'android', 'web'],
-    web: { favicon: '../assets/icons/favicon.png' },
+    // `expo export` resolves a relative favicon against the working directory.
+    web: { favicon: path.join(__dirname, '../assets/icons/favicon.png') },
   };
 }
