@@ -2,7 +2,7 @@ import { formatDuration } from '../duration';
 import { convertDayToSteps } from './convertDayToSteps';
 import { createName } from './line/classifyName';
 import { parseSetList } from './parseSetList';
-import { MAX_USUAL_SET_COUNT } from './terms/interpretProduct';
+import { MAX_USUAL_SET_COUNT } from './terms/readFactors';
 import { readTerms } from './terms/readTerms';
 import { quoteValue } from './text/quotedFields';
 import { groupIntoBlocks, type Block } from '../workout/blocks';

@@ -6,6 +6,9 @@ import { isNestedUnder } from '../text/sourceLine';
 
 type NamedLine = Extract<Statement, { kind: 'named' }>;
 
+/** A nested line of this many words is a cue even if it has an exercise word, such as "press". */
+const MIN_CUE_WORD_COUNT = 6;
+
 const OWNER_KINDS: NameKind[] = ['exercise', 'unknown', 'muscle', 'topic'];
 
 /** Attaches the lines of sets, fields and cues below a name to that name, and drops prose. */
@@ -104,7 +107,14 @@ function isContinuation(
   }
   if (!hasSetLines || (line.startsParagraph && hasAnySets(owner))) return false;
   if (name.kind === 'exercise') return false;
-  return isNameLast === true;
+  if (isNameLast) return true;
+  // "bar x 10", or a field with an unknown name such as "Scheme: 3x10"
+  const isField =
+    !name.wordClass && line.text.startsWith(`${name.label}:`) && isNestedUnder(line, owner.line);
+  const isOneWord = name.kind === 'unknown' && !name.label.includes(' ');
+  return (
+    owner.name.wordClass === 'exercise' && isOneWord && (isField || name.wordClass === 'equipment')
+  );
 }
 
 /** Detects a remark nested under an exercise, such as "- elbows in". */
@@ -122,7 +132,13 @@ function isCue({ name, details, line, isExplicit }: NamedLine, owner: NamedItem)
       owner.name.kind !== 'exercise' && owner.parts.length === 1 && name.kind === 'exercise';
     return !line.startsParagraph && !isExercise && !isSharedScheme;
   }
-  return owner.name.kind === 'exercise' && name.kind !== 'exercise' && !hasAnySets(owner);
+  const isWordy =
+    line.text.split(' ').length >= MIN_CUE_WORD_COUNT && !details.schemes.some(hasSets);
+  return owner.name.wordClass === 'exercise'
+    ? (name.kind !== 'exercise' || isWordy) && !hasAnySets(owner)
+    : owner.name.kind === 'exercise' &&
+        !details.schemes.some(hasSets) &&
+        (name.kind !== 'exercise' || isWordy);
 }
 
 function isMultiplierLine(text: string): boolean {

@@ -1,4 +1,4 @@
-import { expandScheme, type SetRun } from './expandScheme';
+import { expandScheme } from './expandScheme';
 import { resolveAmbiguities } from './resolveAmbiguities';
 import { groupAdjacent, sumBy } from '../../collections';
 import { mergeScheme } from '../line/mergeScheme';
@@ -70,7 +70,7 @@ function listEntries(exercise: NamedItem): SetListEntry[] {
     return expandScheme(scheme).map((run) => ({
       label: name.label,
       ...run,
-      isPerSide,
+      isPerSide: scheme.isPerSide ?? isPerSide,
       restSec: (ownRest ?? setRest ?? finalRest)?.restSec,
       restBeforeNextSec: setRest && finalRest?.restSec,
       groupNumber,

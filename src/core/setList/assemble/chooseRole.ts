@@ -151,7 +151,8 @@ function introducesSets(next: Item | undefined): boolean {
 function hasChildren(item: NamedItem, next: Item | undefined): boolean {
   if (next === undefined || !introducesSets(next)) return false;
   const { line, details } = item;
-  if (line.text.endsWith(':')) return true;
+  if (line.text.endsWith(':') && (item.name.kind !== 'exercise' || !next.line.text.endsWith(':')))
+    return true;
   const isSelfContained =
     details.note !== undefined && hasAnySets(item) && !isStyledAsHeading(line);
   return isNestedUnder(next.line, line) && !isSelfContained;

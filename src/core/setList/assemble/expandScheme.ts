@@ -1,7 +1,7 @@
 import type { Scheme } from '../terms/scheme';
 import type { SetListEntry } from '../types';
 
-export type SetRun = Pick<
+type SetRun = Pick<
   SetListEntry,
   'setCount' | 'reps' | 'repsMax' | 'durationSec' | 'isAmrap' | 'load'
 >;

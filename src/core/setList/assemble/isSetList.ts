@@ -1,7 +1,8 @@
-import { hasCompleteSets, isExercise, isHeading, type Item, type NamedItem } from './item';
+import { hasCompleteSets, hasRest, isExercise, isHeading, type Item, type NamedItem } from './item';
 import type { Target } from '../terms/scheme';
 import { hasAnyClass } from '../tokens/token';
 import { tokenize } from '../tokens/tokenize';
+import type { WordClass } from '../vocabulary/vocabulary';
 
 /** More reps than this are a size or a count of something else. */
 const MAX_PLAUSIBLE_REPS = 300;
@@ -9,84 +10,121 @@ const MAX_PLAUSIBLE_REPS = 300;
 /** Tells a strength list from other text with numbers, and from an interval description. */
 export function isSetList(items: readonly Item[], text: string): boolean {
   const exercises = items.filter(isExercise);
+  if (exercises.some((item) => item.isVerbatim)) return true;
   const candidates = exercises.filter(isStrengthWork);
-  const completeExercises = candidates.filter((item) => hasCompleteSets(item) || item.isExplicit);
-  if (completeExercises.length === 0 && items.some((item) => item.kind === 'interval'))
-    return false;
+  if (candidates.length === 0 || isIntervalWorkout(items, candidates, text)) return false;
 
-  const knownCount = exercises.filter((item) => item.name.wordClass !== undefined).length;
-  const knownCandidates = candidates.filter(
-    ({ name }) => name.kind === 'exercise' || name.wordClass === 'muscle',
-  );
-  if (
-    knownCandidates.some((item) => completeExercises.includes(item)) &&
-    knownCount * 4 > exercises.length
-  )
+  const withSets = candidates.filter(hasSetStructure);
+  if (withSets.some((item) => item.name.isCertain === true || isBareLift(item))) return true;
+  const known = candidates.filter((item) => isKnown(item) && hasCleanTarget(item));
+  const knownShare = exercises.filter(({ name }) => name.wordClass).length / exercises.length;
+  if (known.some((item) => hasCompleteSets(item) && !hasNote(item)) && knownShare > 0.25)
     return true;
-  if (completeExercises.length > 0 || candidates.some((item) => item.sharedScheme?.setCount)) {
-    if (
-      items.some(
-        (item) =>
-          isHeading(item) &&
-          ['focusDay', 'muscle'].includes(item.name.kind) &&
-          item.name.wordClass !== undefined,
-      )
-    )
-      return true;
-    if (hasTrainingWord(text, candidates)) return true;
-  }
-  // Counts without sets, such as "20 squats", need mostly known names and no stray numbers.
-  const cleanCount = knownCandidates.filter((item) => item.details.warnings.length === 0).length;
-  const lineCount = text.split('\n').filter((line) => /\d/.test(line)).length;
-  return (
-    cleanCount > 0 &&
-    knownCount * 2 > exercises.length &&
-    (cleanCount > 1 || lineCount <= 1 || knownCandidates.some((item) => item.parts.length > 1))
-  );
+  // Counts without sets, such as "20 squats", need more evidence than one everyday word.
+  const isConfirmed =
+    known.some(({ name }) => name.isCertain) || known.filter((item) => !hasNote(item)).length > 1;
+  return (isConfirmed && knownShare >= 0.5) || hasTrainingContext(items, withSets, text);
 }
 
 /** Tells a list of exercise names without any sets from a list of other things. */
 export function isNameList(items: readonly Item[]): boolean {
-  const names = items.filter(
-    (item) => item.kind === 'named' && (item.role === 'unparsed' || item.role === 'exercise'),
+  const names = items.flatMap((item) =>
+    item.kind === 'named' && item.role === 'unparsed' ? item.name : [],
   );
   const knownNames = names.filter(
-    (item) =>
-      item.kind === 'named' &&
-      item.role === 'unparsed' &&
-      item.name.kind === 'exercise' &&
-      item.name.wordClass !== 'cardio',
+    ({ kind, wordClass }) => kind === 'exercise' && wordClass !== 'cardio',
   );
-  return knownNames.length * 2 >= names.length && !items.some((item) => item.kind === 'interval');
+  const lineCount = names.length + items.filter(isExercise).length;
+  const isConfirmed = knownNames.some((name) => name.isCertain) || knownNames.length > 1;
+  return (
+    isConfirmed &&
+    knownNames.length * 2 >= lineCount &&
+    !items.some(({ kind }) => kind === 'interval')
+  );
 }
 
-/** Timed work is strength work when it is a hold or is done in sets of a strength exercise. */
+function isIntervalWorkout(
+  items: readonly Item[],
+  exercises: readonly NamedItem[],
+  text: string,
+): boolean {
+  if (items.some(({ kind }) => kind === 'interval')) return !exercises.some(hasSetStructure);
+  // "10 rounds of 40 seconds burpees and 20 seconds rest"
+  const isOneLine = items.every(({ line }) => line === items[0]?.line);
+  const isTimedWork = exercises.every((item) => isTimed(item) && item.name.wordClass !== 'hold');
+  return isOneLine && isTimedWork && hasWord(text, ['round', 'repeat', 'times']);
+}
+
+/** Accepts unknown names under a heading such as "Legs", or beside a word for sets, reps or rest. */
+function hasTrainingContext(
+  items: readonly Item[],
+  exercises: readonly NamedItem[],
+  text: string,
+): boolean {
+  const cleanCount = exercises.filter(hasCleanTarget).length;
+  if (cleanCount * 2 <= exercises.length) return false;
+  const hasFocusHeading = items.some(
+    (item) => isHeading(item) && hasWord(item.title, ['split', 'muscle', 'session']),
+  );
+  return hasFocusHeading || exercises.some(hasRest) || hasWord(text, ['set', 'rep', 'effort']);
+}
+
+/** Timed work is strength work when it is a hold, or a known exercise done in sets. */
 function isStrengthWork(item: NamedItem): boolean {
   const { wordClass } = item.name;
-  const targets = listTargets(item);
-  if (item.isVerbatim) return true;
   if (wordClass === 'cardio') return false;
-  if (wordClass !== 'exercise' && targets.some(({ reps = 0 }) => reps > MAX_PLAUSIBLE_REPS))
-    return false;
-  const isTimed =
-    targets.length > 0 && targets.every((target) => target.durationSec ?? target.isDistance);
-  if (!isTimed || wordClass === 'hold') return true;
-  return wordClass !== undefined && (hasCompleteSets(item) || item.groupNumber !== undefined);
+  if (isTimed(item))
+    return wordClass === 'hold' || (wordClass !== undefined && hasSetStructure(item));
+  return (
+    wordClass === 'exercise' ||
+    listTargets(item).every(({ reps = 0 }) => reps <= MAX_PLAUSIBLE_REPS)
+  );
+}
+
+function isKnown({ name }: NamedItem): boolean {
+  return name.kind === 'exercise' || name.wordClass === 'muscle';
+}
+
+/** Detects an exercise word that is the whole name before its sets, as in "Bench 3x8". */
+function isBareLift(item: NamedItem): boolean {
+  const { wordClass, label } = item.name;
+  return (
+    wordClass === 'exercise' && !label.includes(' ') && !item.isNameLast && hasCompleteSets(item)
+  );
+}
+
+function isTimed(item: NamedItem): boolean {
+  const targets = listTargets(item);
+  return targets.length > 0 && targets.every((target) => target.durationSec ?? target.isDistance);
+}
+
+function hasSetStructure(item: NamedItem): boolean {
+  return (
+    hasCompleteSets(item) ||
+    item.sharedScheme?.setCount !== undefined ||
+    listTargets(item).length > 1
+  );
+}
+
+function hasCleanTarget(item: NamedItem): boolean {
+  const hasUnusedNumber = item.parts.some(({ details }) => details.warnings.length > 0);
+  return listTargets(item).length > 0 && !hasUnusedNumber;
+}
+
+/** Words after a scheme can mean that it measures something else, as in "2x4 studs". */
+function hasNote({ parts }: NamedItem): boolean {
+  return parts.some(
+    ({ details: { note } }) =>
+      note !== undefined && !hasWord(note, ['effort', 'remark', 'equipment', 'pause']),
+  );
 }
 
 function listTargets({ parts, sharedScheme }: NamedItem): Target[] {
-  const targets = parts.flatMap(({ details }) =>
-    details.schemes.flatMap((scheme) => scheme.targets ?? []),
-  );
+  const schemes = parts.flatMap(({ details }) => details.schemes);
+  const targets = schemes.flatMap((scheme) => scheme.targets ?? []);
   return targets.length > 0 ? targets : (sharedScheme?.targets ?? []);
 }
 
-/** "Sets" counts only beside a target, because "2 sets of keys" has none. */
-function hasTrainingWord(text: string, exercises: readonly NamedItem[]): boolean {
-  const tokens = tokenize(text);
-  if (!exercises.some((item) => listTargets(item).length > 0)) return false;
-  return (
-    tokens.some((token) => hasAnyClass(token, ['set', 'rep', 'superset', 'split'])) ||
-    exercises.some((item) => item.parts.some(({ details }) => details.rests.length > 0))
-  );
+function hasWord(text: string, wordClasses: readonly WordClass[]): boolean {
+  return tokenize(text).some((token) => hasAnyClass(token, wordClasses));
 }

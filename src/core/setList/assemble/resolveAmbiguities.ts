@@ -48,12 +48,12 @@ function resolveHold<S extends Scheme>(scheme: S): S {
   return { ...scheme, targets, assumption: { code: 'secondsAssumed', durationSec } };
 }
 
-/** Two numbers for more than two sets are a range: "3x8/10", or "3x15/12" with a warning. */
+/** Two numbers for more than two sets are the sides ("3x10/10") or a range ("3x8/10", "3x15/12"). */
 function resolveRange<S extends Scheme>(scheme: S): S {
   const { setCount = 0, targets = [] } = scheme;
   const [first = 0, second = 0] = targets.map(({ reps }) => reps);
-  if (setCount <= 2 || targets.length !== 2 || first === second || first === 0 || second === 0)
-    return scheme;
+  if (setCount <= 2 || targets.length !== 2 || first === 0 || second === 0) return scheme;
+  if (first === second) return { ...scheme, isPerSide: true };
   const range = { reps: Math.min(first, second), repsMax: Math.max(first, second) };
   const assumption = first > second ? { code: 'rangeAssumed', ...range } : scheme.assumption;
   return { ...scheme, targets: [range], assumption };

@@ -1,4 +1,4 @@
-import type { Name, NameKind } from './statement';
+import { isDayKind, type Name, type NameKind } from './statement';
 import {
   hasExerciseWord,
   hasWordOf,
@@ -7,6 +7,7 @@ import {
   joinTerms,
   type Term,
 } from '../terms/term';
+import { getNumberWordValue } from '../tokens/lexicon';
 import type { WordClass } from '../vocabulary/vocabulary';
 
 const MAX_NAME_WORD_COUNT = 10;
@@ -28,17 +29,28 @@ const HEADING_CLASSES: WordClass[] = [
 
 export function createName(terms: readonly Term[]): Name {
   const words = terms.filter((term) => term.kind === 'word');
-  // "Squat hold" is a hold, but "Hang clean" and "Plank jacks" are not.
-  const lastWord = words.findLast((term) => !term.isBracketed && !isWordOf(term, ['equipment']));
-  const wordClass = isWordOf(lastWord, ['hold'])
-    ? 'hold'
-    : NAME_CLASSES.find((nameClass) => words.some(({ token }) => token.classes.has(nameClass)));
-  const isMovingHold = wordClass === 'hold' && !isWordOf(lastWord, ['hold']);
+  const knownWords = words.filter((word) => isWordOf(word, NAME_CLASSES));
+  const isCertain = knownWords.some(
+    (word) =>
+      isWordOf(word, ['exercise', 'hold']) &&
+      (knownWords.length > 1 || !isWordOf(word, ['everyday'])),
+  );
   return {
     label: joinTerms(terms),
     kind: classifyName(terms),
-    wordClass: isMovingHold ? 'exercise' : wordClass,
+    wordClass: getWordClass(words),
+    isCertain,
   };
+}
+
+/** "Squat hold" and "Plancha lateral" are holds, but "Hang clean" and "Plank jacks" are not. */
+function getWordClass(words: readonly Term[]): Name['wordClass'] {
+  const lastWord = words.findLast((word) => !word.isBracketed && !isWordOf(word, ['equipment']));
+  if (isWordOf(lastWord, ['hold'])) return 'hold';
+  const wordClass = NAME_CLASSES.find((nameClass) =>
+    words.some(({ token }) => token.classes.has(nameClass)),
+  );
+  return wordClass === 'hold' ? 'exercise' : wordClass;
 }
 
 /** Classifies a name by its first clause, or by all of its words if that clause says little. */
@@ -53,7 +65,7 @@ export function classifyName(terms: readonly Term[]): NameKind {
   if (kind === 'sentence' || kind === 'numberedDay') return kind;
   if (headKind !== 'unknown' && headKind !== 'program') return headKind;
   const tailKind = classifyClause(terms.slice(headLength));
-  if (tailKind === 'focusDay' || tailKind === 'numberedDay') return tailKind;
+  if (isDayKind(tailKind) || (tailKind === 'section' && headKind === 'program')) return tailKind;
   return headKind === 'unknown' && tailKind === 'exercise' ? tailKind : headKind;
 }
 
@@ -68,8 +80,10 @@ export function isSentence(terms: readonly Term[]): boolean {
 function classifyClause(terms: readonly Term[]): NameKind {
   const words = terms.filter((term) => term.kind === 'word');
   const classes = new Set(words.flatMap(({ token }) => [...token.classes]));
-  if (isDayNumber(terms, 0) && !isSentence(terms)) return 'numberedDay';
+
   if (classes.has('app') || isSentence(terms)) return 'sentence';
+  // "Monday warm-up" is a part of that day.
+  if (classes.has('weekday') && classes.has('section') && classes.has('setType')) return 'section';
   if (terms.some((_, index) => isDayNumber(terms, index))) return 'numberedDay';
 
   const isExercise = classes.has('exercise') || classes.has('hold') || classes.has('cardio');
@@ -109,10 +123,11 @@ function isDayNumber(terms: readonly Term[], index: number): boolean {
     );
   }
   if (next === undefined || !isWordOf(term, ['day', 'session'])) return false;
+  if (next.kind === 'scheme' || terms[index + 2]?.token.key === "'") return false;
+  const { key } = next.token;
   return (
     next.kind === 'number' ||
-    (next.kind !== 'scheme' &&
-      /^ ?(?:[a-f#]|i{1,3}|one|two|three)$/i.test(next.text) &&
-      terms[index + 2]?.token.key !== "'")
+    /^(?:[a-f#]|i{1,3})$/.test(key) ||
+    getNumberWordValue(key) !== undefined
   );
 }

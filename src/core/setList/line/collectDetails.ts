@@ -3,6 +3,7 @@ import { resolveTerm, type TermContext } from './resolveTerm';
 import { createDetails, type Details } from './statement';
 import { hasSets, isLoneDuration, type Scheme } from '../terms/scheme';
 import {
+  givesSets,
   hasWordOf,
   isSeparator,
   isSymbol,
@@ -42,7 +43,7 @@ export function collectDetails(terms: readonly Term[]): Details {
   );
   let index = 0;
   for (const clause of clauses) {
-    const isComment = details.schemes.some(hasSets) && hasWordOf(clause, ['condition']);
+    const isComment = details.schemes.at(-1)?.targets !== undefined && isCommentClause(clause);
     const startIndex = index;
     index += clause.length;
     const unusedTerms = clause.filter(
@@ -64,6 +65,15 @@ export function collectDetails(terms: readonly Term[]): Details {
   if (comments.length > 0) details.note = comments.join(', ');
   spreadLeadingLoad(details.schemes, terms);
   return details;
+}
+
+/** Detects advice such as "+2.5 kg each session", and a restatement such as "(10 per leg)". */
+function isCommentClause(clause: readonly Term[]): boolean {
+  const isRestatement =
+    isSymbol(clause[0], '(') &&
+    clause.some(givesSets) &&
+    clause.some(({ kind }) => kind === 'perSide');
+  return isRestatement || hasWordOf(clause, ['condition', 'session', 'program']);
 }
 
 function getContext(details: Details, terms: readonly Term[], index: number): TermContext {
@@ -89,10 +99,7 @@ function applyTerm(details: Details, term: Term, context: TermContext): boolean 
     return true;
   }
   if (term.kind === 'perSide') {
-    const { previous } = context;
-    const isAfterLoad =
-      previous?.kind === 'scheme' && /(?:kg|lb|pound|kilo)s?$/i.test(previous.text);
-    if (term.isImplicit && isAfterLoad) return false;
+    if (term.isImplicit && !isAfterTarget(context)) return false;
     details.isPerSide = true;
     return true;
   }
@@ -106,6 +113,13 @@ function applyTerm(details: Details, term: Term, context: TermContext): boolean 
   return scheme !== null;
 }
 
+/** A bare "each" means each side in "2x6 each", but not in "20 kg each" or "3 sets, 6 reps each". */
+function isAfterTarget({ previous, current }: TermContext): boolean {
+  if (previous?.kind !== 'scheme') return true;
+  const endsWithLoad = previous.scheme.loads !== undefined && !/\d$/.test(previous.text);
+  return !endsWithLoad && previous.scheme.setCount === current.setCount;
+}
+
 /** Reads the last term of "4x8 90s" as a rest. */
 function getImplicitRestSec(
   term: Term,
@@ -114,7 +128,11 @@ function getImplicitRestSec(
   if (term.kind !== 'scheme' || !isLoneDuration(term.scheme)) return undefined;
   const durationSec = term.scheme.targets?.[0]?.durationSec ?? 0;
   const isAfterSets = current.setCount !== undefined && current.targets !== undefined;
-  const isAlone = previous?.kind !== 'word' && next?.kind !== 'word' && next?.kind !== 'perSide';
+  const isAlone =
+    previous?.kind !== 'word' &&
+    !isSymbol(previous, '@') &&
+    next?.kind !== 'word' &&
+    next?.kind !== 'perSide';
   return isAfterSets && isAlone && durationSec >= MIN_IMPLICIT_REST_SEC ? durationSec : undefined;
 }
 

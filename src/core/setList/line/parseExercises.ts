@@ -1,11 +1,12 @@
 import { classifyName, createName, isSentence } from './classifyName';
 import { collectDetails } from './collectDetails';
 import { isDumbbellPair } from './resolveTerm';
-import { givesSets, splitExercises, splitMembers } from './splitExercises';
+import { splitExercises, splitMembers } from './splitExercises';
 import { cleanName, isNameWord, splitName, type NameSplit } from './splitName';
-import type { Details, NamedStatement, StatementValue } from './statement';
+import { isDayKind, type Details, type NamedStatement, type StatementValue } from './statement';
 import { hasSets, isComplete } from '../terms/scheme';
 import {
+  givesSets,
   hasExerciseWord,
   hasWordOf,
   isSeparator,
@@ -56,11 +57,14 @@ function parseExercise(
   const members = hasOwnSets
     ? splitMembers(nameTerms, isSuperset || hasWordOf(terms, ['superset']))
     : [nameTerms];
+  const isBareNumber =
+    hasOwnSets && otherTerms.every(({ kind }) => ['number', 'symbol', 'word'].includes(kind));
   const link = getLink(terms, nameTerms);
   return members.map((memberTerms, index): NamedStatement => {
     const name = createName(memberTerms);
-    if (!hasOwnSets && name.kind !== 'exercise') name.kind = classifyName(terms);
-    else if (!details.schemes.some(isComplete) && isAdvice(terms)) name.kind = 'sentence';
+    if ((!hasOwnSets || isBareNumber) && name.kind !== 'exercise') name.kind = classifyName(terms);
+    else if (!details.schemes.some(isComplete) && !isDayKind(name.kind) && isAdvice(terms))
+      name.kind = 'sentence';
     const ownLink = members.length > 1 && link !== 'previous' ? undefined : link;
     return {
       kind: 'named',
@@ -68,11 +72,7 @@ function parseExercise(
       title: formatTitle(terms),
       details: members.length > 1 ? getMemberDetails(details, index, members.length) : details,
       isNameLast,
-      isBareNumber:
-        hasOwnSets &&
-        otherTerms.every(
-          (term) => term.kind === 'number' || term.kind === 'symbol' || term.kind === 'word',
-        ),
+      isBareNumber,
       link: index > 0 ? 'previous' : ownLink,
     };
   });
@@ -83,7 +83,13 @@ function isAdvice(terms: readonly Term[]): boolean {
   const valueIndex = Math.max(0, terms.findIndex(givesSets));
   const endIndex = terms.findIndex((_, index) => index > valueIndex && isSeparator(terms, index));
   const clause = endIndex < 0 ? terms : terms.slice(0, endIndex);
-  if (clause.some((_, index) => isSeparator(clause, index))) return false;
+  const separatorIndex = clause.findIndex((_, index) => isSeparator(clause, index));
+  if (separatorIndex >= 0)
+    return (
+      !hasExerciseWord(clause.slice(0, separatorIndex)) &&
+      clause.some(givesSets) &&
+      isSentence(clause)
+    );
   return (
     isSentence(clause) || isWordOf(clause[0], ['prose', 'condition']) || isSymbol(terms.at(-1), '?')
   );

@@ -3,12 +3,19 @@ import { parseDirective } from './parseDirective';
 import { formatTitle, parseExercises } from './parseExercises';
 import { removeDate } from './removeDate';
 import { splitTag } from './splitTag';
-import { createHeading, type NamedStatement, type StatementValue } from './statement';
+import {
+  createDetails,
+  createHeading,
+  isDayKind,
+  type NamedStatement,
+  type StatementValue,
+} from './statement';
 import { readTerms } from '../terms/readTerms';
 import { hasSets, isComplete, isLoneDuration } from '../terms/scheme';
 import {
   hasExerciseWord,
   hasWordOf,
+  isFullScheme,
   isSeparator,
   isSymbol,
   isWordOf,
@@ -73,7 +80,19 @@ function parseUnprefixed(terms: readonly Term[]): StatementValue[] {
   const members = startsGroup ? parseExercises(terms.slice(1), terms[0]?.kind === 'word') : [];
   return members.length > 1
     ? [...parseUnprefixed(terms.slice(0, 1)), ...members]
-    : parseExercises(terms);
+    : splitOffSharedRest(parseExercises(terms));
+}
+
+/** Treats the rest of "squat 3x5, bench 3x5, rest 2 min" as if it had its own line. */
+function splitOffSharedRest(statements: StatementValue[]): StatementValue[] {
+  const withRest = statements.filter(
+    (statement) => statement.kind === 'named' && statement.details.rests.length > 0,
+  );
+  const last = statements.at(-1);
+  if (statements.length < 2 || last?.kind !== 'named' || last.link || withRest[0] !== last)
+    return statements;
+  const details = createDetails({ rests: last.details.rests.splice(0) });
+  return [...statements, { kind: 'rest', details, isGlobal: false }];
 }
 
 /** Parses a line whose first clause introduces the rest, such as "Day 1: Squat 3x5". */
@@ -87,8 +106,12 @@ function parsePrefixed(terms: readonly Term[], separators: string): StatementVal
   const headKind = classifyName(head);
   if (headKind === 'exercise' || !head.some((term) => term.kind !== 'filler')) return null;
 
-  const isField = headKind === 'advice' || isMetadata(head);
-  if (isField && !(hasSetsOnly(tail) && headKind !== 'advice')) {
+  // "Title: Push day"
+  if (head.length === 1 && isWordOf(head[0], ['name']))
+    return parseUnprefixed(tail.filter((term) => !isSymbol(term, '"')));
+  // "Target: 3x8" gives sets although "Target: chest" does not.
+  const isField = headKind === 'advice' || (isMetadata(head) && !isFullScheme(tail[0]));
+  if (isField) {
     const directive = parseDirective(tail);
     if (directive?.kind === 'rest') return [directive];
     return [headKind === 'advice' ? { kind: 'note', text: joinTerms(tail) } : { kind: 'prose' }];
@@ -107,8 +130,7 @@ function parsePrefixed(terms: readonly Term[], separators: string): StatementVal
   // In "Warm-up: 5 min bike" and "Biceps: 3x12 strict" the prefix is the name.
   const [first] = exercises;
   const isKnown = first?.name.kind === 'exercise';
-  const isDay = headKind === 'numberedDay' || headKind === 'focusDay';
-  if (exercises.length === 1 && !isDay && first?.isNameLast) {
+  if (exercises.length === 1 && !isDayKind(headKind) && first?.isNameLast) {
     if (!isKnown || headKind === 'unknown' || first.details.schemes.every(isLoneDuration))
       return null;
   }
@@ -143,12 +165,5 @@ function isMetadata(head: readonly Term[]): boolean {
     !isHeading &&
     (hasWordOf(words, ['metadata', 'total']) ||
       (words.length > 1 && hasWordOf(words, ['duration']) && !hasWordOf(words, ['rep', 'set'])))
-  );
-}
-
-/** "Target: 3x8" gives sets although "Target: chest" does not. */
-function hasSetsOnly(tail: readonly Term[]): boolean {
-  return (
-    tail[0]?.kind === 'scheme' && isComplete(tail[0].scheme) && tail[0].scheme.targets !== undefined
   );
 }

@@ -1,5 +1,5 @@
-import { MAX_UNITLESS_SET_COUNT } from '../terms/interpretProduct';
-import type { Factor } from '../terms/readFactors';
+import { WORKOUT_LIMITS } from '../../workout/limits';
+import { MAX_UNITLESS_SET_COUNT, type Factor } from '../terms/readFactors';
 import {
   convertToLoads,
   convertToTargets,
@@ -61,13 +61,14 @@ export function isDumbbellPair(scheme: Scheme, term: Term): boolean {
 function resolveNumber(factor: Factor, context: TermContext): Scheme | null {
   const { current, previous, next, nextValue } = context;
   const { value } = factor[0];
+  if (value > WORKOUT_LIMITS.reps) return null;
   if (current.targets === undefined) {
     if (current.setCount !== undefined || !givesTarget(nextValue)) {
       return Number.isInteger(value)
         ? { targets: convertToTargets(factor) }
         : { loads: convertToLoads(factor) };
     }
-    if (isBareSetCount(factor, nextValue)) return { setCount: value };
+    if (next?.kind !== 'word' && isBareSetCount(factor, nextValue)) return { setCount: value };
     const isFirstOfList = nextValue?.kind === 'number' && value <= nextValue.factor[0].value * 2;
     return isFirstOfList
       ? { targets: convertToTargets(factor) }
@@ -76,7 +77,10 @@ function resolveNumber(factor: Factor, context: TermContext): Scheme | null {
   const isInComment = previous?.kind === 'word' && !isWordOf(previous, ['with', 'and', 'leadIn']);
   if (isInComment || (next?.kind === 'word' && value <= MAX_UNITLESS_SET_COUNT)) return null;
   if (current.setCount === undefined && value <= (current.targets.at(-1)?.reps ?? 0) * 2) {
-    return { targets: convertToTargets(factor), loads: current.loads };
+    return {
+      targets: convertToTargets(factor),
+      loads: next?.kind === 'scheme' ? undefined : current.loads,
+    };
   }
   const isLoggedReps = factor.length > 1 && value <= MAX_UNITLESS_SET_COUNT;
   const isLoad =

@@ -1,9 +1,10 @@
 import { isSentence } from './classifyName';
 import { isNameWord } from './splitName';
-import { hasSets, isComplete } from '../terms/scheme';
 import {
+  givesSets,
   hasExerciseWord,
   hasWordOf,
+  isFullScheme,
   isSeparator,
   isSymbol,
   isWordOf,
@@ -47,11 +48,6 @@ export function splitMembers(nameTerms: readonly Term[], isSuperset: boolean): T
   return areExercises ? members : [[...nameTerms]];
 }
 
-export function givesSets(term: Term): boolean {
-  if (term.kind === 'scheme') return hasSets(term.scheme);
-  return term.kind === 'number' || term.kind === 'multiplier';
-}
-
 function isJoint(terms: readonly Term[], index: number): boolean {
   const term = terms[index];
   if (term === undefined || term.isBracketed) return false;
@@ -61,10 +57,6 @@ function isJoint(terms: readonly Term[], index: number): boolean {
   const continuesJoint =
     previous?.kind === 'symbol' ? !isSymbol(previous, ')') : isWordOf(previous, ['and', 'leadIn']);
   return !continuesJoint && isWordOf(term, ['superset', 'and', 'leadIn']);
-}
-
-function isFullScheme(term: Term | undefined): boolean {
-  return term?.kind === 'scheme' && isComplete(term.scheme) && term.scheme.targets !== undefined;
 }
 
 /** Splits "squat 3x5 bench 3x5" after each scheme, and "3x5 squat 3x5 bench" before each. */

@@ -2,8 +2,10 @@ import { isSentence } from './classifyName';
 import { isDumbbellPair } from './resolveTerm';
 import { hasSets, isComplete, isLoneDuration } from '../terms/scheme';
 import {
+  givesSets,
   hasExerciseWord,
   hasWordOf,
+  isFullScheme,
   isSeparator,
   isSymbol,
   isWordOf,
@@ -70,15 +72,28 @@ export interface NameSplit {
 export function splitName(terms: readonly Term[]): NameSplit {
   const mainIndex = findMainIndex(terms);
   const before = terms.slice(0, findNameEnd(terms, mainIndex));
-  const isNameLast = mainIndex < terms.length && !before.some(isNameWord);
-  const nameTerms = cleanName(isNameLast ? findTrailingName(terms, mainIndex) : before);
+  const isNameLast = mainIndex < terms.length && !before.some(isNameWord) && !isNumericName(before);
+  const nameTerms = cleanName(isNameLast ? findTrailingName(terms, before.length) : before);
   const nameSet = new Set(nameTerms);
-  return { nameTerms, otherTerms: terms.filter((term) => !nameSet.has(term)), isNameLast };
+  const leftovers = before.filter((term) => !nameSet.has(term));
+  // A number in brackets before the sets, as in 'Step-up (20" box) 3x10', must not start them.
+  const isAside = leftovers.some((term) => term.isBracketed && givesSets(term));
+  const fields = terms.slice(before.length).filter((term) => !nameSet.has(term));
+  return {
+    nameTerms,
+    otherTerms: isAside ? [...fields, ...leftovers] : [...leftovers, ...fields],
+    isNameLast,
+  };
 }
 
 export function isNameWord(term: Term): boolean {
   if (term.kind !== 'word' || term.isBracketed) return false;
   return !isWordOf(term, SCHEME_CLASSES) || isWordOf(term, ['exercise', 'section']);
+}
+
+/** Detects the name of "21s: 2x21". */
+function isNumericName([first, second]: readonly Term[]): boolean {
+  return first?.kind === 'scheme' && isLoneDuration(first.scheme) && second?.kind !== 'word';
 }
 
 /** Returns the index of the term that most surely gives the sets, or the length of `terms`. */
@@ -109,23 +124,30 @@ function rankTerm(term: Term, previous: Term | undefined, next: Term | undefined
 /** Returns where a name before the main term ends: at the first value that is not part of it. */
 function findNameEnd(terms: readonly Term[], mainIndex: number): number {
   const main = terms[mainIndex];
-  const hasMainTarget = main?.kind === 'scheme' && main.scheme.targets !== undefined;
-  const endIndex = terms.findIndex((term, index) => {
-    if (index >= mainIndex) return true;
-    if (term.kind === 'word' || term.kind === 'symbol' || term.isBracketed) return false;
-    const next = terms[index + 1];
-    const precedesName = next !== undefined && isNameWord(next);
-    if (term.kind !== 'scheme')
-      return !precedesName || (index === 0 && !hasMainTarget && term.kind === 'number');
-    if (!hasSets(term.scheme) || term.token.kind === 'word') return !precedesName;
-    // "21s" and "3s pause squat" are names when the sets have a target of their own.
-    return !(hasMainTarget && isLoneDuration(term.scheme) && isComplete(main.scheme));
-  });
-  return endIndex < 0 ? terms.length : endIndex;
+  const limit = main?.isBracketed
+    ? terms.findLastIndex((term, index) => index < mainIndex && isSymbol(term, '('))
+    : mainIndex;
+  const valueIndex = terms.findIndex(
+    (_, index) => index < limit && !isPartOfName(terms, index, isFullScheme(main)),
+  );
+  return valueIndex < 0 ? limit : valueIndex;
 }
 
-function findTrailingName(terms: readonly Term[], mainIndex: number): Term[] {
-  const firstValueIndex = Math.min(mainIndex, findNameEnd(terms, mainIndex));
+/** Before sets with a target of their own, "21s", "90/90 stretch" and "1.5 rep squat" are names. */
+function isPartOfName(terms: readonly Term[], index: number, precedesTarget: boolean): boolean {
+  const term = terms[index];
+  const next = terms[index + 1];
+  if (term === undefined || term.kind === 'word' || term.kind === 'symbol' || term.isBracketed)
+    return true;
+  if (term.kind === 'filler') return next?.kind !== 'scheme' && next?.kind !== 'number';
+  const precedesName = next !== undefined && isNameWord(next);
+  if (term.kind === 'number') return precedesName && (index > 0 || precedesTarget);
+  if (term.kind !== 'scheme' || !hasSets(term.scheme) || term.token.kind === 'word')
+    return precedesName;
+  return precedesTarget && (precedesName || isLoneDuration(term.scheme));
+}
+
+function findTrailingName(terms: readonly Term[], firstValueIndex: number): Term[] {
   let startIndex = terms.findIndex((term, index) => index > firstValueIndex && isNameWord(term));
   if (startIndex < 0) return [];
   const endIndex = terms.findIndex(
@@ -208,7 +230,9 @@ function cutComment(terms: readonly Term[]): Term[] {
   const endIndex = clauses.findIndex((clause, index) => {
     if (index <= startIndex) return false;
     if (isSymbol(clause[0], '+/') && clause.some(isNameWord)) return false;
-    if (!isSymbol(clause[0], ',-.') && hasExerciseWord(clauses[startIndex] ?? [])) return true;
+    const isField =
+      !isSymbol(clause[0], ',-.') && !(isSymbol(clause[0], ':') && hasWordOf(clause, ['exercise']));
+    if (isField && hasExerciseWord(clauses[startIndex] ?? [])) return true;
     return (
       !hasWordOf(clause, VARIATION_CLASSES) ||
       hasWordOf(clause, COMMENT_CLASSES) ||

@@ -37,6 +37,8 @@ export interface Name {
   kind: NameKind;
   /** The class of the most telling word. */
   wordClass?: 'hold' | 'exercise' | 'cardio' | 'equipment' | 'muscle';
+  /** True when the words can only mean an exercise: "Squat" or "Cable row", unlike "Row". */
+  isCertain?: boolean;
 }
 
 /** A name with or without sets: an exercise, a heading, or a line of a missing exercise. */
@@ -85,4 +87,8 @@ export function createDetails(fields: Partial<Details> = {}): Details {
 
 export function createHeading(title: string, kind: NameKind): NamedStatement {
   return { kind: 'named', name: { label: title, kind }, title, details: createDetails() };
+}
+
+export function isDayKind(kind: NameKind): boolean {
+  return kind === 'numberedDay' || kind === 'focusDay';
 }

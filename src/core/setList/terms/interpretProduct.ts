@@ -1,13 +1,8 @@
-import type { Factor } from './readFactors';
+import { MAX_UNITLESS_SET_COUNT, MAX_USUAL_SET_COUNT, type Factor } from './readFactors';
 import { isLoadUnit, type Unit } from './readQuantity';
 import { convertToLoads, convertToTargets, type Scheme } from './scheme';
 
 type Role = 'sets' | 'target' | 'load';
-
-/** A first factor up to this value is a set count. */
-export const MAX_USUAL_SET_COUNT = 12;
-/** A first factor over this value is a load. */
-export const MAX_UNITLESS_SET_COUNT = 20;
 
 /** Gives each factor of a product its role. Returns null when the product describes no sets. */
 export function interpretProduct(factors: readonly Factor[]): Scheme | null {

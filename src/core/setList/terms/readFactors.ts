@@ -5,6 +5,11 @@ import { hasAnyClass, hasClass, type Token } from '../tokens/token';
 /** One operand of a product: a quantity, or a list with one quantity per set. */
 export type Factor = NonEmptyArray<Quantity>;
 
+/** A unitless first factor up to this value is a set count. */
+export const MAX_USUAL_SET_COUNT = 12;
+/** A unitless first factor over this value is a load. */
+export const MAX_UNITLESS_SET_COUNT = 20;
+
 const LIST_SEPARATORS = [',', '/', '-', '+', ';', '→'];
 
 export function getNextIndex(factor: Factor): number {
@@ -13,42 +18,27 @@ export function getNextIndex(factor: Factor): number {
 
 /** Reads a product such as "3 x 10 x 60 kg" or "3 sets of 12/10/8". */
 export function readFactors(tokens: readonly Token[], index: number): NonEmptyArray<Factor> | null {
-  const firstFactor = readFactor(tokens, index, true);
-  if (firstFactor === null) return null;
-  const factors: NonEmptyArray<Factor> = [firstFactor];
-  for (;;) {
-    const previous = getLast(factors);
-    const signIndex = getNextIndex(previous);
-    const sign = tokens[signIndex];
-    const isWorded =
-      hasClass(sign, 'of') && previous[0].unit !== 'rounds' && previous[0].unit !== '%';
-    const factor = sign?.key === 'x' || isWorded ? readFactor(tokens, signIndex + 1, false) : null;
-    if (factor === null) return factors;
-    factors.push(isFollowedByField(tokens, previous[0], factor) ? [factor[0]] : factor);
-  }
-}
-
-/** In "3x8, 135" the two numbers cannot be the reps of three sets. */
-function isFollowedByField(tokens: readonly Token[], count: Quantity, factor: Factor): boolean {
-  const isSetCount = !isLoadUnit(count.unit) && count.value <= 12;
-  if (!isSetCount || factor.length !== 2) return false;
-  const separator = tokens[factor[0].nextIndex];
-  const isLoose = separator?.key === ',' || separator?.isAttached === false;
-  return isLoose && (count.value !== 2 || getLast(factor).value > factor[0].value * 2);
+  let factor = readFactor(tokens, index);
+  if (factor === null) return null;
+  const factors: NonEmptyArray<Factor> = [factor];
+  while ((factor = readNextFactor(tokens, factor)) !== null) factors.push(factor);
+  return factors;
 }
 
 /** Reads a quantity and the list that it starts. A unit on the last item applies to all. */
-export function readFactor(
-  tokens: readonly Token[],
-  index: number,
-  isFirst: boolean,
-): Factor | null {
+export function readFactor(tokens: readonly Token[], index: number): Factor | null {
   const first = readQuantity(tokens, index);
   if (first === null) return null;
+  const isAfterSign = tokens[index - 1]?.key === 'x';
   const items: Factor = [first];
   while (LIST_SEPARATORS.includes(tokens[getNextIndex(items)]?.key ?? '')) {
     const item = readQuantity(tokens, getNextIndex(items) + 1);
-    if (item === null || !isListItem(tokens, items, item, isFirst)) break;
+    if (item === null || startsOtherTerm(tokens, index, items, item)) break;
+    if (
+      !hasListUnit(tokens, items, item) ||
+      (isAfterSign && isLoadUnit(item.unit) && first.unit === 'none')
+    )
+      break;
     items.push(item);
     if (first.unit === 'none' && item.unit !== 'none' && item.unit !== 'amrap') {
       for (const listItem of items) listItem.unit = item.unit;
@@ -58,43 +48,82 @@ export function readFactor(
   return items;
 }
 
-function isListItem(
-  tokens: readonly Token[],
-  items: Factor,
-  item: Quantity,
-  isFirst: boolean,
-): boolean {
-  const previous = getLast(items);
-  const separator = tokens[previous.nextIndex];
-  const isTight =
-    separator?.isAttached === true && tokens[previous.nextIndex + 1]?.isAttached === true;
-  const next = tokens[item.nextIndex];
-
-  const startsProduct =
-    next?.key === 'x' ? !(isFirst && isTight) : next?.key === '@' && next.isAttached && !isTight;
-  if (startsProduct || (!isTight && startsPhrase(tokens, item))) return false;
-  if (!isTight && (separator?.key === '+' || item.sign !== undefined)) return false;
-  if (item.unit === 'amrap') return previous.unit === 'none' && (isTight || items.length > 1);
-  if (item.unit === items[0].unit) return item.unit !== 'sets' && item.unit !== 'rounds';
-  if (previous.unit !== 'none' || item.value > previous.value * 2) return false;
-  if (isLoadUnit(item.unit)) {
-    return (
-      isFirst &&
-      (separator?.key === ','
-        ? item.value >= previous.value && items.length > 1 && items[0].value > 20
-        : isTight)
-    );
-  }
-  return (item.unit === 'reps' || item.unit === 'seconds') && (isTight || items.length > 1);
+function readNextFactor(tokens: readonly Token[], previous: Factor): Factor | null {
+  const signIndex = getNextIndex(previous);
+  const { unit } = previous[0];
+  const isWordedSign =
+    hasClass(tokens[signIndex], 'of') &&
+    unit !== 'rounds' &&
+    unit !== '%' &&
+    !hasClass(tokens[signIndex + 1], 'bodyweight');
+  if (tokens[signIndex]?.key !== 'x' && !isWordedSign) return null;
+  if (tokens[signIndex + 1]?.key === '(') return readBracketedFactor(tokens, signIndex + 1);
+  const factor = readFactor(
+    tokens,
+    tokens[signIndex + 1]?.key === '~' ? signIndex + 2 : signIndex + 1,
+  );
+  return factor && endsWithField(tokens, previous[0], factor) ? [factor[0]] : factor;
 }
 
-/** Detects a number that belongs to the words after it: "90s rest", "2 RIR", "12 push-ups". */
-function startsPhrase(tokens: readonly Token[], item: Quantity): boolean {
-  const wordIndex = hasClass(tokens[item.nextIndex], 'of') ? item.nextIndex + 1 : item.nextIndex;
+/** Reads the list of "4 x (12, 10, 8, 6)". */
+function readBracketedFactor(tokens: readonly Token[], bracketIndex: number): Factor | null {
+  const factor = readFactor(tokens, bracketIndex + 1);
+  if (factor === null || tokens[getNextIndex(factor)]?.key !== ')') return null;
+  getLast(factor).nextIndex++;
+  return factor;
+}
+
+/** In "3x8, 135" the two numbers cannot be the reps of three sets. */
+function endsWithField(tokens: readonly Token[], count: Quantity, factor: Factor): boolean {
+  const [first, second] = factor;
+  const isSetCount = !isLoadUnit(count.unit) && count.value <= MAX_USUAL_SET_COUNT;
+  if (!isSetCount || second === undefined || factor.length > 2) return false;
+  const isLoose = tokens[first.nextIndex]?.key === ',' || !isTight(tokens, first.nextIndex);
+  return isLoose && (count.value !== 2 || second.value > first.value * 2);
+}
+
+/** Detects an item that belongs to what follows it: "70x8", "3@110", "90s rest", "12 push-ups". */
+function startsOtherTerm(
+  tokens: readonly Token[],
+  startIndex: number,
+  items: Factor,
+  item: Quantity,
+): boolean {
+  const sign = tokens[startIndex - 1]?.key;
+  const next = tokens[item.nextIndex];
+  if (next?.key === sign && (sign === 'x' || sign === '@')) return true;
+  if (isTight(tokens, getNextIndex(items))) return false;
+  if (next?.key === 'x' || tokens[getNextIndex(items)]?.key === '+') return true;
+
+  const wordIndex = hasClass(next, 'of') ? item.nextIndex + 1 : item.nextIndex;
   const word = tokens[wordIndex];
   if (hasAnyClass(word, ['exercise', 'hold', 'cardio', 'between'])) return true;
-  const hasOwnNumber = tokens
-    .slice(wordIndex + 1, wordIndex + 3)
-    .some(({ kind }) => kind === 'number');
-  return hasAnyClass(word, ['rest', 'pause', 'effort']) && !hasOwnNumber;
+  if (!hasAnyClass(word, ['rest', 'pause', 'effort'])) return false;
+  return tokens.slice(wordIndex + 1, wordIndex + 3).every(({ kind }) => kind !== 'number');
+}
+
+/** Returns true when the unit and size of `item` fit the items before it. */
+function hasListUnit(tokens: readonly Token[], items: Factor, item: Quantity): boolean {
+  const first = items[0];
+  const previous = getLast(items);
+  const isEvident = items.length > 1 || isTight(tokens, previous.nextIndex);
+  if (item.unit === 'amrap') return previous.unit === 'none' && isEvident;
+  if (item.unit === 'sets' || item.unit === 'rounds' || item.sign !== first.sign) return false;
+  if (item.unit === first.unit) {
+    // "185 - 5/5/4" starts with a load.
+    const isAfterLoad =
+      item.unit === 'none' &&
+      first.value > MAX_UNITLESS_SET_COUNT * 2 &&
+      item.value * 4 < first.value;
+    return items.length > 1 || !isAfterLoad;
+  }
+  if (previous.unit !== 'none' || !isEvident || item.value > previous.value * 2) return false;
+  if (!isLoadUnit(item.unit)) return item.unit === 'reps' || item.unit === 'seconds';
+  // "12, 10, 8, 14 kg" lists reps before a load.
+  return tokens[previous.nextIndex]?.key !== ',' || first.value > MAX_UNITLESS_SET_COUNT;
+}
+
+/** Returns true when the symbol at `index` has no space on either side. */
+function isTight(tokens: readonly Token[], index: number): boolean {
+  return tokens[index]?.isAttached === true && tokens[index + 1]?.isAttached === true;
 }

@@ -15,7 +15,7 @@ const MAX_UNITLESS_MINUTES = 5;
 const MIN_PAUSE_SEC = 10;
 /** The most tokens between a rest word and its time, as in "rest for about 90 s". */
 const MAX_GAP_LENGTH = 4;
-const GAP_SYMBOLS = [':', '=', '~', '-', '(', '.', '<', '→'];
+const GAP_SYMBOLS = [':', '=', '|', '~', '-', '(', '.', '<', '→'];
 
 /** Reads "rest 90s", "2 min rest between sets", "60s between rounds", "r75" or "no rest". */
 export function readRest(tokens: readonly Token[], index: number): Match<Rest> | null {

@@ -5,7 +5,7 @@ import { isLoadUnit, type Unit } from './readQuantity';
 import { convertToLoads, convertToTargets } from './scheme';
 import type { TermValue } from './term';
 import { getLast, type NonEmptyArray } from '../../collections';
-import { hasClass, isAttachedKey, type Match, type Token } from '../tokens/token';
+import { hasAnyClass, hasClass, isAttachedKey, type Match, type Token } from '../tokens/token';
 import type { WordClass } from '../vocabulary/vocabulary';
 
 /** A unitless number after "@" is an RPE up to this value, and a load above it. */
@@ -51,9 +51,7 @@ export function readMultiplier(tokens: readonly Token[], index: number): Match<T
 /** Reads "@ 135" as a load and "@ 8" as an RPE. */
 export function readAtSign(tokens: readonly Token[], index: number): Match<TermValue> | null {
   if (tokens[index]?.key !== '@') return null;
-  const valueIndex = getValueIndex(tokens, index);
-  const isSlashList = isAttachedKey(tokens[valueIndex + 1], '/');
-  const factor = readFactor(tokens, valueIndex, isSlashList);
+  const factor = readFactor(tokens, getValueIndex(tokens, index));
   if (factor === null) return null;
   const { unit, value } = factor[0];
   const nextIndex = getNextIndex(factor);
@@ -66,7 +64,9 @@ export function readAtSign(tokens: readonly Token[], index: number): Match<TermV
 export function readField(tokens: readonly Token[], index: number): Match<TermValue> | null {
   const unit = UNIT_BY_FIELD.find((pair) => hasClass(tokens[index], pair[0]))?.[1];
   const factors = unit && readFactors(tokens, getValueIndex(tokens, index));
-  if (!factors) return null;
+  // The number after "top set" counts reps.
+  if (!factors || (unit === 'sets' && hasAnyClass(tokens[index - 1], ['setType', 'last'])))
+    return null;
   const factor = factors[0];
   let nextIndex = getNextIndex(getLast(factors));
   // In "Sets: 4 Reps: 8" the word after the value names the next field.

@@ -21,6 +21,7 @@ export interface Scheme {
   targets?: Target[];
   /** Display texts. An empty text is bodyweight. */
   loads?: string[];
+  isPerSide?: boolean;
   assumption?: Assumption;
 }
 

@@ -1,6 +1,6 @@
 import type { Factor } from './readFactors';
 import type { Rest } from './readRest';
-import type { Scheme } from './scheme';
+import { hasSets, isComplete, type Scheme } from './scheme';
 import { hasAnyClass, type Token } from '../tokens/token';
 import type { WordClass } from '../vocabulary/vocabulary';
 
@@ -50,6 +50,17 @@ export function hasWordOf(terms: readonly Term[], wordClasses: readonly WordClas
 
 export function hasExerciseWord(terms: readonly Term[]): boolean {
   return hasWordOf(terms, EXERCISE_CLASSES);
+}
+
+/** Returns true for a term that can give a set count or a target. */
+export function givesSets(term: Term): boolean {
+  if (term.kind === 'scheme') return hasSets(term.scheme);
+  return term.kind === 'number' || term.kind === 'multiplier';
+}
+
+/** Returns true for a target with a set count or a load: "3x10" or "60 kg x 10". */
+export function isFullScheme(term: Term | undefined): boolean {
+  return term?.kind === 'scheme' && isComplete(term.scheme) && term.scheme.targets !== undefined;
 }
 
 export function isSymbol(term: Term | undefined, keys: string): boolean {

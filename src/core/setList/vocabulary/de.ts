@@ -35,7 +35,7 @@ export const de: Vocabulary = {
   distanceWords: splitList('Metern, Bahnen, Distanz, Strecke'),
   otherUnitWords: splitList('Uhr, Std, Stunde, Stunden, Tage, Wochen, Grad, Stück, täglich'),
   loadWords: splitList('Gewicht, Zusatzgewicht'),
-  durationWords: splitList('Zeit, Dauer'),
+  durationWords: splitList('Zeit, Dauer, halten'),
   restWords: splitList('Satzpause, Satzpausen, Pausen, Pausenzeit, Erholung, Ruhe'),
   pauseWords: splitList('Pause'),
   effortWords: splitList('Stufe, Kadenz, Intensität'),
@@ -105,4 +105,5 @@ export const de: Vocabulary = {
   unitWords: splitList('Einheit'),
   indexWords: splitList('Nr, Nummer'),
   totalWords: splitList('Gesamt, insgesamt'),
+  everydayWords: splitList('Drücken, halten, Hängen'),
 };

@@ -13,7 +13,7 @@ export const en: Vocabulary = {
     deadbug, bird dog, superman, pallof, nordic, pistol, sled, slam, wall ball, battle rope,
     toes to bar, rotation, circle, clamshell, cat cow, inchworm, hydrant, frog pump, shoulder tap,
     high knees, laterals, dislocate, hinge, lever, dragon flag, windmill, halo, deads, ohp, rdl,
-    sldl, ghr, bss, dl, cgbp, hspu, split squat
+    sldl, ghr, bss, dl, cgbp, hspu, split squat, hyper, skater, slide, opener, tap
   `),
   holdWords: splitList(`
     plank, hold, hang, wall sit, l sit, hollow, handstand, stretch, stretches, stance, pose,
@@ -76,7 +76,7 @@ export const en: Vocabulary = {
   eachWords: splitList('each, per, ea, every, on each, for each, in each, both'),
   sideWords: splitList('side, sides, leg, legs, arm, arms, direction, way, foot'),
   handWords: splitList('hand, dumbbell, db'),
-  perSideWords: splitList('e/s, l/r, r/l, left/right, left and right, a side'),
+  perSideWords: splitList('e/s, l/r, r/l, left/right, left and right, a side, e/l, e/a'),
   setTypeWords: splitList(`
     top, back off, backoff, drop, dropset, warm up, warmup, working, work, work up to, ramp up, fsl
   `),
@@ -175,4 +175,9 @@ export const en: Vocabulary = {
   unitWords: splitList('unit, units'),
   indexWords: splitList('index, order, number, no, id, type'),
   totalWords: splitList('total'),
+  everydayWords: splitList(`
+    row, rows, press, bench, clean, dip, kick, swing, jump, circle, circles, bridge, extension,
+    extensions, fly, chop, chops, raise, carry, hinge, hinges, lever, twist, rotation, chin, halo,
+    hold, hang, pose, stretch, vacuum, farmer, sled, slide, slides, tap, taps, opener
+  `),
 };

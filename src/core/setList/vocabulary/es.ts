@@ -68,12 +68,12 @@ export const es: Vocabulary = {
   `),
   sectionWords: splitList(`
     calentamiento, enfriamiento, vuelta a la calma, principal, accesorios, estiramientos, bloque,
-    parte
+    parte, entrada en calor
   `),
   programWords: splitList('semana, rutina, programa, fase'),
   noteWords: splitList(`
     nota, notas, consejo, consejos, observaciones, comentarios, progresión, alternativa,
-    recomendaciones, técnica
+    recomendaciones, técnica, reglas, indicaciones
   `),
   metadataWords: splitList('objetivo, frecuencia, músculo, material'),
   dateWords: splitList('fecha'),
@@ -104,4 +104,5 @@ export const es: Vocabulary = {
   unitWords: splitList('unidad'),
   indexWords: splitList('número, orden, tipo'),
   totalWords: splitList('total'),
+  everydayWords: splitList('banca, prensa, puente, fondos, salto, cruce, apertura, militar'),
 };

@@ -98,4 +98,7 @@ export const fr: Vocabulary = {
   unitWords: splitList('unité'),
   indexWords: splitList('numéro, ordre'),
   totalWords: splitList('total'),
+  everydayWords: splitList(`
+    presse, pont, tirage, tirages, relevé, chaise, chaises, planche, planches
+  `),
 };

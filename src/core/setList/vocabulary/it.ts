@@ -96,4 +96,5 @@ export const it: Vocabulary = {
   unitWords: splitList('unità'),
   indexWords: splitList('numero, ordine'),
   totalWords: splitList('totale'),
+  everydayWords: splitList('ponte, sedia'),
 };

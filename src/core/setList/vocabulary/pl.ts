@@ -105,4 +105,5 @@ export const pl: Vocabulary = {
   unitWords: splitList('jednostka'),
   indexWords: splitList('numer, lp'),
   totalWords: splitList('razem, suma, łącznie'),
+  everydayWords: splitList('deski, mostek'),
 };

@@ -6,6 +6,8 @@ export const WORD_CLASSES = [
   'cardio', // an exercise that alone makes no strength list: "run"
   'equipment', // equipment or a variation: "barbell", "seated"
   'muscle',
+  'everyday', // an exercise word with a common other meaning: "row"
+
   // Units and field names
   'set',
   'rep',
