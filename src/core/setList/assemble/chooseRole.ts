@@ -1,15 +1,16 @@
-import { hasAnySets, hasCompleteSets, isTimedLine, type Item, type NamedItem } from './item';
-import { isNestedUnder, isSibling, isStyledAsHeading } from '../text/sourceLine';
-
-type Role = NonNullable<NamedItem['role']>;
-
-export interface Neighbors {
-  /** The previous item has its role already; the next one does not. */
-  previous: Item | undefined;
-  next: Item | undefined;
-}
+import {
+  hasAnySets,
+  hasCompleteSets,
+  isHeading,
+  isTimedLine,
+  type NamedItem,
+  type Role,
+} from './item';
+import { continuesList, hasChildren, isListContent, startsList, type Neighbors } from './neighbors';
+import { countWords, isStyledAsHeading } from '../text/sourceLine';
 
 const MAX_UNKNOWN_NAME_WORD_COUNT = 5;
+const MAX_SHORT_NAME_WORD_COUNT = 3;
 const MAX_TITLE_WORD_COUNT = 7;
 /** A bare number up to this value after a heading word numbers the heading, as in "Push 2". */
 const MAX_HEADING_NUMBER = 6;
@@ -18,146 +19,122 @@ const MAX_HEADING_NUMBER = 6;
 export function chooseRole(item: NamedItem, neighbors: Neighbors): Role {
   if (item.isExplicit) return hasAnySets(item) ? 'exercise' : 'unparsed';
   switch (item.name.kind) {
-    case 'numberedDay':
-    case 'program':
-    case 'advice':
-      return 'heading';
+    case 'focusDay':
+    case 'muscle':
+    case 'topic':
+    case 'section':
+      return chooseForHeadingWord(item, neighbors);
     case 'exercise':
+      return chooseForKnownName(item, neighbors);
     case 'unknown':
       return hasAnySets(item)
-        ? chooseRoleWithSets(item, neighbors)
-        : chooseRoleWithoutSets(item, neighbors);
+        ? chooseForUnknownSets(item, neighbors)
+        : chooseForUnknownText(item, neighbors);
     default:
-      return chooseHeadingWordRole(item, neighbors);
+      return 'heading';
   }
 }
 
 /** "Calves" or "Cool-down" is a heading above exercises, and an exercise where it has the sets. */
-function chooseHeadingWordRole(item: NamedItem, { previous, next }: Neighbors): Role {
-  const { kind, wordClass } = item.name;
-  if (!hasAnySets(item) || isNumbered(item)) {
-    const isInList =
-      continuesList(item, previous) && (item.line.marker !== 'none' || !introducesSets(next));
-    return isInList && wordClass === 'muscle' && !hasChildren(item, next) ? 'unparsed' : 'heading';
+function chooseForHeadingWord(item: NamedItem, { previous, next }: Neighbors): Role {
+  if (hasChildren(item, next)) return 'heading';
+  const isInList = continuesList(item, previous);
+  if (!hasAnySets(item) || isNumberedHeading(item)) {
+    const isListItem = isInList && (item.line.marker !== 'none' || !isListContent(next));
+    return isListItem && item.name.wordClass === 'muscle' ? 'unparsed' : 'heading';
   }
   if (isTimedLine(item)) {
-    const hasBracketedTime = /\(\W*\d/.test(item.title) && item.details.note === undefined;
-    const isHeading = hasChildren(item, next) || (hasBracketedTime && introducesSets(next));
-    return kind === 'focusDay' || isHeading ? 'heading' : 'exercise';
+    const isBlockLength =
+      hasBracketedTime(item) && isListContent(next) && item.line.marker === 'none';
+    return item.name.kind === 'focusDay' || isBlockLength ? 'heading' : 'exercise';
   }
+  // "Upper (3x10)" above a list of names
   const sharesScheme =
     next?.kind === 'named' && next.name.kind === 'exercise' && !hasCompleteSets(next);
-  return hasChildren(item, next) || (sharesScheme && !continuesList(item, previous))
-    ? 'heading'
-    : 'exercise';
+  return sharesScheme && !isInList ? 'heading' : 'exercise';
 }
 
-function chooseRoleWithSets(item: NamedItem, { previous, next }: Neighbors): Role {
-  const isKnown = item.name.kind === 'exercise';
-  if (item.parts.slice(1).some((part) => part.details.schemes.length > 0)) return 'exercise';
-  if (hasCompleteSets(item)) {
-    // "StrongLifts 5x5"
-    const standsAlone =
-      previous === undefined &&
-      next !== undefined &&
-      (next.line.startsParagraph || !introducesSets(next));
-    const isTitle =
-      !item.name.wordClass &&
-      (standsAlone || (isStyledAsHeading(item.line) && hasChildren(item, next)));
-    return isTitle ? 'heading' : 'exercise';
+function chooseForKnownName(item: NamedItem, { next }: Neighbors): Role {
+  const { line } = item;
+  if (!hasAnySets(item)) {
+    const isAboveDate = line.startsParagraph && next?.kind === 'date' && !next.line.startsParagraph;
+    return hasChildren(item, next) || isAboveDate ? 'heading' : 'unparsed';
   }
-  if (
-    hasChildren(item, next) &&
-    (!isKnown || isTimedLine(item)) &&
-    (!isKnown || isStyledAsHeading(item.line) || (next?.line.indent ?? 0) > item.line.indent)
-  )
-    return 'heading';
-  if (isKnown) return 'exercise';
+  // "Stretches (5 min)" above the stretches
+  const isProminent = isStyledAsHeading(line) || (next?.line.indent ?? 0) > line.indent;
+  const isOwnTime = item.details.schemes.length > 0 && isTimedLine(item);
+  return isOwnTime && isProminent && hasChildren(item, next) ? 'heading' : 'exercise';
+}
+
+function chooseForUnknownSets(item: NamedItem, neighbors: Neighbors): Role {
+  const { previous, next } = neighbors;
+  const hasSetLines = item.parts.slice(1).some(({ details }) => details.schemes.length > 0);
+  if (hasSetLines) return 'exercise';
+  if (hasCompleteSets(item)) return isProgramTitle(item, neighbors) ? 'heading' : 'exercise';
+  if (hasChildren(item, next) || (!previous && hasBracketedTime(item))) return 'heading';
   if (countWords(item.name.label) > MAX_UNKNOWN_NAME_WORD_COUNT) return 'ignored';
+  if (continuesList(item, previous)) return 'exercise';
 
-  const isInList =
-    continuesList(item, previous) || previous?.kind === 'group' || startsList(item, next);
-  if (isNumbered(item) && !continuesList(item, previous))
-    return chooseRoleWithoutSets(item, { previous, next });
-  const isBelowSection =
-    previous?.kind === 'named' && ['section', 'topic'].includes(previous.name.kind);
   const hasRepUnit = !item.isBareNumber && !isTimedLine(item);
-  if (previous === undefined && /\(\W*\d/.test(item.title) && isTimedLine(item)) return 'heading';
-  return isInList || isBelowSection || hasRepUnit
-    ? 'exercise'
-    : chooseRoleWithoutSets(item, { previous, next });
+  const isFirstItem =
+    startsList(item, next) &&
+    (previous !== undefined || item.line.marker !== 'none' || !isTimedLine(item));
+  const isInSection =
+    previous?.kind === 'group' ||
+    (isHeading(previous) && ['section', 'topic'].includes(previous.name.kind));
+  const isExercise = (hasRepUnit || isFirstItem || isInSection) && !isNumberedHeading(item);
+  return isExercise ? 'exercise' : chooseForUnknownText(item, neighbors);
 }
 
-function chooseRoleWithoutSets(item: NamedItem, { previous, next }: Neighbors): Role {
+function chooseForUnknownText(item: NamedItem, { previous, next }: Neighbors): Role {
   const { line, name } = item;
-  const isInList = continuesList(item, previous);
-  if (name.kind === 'exercise') {
-    const isTitle =
-      hasChildren(item, next) ||
-      (next?.kind === 'date' && line.startsParagraph && !next.line.startsParagraph);
-    return isTitle ? 'heading' : 'unparsed';
-  }
-  if (isStyledAsHeading(line) || (hasChildren(item, next) && line.marker !== 'none'))
-    return 'heading';
   const wordCount = countWords(name.label);
-  if ((/[.!?]$/.test(line.text) && line.marker === 'none') || wordCount > MAX_TITLE_WORD_COUNT)
-    return 'ignored';
+  if (isStyledAsHeading(line)) return 'heading';
+  if (wordCount > MAX_TITLE_WORD_COUNT) return 'ignored';
+  const isInList = continuesList(item, previous);
   if (line.marker !== 'none') {
-    const isBelowHeading =
-      previous?.kind === 'named' &&
-      previous.role === 'heading' &&
-      previous.name.kind !== 'program' &&
-      previous.name.kind !== 'unknown';
-    return isInList || startsList(item, next) || isBelowHeading ? 'unparsed' : 'ignored';
+    if (hasChildren(item, next)) return 'heading';
+    const isInDay = isHeading(previous) && !['program', 'unknown'].includes(previous.name.kind);
+    return (isInList || isInDay || startsList(item, next)) && isNameLike(item)
+      ? 'unparsed'
+      : 'ignored';
   }
-  if (!isInList) return 'heading';
-  const isBetweenExercises =
-    next?.kind === 'named' && !next.line.startsParagraph && isSibling(next.line, line);
-  const isAfterName = previous?.kind === 'named' && previous.role === 'unparsed';
-  return isBetweenExercises || isAfterName || name.wordClass ? 'unparsed' : 'ignored';
+  if (!isInList) {
+    const isShortTitle =
+      wordCount <= MAX_SHORT_NAME_WORD_COUNT && line.text.endsWith('!') && isListContent(next);
+    return isShortTitle || !/[.,!?]$/.test(line.text) ? 'heading' : 'ignored';
+  }
+  // The last line of a list is as often a closing remark as an exercise.
+  const isSurrounded =
+    startsList(item, next) || (previous?.kind === 'named' && !hasAnySets(previous));
+  const isName = isNameLike(item) && !line.isItalic && !/[.!?]$/.test(line.text);
+  return isName && (isSurrounded || name.wordClass) ? 'unparsed' : 'ignored';
 }
 
-function isNumbered(item: NamedItem): boolean {
-  const number = item.details.schemes[0]?.targets?.[0]?.reps ?? 0;
+/** Detects "StrongLifts 5x5" at the top of the text or as a heading. */
+function isProgramTitle(item: NamedItem, { previous, next }: Neighbors): boolean {
+  if (item.name.wordClass !== undefined || next === undefined) return false;
+  const standsAlone = !previous && (next.line.startsParagraph || !isListContent(next));
   return (
-    item.isBareNumber === true && !item.isNameLast && (number <= MAX_HEADING_NUMBER || number > 500)
+    (standsAlone && item.line.marker === 'none') ||
+    (isStyledAsHeading(item.line) && hasChildren(item, next))
   );
 }
 
-/** Returns true when `item` directly follows an exercise with the same layout. */
-function continuesList({ line }: NamedItem, previous: Item | undefined): boolean {
-  if (previous?.kind === 'rest') return !line.startsParagraph;
-  if (previous?.kind !== 'named' || previous.role === 'heading' || previous.role === 'ignored')
-    return false;
-  return isSibling(line, previous.line) && (!line.startsParagraph || line.marker !== 'none');
-}
-
-function startsList({ line }: NamedItem, next: Item | undefined): boolean {
-  if (next?.kind !== 'named' || (next.line.startsParagraph && line.marker === 'none')) return false;
-  return isSibling(line, next.line) && (next.name.kind === 'exercise' || hasCompleteSets(next));
-}
-
-function introducesSets(next: Item | undefined): boolean {
-  if (next?.kind !== 'named') return next?.kind === 'group' || next?.kind === 'details';
+/** Tells an unknown name from a remark such as "elbows tucked, touch low". */
+function isNameLike({ name, details }: NamedItem): boolean {
+  const wordCount = countWords(name.label);
+  if (name.wordClass !== undefined) return wordCount <= MAX_UNKNOWN_NAME_WORD_COUNT;
   return (
-    next.name.kind === 'exercise' ||
-    next.isExplicit === true ||
-    hasCompleteSets(next) ||
-    (next.name.kind === 'unknown' && (hasAnySets(next) || next.line.marker !== 'none'))
+    name.label.length > 2 && wordCount <= MAX_SHORT_NAME_WORD_COUNT && details.note === undefined
   );
 }
 
-/** Returns true when the layout puts the exercises that follow under `item`. */
-function hasChildren(item: NamedItem, next: Item | undefined): boolean {
-  if (next === undefined || !introducesSets(next)) return false;
-  const { line, details } = item;
-  if (line.text.endsWith(':') && (item.name.kind !== 'exercise' || !next.line.text.endsWith(':')))
-    return true;
-  const isSelfContained =
-    details.note !== undefined && hasAnySets(item) && !isStyledAsHeading(line);
-  return isNestedUnder(next.line, line) && !isSelfContained;
+function isNumberedHeading({ details, isBareNumber, isNameLast }: NamedItem): boolean {
+  const number = details.schemes[0]?.targets?.[0]?.reps ?? 0;
+  return isBareNumber === true && !isNameLast && number <= MAX_HEADING_NUMBER;
 }
 
-function countWords(text: string): number {
-  return text.split(' ').filter((word) => word.length > 1).length;
+function hasBracketedTime(item: NamedItem): boolean {
+  return isTimedLine(item) && item.details.note === undefined && /\(\W*\d/.test(item.title);
 }

@@ -89,7 +89,10 @@ function isKnown({ name }: NamedItem): boolean {
 function isBareLift(item: NamedItem): boolean {
   const { wordClass, label } = item.name;
   return (
-    wordClass === 'exercise' && !label.includes(' ') && !item.isNameLast && hasCompleteSets(item)
+    wordClass === 'exercise' &&
+    !label.includes(' ') &&
+    !item.isNameLast &&
+    (hasCompleteSets(item) || listTargets(item).length > 1)
   );
 }
 

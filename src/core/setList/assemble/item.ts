@@ -8,12 +8,14 @@ export interface Part {
   lineNumber: number;
 }
 
+export type Role = 'exercise' | 'heading' | 'unparsed' | 'ignored';
+
 /** A name with the lines that belong to it. The assembly passes fill in the optional fields. */
 export interface NamedItem extends NamedStatement {
   line: SourceLine;
   /** The first part is the name's own line. */
   parts: Part[];
-  role?: 'exercise' | 'heading' | 'unparsed' | 'ignored';
+  role?: Role;
   groupNumber?: number;
   /** True for each member of a group but the last. */
   isInnerMember?: boolean;

@@ -20,7 +20,9 @@ const NAME_RANKS: Partial<Record<NameKind, number>> = {
   numberedDay: 1,
   focusDay: 2,
   muscle: 3,
+  session: 4,
   unknown: 4,
+  exercise: 4,
   topic: 5,
   program: 6,
 };
@@ -30,7 +32,7 @@ export function splitDays(items: readonly Item[]): DayItems[] {
   let day = createDay();
   const days = [day];
   for (const item of items) {
-    const isTitle = isHeading(item) && NAME_RANKS[item.name.kind] !== undefined;
+    const isTitle = isHeading(item) && canNameDay(item, day);
     if (item.kind === 'date' && (day.hasExercises || day.hasDate)) {
       day = createDay();
       days.push(day);
@@ -50,6 +52,12 @@ export function splitDays(items: readonly Item[]): DayItems[] {
   return days;
 }
 
+/** A bare "Workout" below a title or a warm-up is the main part of that day. */
+function canNameDay({ name, title }: NamedItem, day: OpenDay): boolean {
+  const isMainPart = name.kind === 'session' && !title.includes(' ') && day.items.length > 0;
+  return NAME_RANKS[name.kind] !== undefined && !isMainPart;
+}
+
 function createDay(): OpenDay {
   return { items: [], hasExercises: false, hasDate: false, sectionRanks: new Set() };
 }
@@ -64,7 +72,9 @@ function replacesHeading(item: NamedItem, heading: NamedItem | undefined): boole
   if (item.name.kind === 'muscle' && heading.title.toLowerCase().includes(item.title.toLowerCase()))
     return false;
   const isSubtitle =
-    item.name.kind === 'unknown' && styleDifference > 0 && item.line.level === PLAIN_LEVEL;
+    item.name.kind === 'unknown' &&
+    item.line.level === PLAIN_LEVEL &&
+    (styleDifference > 0 || heading.name.kind !== 'unknown');
   if (isSubtitle || (item.name.kind === 'topic' && styleDifference > 0)) return false;
   const nameDifference = getNameRank(item) - getNameRank(heading);
   if (nameDifference !== 0) return nameDifference < 0;

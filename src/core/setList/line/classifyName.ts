@@ -74,7 +74,9 @@ export function isSentence(terms: readonly Term[]): boolean {
   const proseCount = words.filter((term) => isWordOf(term, ['prose', 'condition'])).length;
   const wordCount = words.filter((term) => !term.token.isAttached).length;
   if (proseCount > 1 || wordCount > MAX_NAME_WORD_COUNT) return true;
-  return proseCount === 1 && (wordCount > MAX_SHORT_NAME_WORD_COUNT || !hasExerciseWord(words));
+  const isName =
+    hasExerciseWord(words) || (wordCount === 2 && isWordOf(words[0], ['equipment', 'muscle']));
+  return proseCount === 1 && (wordCount > MAX_SHORT_NAME_WORD_COUNT || !isName);
 }
 
 function classifyClause(terms: readonly Term[]): NameKind {
@@ -98,11 +100,12 @@ function classifyClause(terms: readonly Term[]): NameKind {
   if (classes.has('section')) return 'section';
   if (classes.has('split') && (isHeading || hasTitleWord || startsWithSplit(words)))
     return 'focusDay';
-  if (!isHeading) return 'unknown';
+  if (!isHeading) return hasTitleWord ? 'session' : 'unknown';
   if (words.some((word) => isWordOf(word, ['muscle']) && !isWordOf(word, ['topic'])))
     return 'muscle';
   if (classes.has('topic')) return 'topic';
-  return hasWordOf(words, ['movement', 'setType']) ? 'section' : 'unknown';
+  if (hasWordOf(words, ['movement', 'setType'])) return 'section';
+  return hasTitleWord ? 'session' : 'unknown';
 }
 
 /** "Upper body power" is a day, but "Leg lowers" is not. */
@@ -122,12 +125,10 @@ function isDayNumber(terms: readonly Term[], index: number): boolean {
       !isShortForm || (index === 0 && (next?.kind !== 'word' || isWordOf(next, HEADING_CLASSES)))
     );
   }
-  if (next === undefined || !isWordOf(term, ['day', 'session'])) return false;
-  if (next.kind === 'scheme' || terms[index + 2]?.token.key === "'") return false;
+  if (!isWordOf(term, ['day', 'session'])) return false;
+  if (/\d/.test(term.text)) return true;
+  if (next === undefined || next.kind === 'scheme' || terms[index + 2]?.token.key === "'")
+    return false;
   const { key } = next.token;
-  return (
-    next.kind === 'number' ||
-    /^(?:[a-f#]|i{1,3})$/.test(key) ||
-    getNumberWordValue(key) !== undefined
-  );
+  return /^(?:[a-f#]|i{1,3})$/.test(key) || getNumberWordValue(key) !== undefined;
 }

@@ -59,13 +59,13 @@ function parseExercise(
     : [nameTerms];
   const isBareNumber =
     hasOwnSets && otherTerms.every(({ kind }) => ['number', 'symbol', 'word'].includes(kind));
-  const link = getLink(terms, nameTerms);
+  const link = members.length > 1 ? undefined : getLink(terms, nameTerms);
   return members.map((memberTerms, index): NamedStatement => {
     const name = createName(memberTerms);
     if ((!hasOwnSets || isBareNumber) && name.kind !== 'exercise') name.kind = classifyName(terms);
     else if (!details.schemes.some(isComplete) && !isDayKind(name.kind) && isAdvice(terms))
       name.kind = 'sentence';
-    const ownLink = members.length > 1 && link !== 'previous' ? undefined : link;
+
     return {
       kind: 'named',
       name,
@@ -73,7 +73,7 @@ function parseExercise(
       details: members.length > 1 ? getMemberDetails(details, index, members.length) : details,
       isNameLast,
       isBareNumber,
-      link: index > 0 ? 'previous' : ownLink,
+      link: index > 0 ? 'previous' : link,
     };
   });
 }
@@ -125,6 +125,7 @@ function convertLeadingPair(terms: readonly Term[]): readonly Term[] {
 
 function getLink(terms: readonly Term[], nameTerms: readonly Term[]): NamedStatement['link'] {
   if (isSymbol(terms[0], '+→')) return 'previous';
+  if (isSymbol(terms.at(-1), '+')) return 'next';
   const wordIndex = terms.findIndex((term) => isWordOf(term, ['superset']));
   if (wordIndex < 0) return undefined;
   const isBeforeName = wordIndex < terms.findIndex((term) => term === nameTerms[0]);

@@ -1,29 +1,26 @@
-import { classifyName } from './classifyName';
-import { parseDirective } from './parseDirective';
-import { formatTitle, parseExercises } from './parseExercises';
+import { parsePrefixed } from './parsePrefixed';
+import { parseUnprefixed } from './parseUnprefixed';
 import { removeDate } from './removeDate';
 import { splitTag } from './splitTag';
-import {
-  createDetails,
-  createHeading,
-  isDayKind,
-  type NamedStatement,
-  type StatementValue,
-} from './statement';
+import type { StatementValue } from './statement';
 import { readTerms } from '../terms/readTerms';
-import { hasSets, isComplete, isLoneDuration } from '../terms/scheme';
-import {
-  hasExerciseWord,
-  hasWordOf,
-  isFullScheme,
-  isSeparator,
-  isSymbol,
-  isWordOf,
-  joinTerms,
-  type Term,
-} from '../terms/term';
+import { hasWordOf, isWordOf, joinTerms, type Term } from '../terms/term';
 import { isStyledAsHeading, type SourceLine } from '../text/sourceLine';
+import { hasClass } from '../tokens/token';
 import { tokenize } from '../tokens/tokenize';
+import type { WordClass } from '../vocabulary/vocabulary';
+
+const COLUMN_CLASSES: WordClass[] = [
+  'movement',
+  'set',
+  'rep',
+  'load',
+  'rest',
+  'pause',
+  'duration',
+  'effort',
+  'note',
+];
 
 /** Parses a line that is not part of a table, without regard to the lines around it. */
 export function parseLine(line: SourceLine): StatementValue[] {
@@ -35,135 +32,38 @@ export function parseLine(line: SourceLine): StatementValue[] {
     tokens,
     line.startsParagraph || isStyledAsHeading(line),
   );
-  if (undatedText === '') return [{ kind: 'date' }];
+  const isAppHeader = undatedText !== null && tokens.some((token) => hasClass(token, 'app'));
+  if (undatedText === '' || isAppHeader) return [{ kind: 'date' }];
 
-  const taggedText = undatedText ?? line.text;
-  const { groupKey, text } = splitTag(taggedText);
+  const { tag, groupKey, text } = splitTag(undatedText ?? line.text);
   const statements = parseTerms(text === line.text ? readTerms(text, tokens) : readTerms(text));
-  const first = statements[0];
-  if (first?.kind === 'named' && text !== taggedText) {
+  const [first] = statements;
+  if (first?.kind === 'named') {
     first.groupKey = groupKey;
-    first.title = taggedText.slice(0, -text.length) + first.title;
+    first.title = tag + first.title;
   }
-  const isDated =
-    undatedText !== null &&
-    !(isSentenceOnly(first) && !tokens.some(({ classes }) => classes.has('app')));
-  return isDated ? [{ kind: 'date' }, ...statements] : statements;
-}
-
-function isSentenceOnly(statement: StatementValue | undefined): boolean {
-  return statement?.kind === 'named'
-    ? statement.name.kind === 'sentence'
-    : statement?.kind !== 'details';
+  // A date in a sentence starts no day.
+  const isContent =
+    first?.kind === 'named' ? first.name.kind !== 'sentence' : first?.kind === 'details';
+  return undatedText !== null && isContent ? [{ kind: 'date' }, ...statements] : statements;
 }
 
 function parseTerms(terms: readonly Term[]): StatementValue[] {
+  const [first, second] = terms;
   // "Total sets: 5"
-  if (isWordOf(terms[0], ['total']) && terms[1]?.kind !== 'word') return [{ kind: 'prose' }];
+  if (isWordOf(first, ['total']) && second?.kind !== 'word') return [{ kind: 'prose' }];
+  // "or dumbbell press 3x8" is an alternative to the exercise above.
+  if (isWordOf(first, ['or']) && !second?.token.isAttached)
+    return [{ kind: 'note', text: joinTerms(terms) }];
+  if (isColumnHeader(terms)) return [{ kind: 'layout' }];
   return parsePrefixed(terms, ':') ?? parsePrefixed(terms, '-→|') ?? parseUnprefixed(terms);
 }
 
-function parseUnprefixed(terms: readonly Term[]): StatementValue[] {
-  const directive = parseDirective(terms);
-  if (directive?.kind === 'group') {
-    // "Day 2 - Circuit, 4 rounds" names a day too.
-    const kind = classifyName(terms);
-    const isDay = kind === 'numberedDay' || (kind === 'focusDay' && !directive.isSuperset);
-    return isDay ? [createHeading(formatTitle(terms), kind), directive] : [directive];
-  }
-  if (directive !== null) return [directive];
-
-  // "3 rounds of 10 squats and 5 pull-ups"
-  const startsGroup =
-    terms[0]?.kind === 'rounds' ||
-    (isWordOf(terms[0], ['superset']) && !isWordOf(terms[1], ['with']));
-  const members = startsGroup ? parseExercises(terms.slice(1), terms[0]?.kind === 'word') : [];
-  return members.length > 1
-    ? [...parseUnprefixed(terms.slice(0, 1)), ...members]
-    : splitOffSharedRest(parseExercises(terms));
-}
-
-/** Treats the rest of "squat 3x5, bench 3x5, rest 2 min" as if it had its own line. */
-function splitOffSharedRest(statements: StatementValue[]): StatementValue[] {
-  const withRest = statements.filter(
-    (statement) => statement.kind === 'named' && statement.details.rests.length > 0,
-  );
-  const last = statements.at(-1);
-  if (statements.length < 2 || last?.kind !== 'named' || last.link || withRest[0] !== last)
-    return statements;
-  const details = createDetails({ rests: last.details.rests.splice(0) });
-  return [...statements, { kind: 'rest', details, isGlobal: false }];
-}
-
-/** Parses a line whose first clause introduces the rest, such as "Day 1: Squat 3x5". */
-function parsePrefixed(terms: readonly Term[], separators: string): StatementValue[] | null {
-  const separatorIndex = terms.findIndex(
-    (term, index) => !term.isBracketed && isSymbol(term, separators) && isSeparator(terms, index),
-  );
-  if (separatorIndex < 1 || separatorIndex === terms.length - 1) return null;
-  const head = terms.slice(0, separatorIndex);
-  const tail = terms.slice(separatorIndex + 1);
-  const headKind = classifyName(head);
-  if (headKind === 'exercise' || !head.some((term) => term.kind !== 'filler')) return null;
-
-  // "Title: Push day"
-  if (head.length === 1 && isWordOf(head[0], ['name']))
-    return parseUnprefixed(tail.filter((term) => !isSymbol(term, '"')));
-  // "Target: 3x8" gives sets although "Target: chest" does not.
-  const isField = headKind === 'advice' || (isMetadata(head) && !isFullScheme(tail[0]));
-  if (isField) {
-    const directive = parseDirective(tail);
-    if (directive?.kind === 'rest') return [directive];
-    return [headKind === 'advice' ? { kind: 'note', text: joinTerms(tail) } : { kind: 'prose' }];
-  }
-
-  const prefix = parseUnprefixed(head);
-  const last = prefix.at(-1);
-  if (last?.kind === 'interval' || parseDirective(tail)?.kind === 'interval') return null;
-  const isSuperset = last?.kind === 'group' && last.isSuperset;
-  const statements = isSuperset ? parseExercises(tail, true) : parseTail(tail);
-  const exercises = statements.filter(isExercise);
-  if (exercises.length === 0) return null;
-  if (last?.kind === 'group' || last?.kind === 'link') return [...prefix, ...statements];
-  if (last?.kind !== 'named' || last.details.schemes.some(isComplete)) return null;
-
-  // In "Warm-up: 5 min bike" and "Biceps: 3x12 strict" the prefix is the name.
-  const [first] = exercises;
-  const isKnown = first?.name.kind === 'exercise';
-  if (exercises.length === 1 && !isDayKind(headKind) && first?.isNameLast) {
-    if (!isKnown || headKind === 'unknown' || first.details.schemes.every(isLoneDuration))
-      return null;
-  }
-  if (headKind === 'sentence') return hasWordOf(head, ['condition']) ? null : statements;
-  if (headKind !== 'unknown' || exercises.length > 1)
-    return [createHeading(formatTitle(head), headKind), ...statements];
-  return isKnown ? statements : null;
-}
-
-/** A second prefix is allowed, as in "Finisher: 3 rounds: 10 swings, 5 burpees". */
-function parseTail(tail: readonly Term[]): StatementValue[] {
-  const colonCount = tail.filter((term) => isSymbol(term, ':')).length;
-  return (colonCount === 1 ? parsePrefixed(tail, ':') : null) ?? parseUnprefixed(tail);
-}
-
-function isExercise(statement: StatementValue): statement is NamedStatement {
-  if (statement.kind !== 'named' || statement.name.kind === 'sentence') return false;
-  const { schemes } = statement.details;
-  const isHeading =
-    statement.name.kind !== 'exercise' &&
-    !(['unknown', 'muscle'].includes(statement.name.kind) && schemes.some(isComplete));
-  return !isHeading && schemes.some(hasSets);
-}
-
-/** Detects the name of a figure such as "Total volume" or "Bodyweight". */
-function isMetadata(head: readonly Term[]): boolean {
-  const words = head.filter((term) => !term.isBracketed);
-  if (words.length === 1 && words[0]?.token.classes.has('bodyweight')) return true;
-  const isHeading =
-    hasWordOf(words, ['day', 'weekday', 'split', 'superset', 'circuit']) || hasExerciseWord(words);
+/** Detects "Exercise Sets Reps", the header of a table that lost its delimiters. */
+function isColumnHeader(terms: readonly Term[]): boolean {
+  const isColumnName = (term: Term): boolean =>
+    term.kind === 'symbol' || term.isBracketed || isWordOf(term, COLUMN_CLASSES);
   return (
-    !isHeading &&
-    (hasWordOf(words, ['metadata', 'total']) ||
-      (words.length > 1 && hasWordOf(words, ['duration']) && !hasWordOf(words, ['rep', 'set'])))
+    terms.every(isColumnName) && hasWordOf(terms, ['movement']) && hasWordOf(terms, ['set', 'rep'])
   );
 }

@@ -1,5 +1,5 @@
 import { WORKOUT_LIMITS } from '../../workout/limits';
-import { MAX_UNITLESS_SET_COUNT, type Factor } from '../terms/readFactors';
+import { MAX_UNITLESS_SET_COUNT, MAX_USUAL_SET_COUNT, type Factor } from '../terms/readFactors';
 import {
   convertToLoads,
   convertToTargets,
@@ -55,7 +55,7 @@ function resolveScheme(scheme: Scheme, term: Term, { current, next }: TermContex
 /** Detects "2x24kg", which names two dumbbells. */
 export function isDumbbellPair(scheme: Scheme, term: Term): boolean {
   const isRepsByLoad = scheme.setCount === undefined && scheme.loads !== undefined;
-  return isRepsByLoad && term.token.value === 2 && scheme.targets?.[0]?.reps === 2;
+  return isRepsByLoad && /^\D*2 ?[x×]/i.test(term.text);
 }
 
 function resolveNumber(factor: Factor, context: TermContext): Scheme | null {
@@ -70,8 +70,10 @@ function resolveNumber(factor: Factor, context: TermContext): Scheme | null {
     }
     if (next?.kind !== 'word' && isBareSetCount(factor, nextValue)) return { setCount: value };
     const isFirstOfList = nextValue?.kind === 'number' && value <= nextValue.factor[0].value * 2;
-    return isFirstOfList
-      ? { targets: convertToTargets(factor) }
+    if (isFirstOfList) return { targets: convertToTargets(factor) };
+    // A number that starts a line numbers the row.
+    return previous === undefined && value <= MAX_USUAL_SET_COUNT
+      ? null
       : { loads: convertToLoads(factor) };
   }
   const isInComment = previous?.kind === 'word' && !isWordOf(previous, ['with', 'and', 'leadIn']);

@@ -12,6 +12,7 @@ import {
   splitTerms,
   type Term,
 } from '../terms/term';
+import { isAttachedKey } from '../tokens/token';
 import type { WordClass } from '../vocabulary/vocabulary';
 
 /** Words that can surround a scheme without naming an exercise. */
@@ -87,7 +88,7 @@ export function splitName(terms: readonly Term[]): NameSplit {
 }
 
 export function isNameWord(term: Term): boolean {
-  if (term.kind !== 'word' || term.isBracketed) return false;
+  if (term.kind !== 'word' || term.isBracketed || term.token.kind === 'number') return false;
   return !isWordOf(term, SCHEME_CLASSES) || isWordOf(term, ['exercise', 'section']);
 }
 
@@ -190,15 +191,14 @@ export function cleanName(span: readonly Term[]): Term[] {
   return startIndex < 0 ? [] : terms.slice(startIndex, lastIndex + 1);
 }
 
-/** A single letter starts names such as "Z press" and "Y-raise", although it is also a connector. */
+/** Detects a connector or a row number before a name, unlike the start of "Z press" or "1 arm row". */
 function isLeadingWord(terms: readonly Term[], index: number): boolean {
   const term = terms[index];
-  if (!isWordOf(term, LEADING_CLASSES)) return false;
   const next = terms[index + 1];
-  const isLetter = term?.text.trim().length === 1;
-  return !next?.token.isAttached || next.token.key !== '-'
-    ? !isLetter || isWordOf(next, LEADING_CLASSES)
-    : false;
+  if (term?.kind === 'number')
+    return /^ ?1?\d$/.test(term.text) && next?.kind === 'word' && !isWordOf(next, ['side', 'hand']);
+  if (!isWordOf(term, LEADING_CLASSES) || isAttachedKey(next?.token, '-')) return false;
+  return term?.text.trim().length !== 1 || isWordOf(next, LEADING_CLASSES);
 }
 
 function isLoad(term: Term): boolean {
@@ -212,7 +212,7 @@ function isBracketedVariation(part: readonly Term[]): boolean {
   return (
     content.length > 0 &&
     content.length <= MAX_VARIATION_WORD_COUNT &&
-    content.every((term) => term.kind === 'word') &&
+    content.every((term) => term.kind === 'word' && !/^\d+$/.test(term.text)) &&
     (isChoiceOfEquipment || !hasWordOf(content, COMMENT_CLASSES))
   );
 }

@@ -1,16 +1,40 @@
-/** "A1" or "1a": the capture is shared by the members of a group. */
-const GROUP_TAGS = [
-  /^\(?([a-h])\.?[1-9]\d?(?:[.:)]+ ?| [-–—] |[-–—]? |$)/i,
-  /^(\d\d?)\.?[a-e](?:[.:)]+ ?| [-–—] | |$)/i,
+interface TaggedText {
+  /** The tag as typed, with the punctuation and spaces after it; empty if there is none. */
+  tag: string;
+  /** Shared by the members of a group: "A" for A1 and A2. */
+  groupKey?: string;
+  text: string;
+}
+
+/** "A1", "1a" and "SS1". The capture is the group key. */
+const GROUP_TAGS = [/^\(?([a-h])\.?[1-9]\d?/i, /^(\d\d?)\.?[a-e]/i, /^(ss\d)/i];
+const TAG_END = /^(?:[.:)]+ ?| [-–—] |[-–—]? |$)/;
+
+const OTHER_TAGS = [
+  // A letter or a Roman numeral
+  /^(?:[a-h]|[ivx]{1,4})[.)] /i,
+  /^[A-F] (?=[A-Z][a-z])/,
+  // A tier
+  /^t[1-4][a-c]?(?:[.:)]| [-–—])? /i,
+  // The number or type of a set in a log
+  /^(?:[wdfs]\d?|\d\d?): (?=[\d+-])/i,
 ];
-/** A letter that numbers an exercise, a tier such as "T1", or a set number such as "W1:". */
-const OTHER_TAG = /^(?:[a-h][.)] |t[1-4][a-c]?(?:[.:)]| [-–—])? |(?:[wdfs]\d?|\d\d?): (?=[\d+-]))/i;
 
 /** Splits the tag that numbers an exercise or a set from the start of `text`. */
-export function splitTag(text: string): { groupKey?: string; text: string } {
+export function splitTag(text: string): TaggedText {
   for (const pattern of GROUP_TAGS) {
     const match = pattern.exec(text);
-    if (match) return { groupKey: match[1]?.toUpperCase(), text: text.slice(match[0].length) };
+    const ending = match && TAG_END.exec(text.slice(match[0].length));
+    if (match && ending)
+      return splitAt(text, match[0].length + ending[0].length, match[1]?.toUpperCase());
   }
-  return { text: text.replace(OTHER_TAG, '') };
+  for (const pattern of OTHER_TAGS) {
+    const match = pattern.exec(text);
+    if (match) return splitAt(text, match[0].length);
+  }
+  return { tag: '', text };
+}
+
+function splitAt(text: string, tagLength: number, groupKey?: string): TaggedText {
+  return { tag: text.slice(0, tagLength), groupKey, text: text.slice(tagLength) };
 }

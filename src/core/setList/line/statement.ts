@@ -20,6 +20,8 @@ export type NameKind =
   | 'focusDay'
   /** "Chest & triceps": a day, a part of one, or an exercise */
   | 'muscle'
+  /** "Evening workout" */
+  | 'session'
   /** "Core", "Conditioning": a part of a day, unless nothing else names the day */
   | 'topic'
   /** "Warm-up" */

@@ -63,12 +63,16 @@ function findTable(text: string, getColumns: (cells: string[]) => Column[] | nul
   const trimmedText = text.trim();
   for (const delimiter of DELIMITERS) {
     if (!trimmedText.includes(delimiter)) continue;
-    // Text with a space after each comma is a table only if it is a header, which has no digits.
-    if (delimiter === ',' && !/,\S/.test(text) && /\d/.test(text)) continue;
+    if (delimiter === ',' && isCommaText(text)) continue;
     const columns = getColumns(splitCells(text, delimiter));
     if (columns !== null) return { delimiter, columns };
   }
   return null;
+}
+
+/** Detects "Squat, 3 sets, 5 reps", unlike a header or the bare numbers of "Squat, 3, 5". */
+function isCommaText(text: string): boolean {
+  return /\d/.test(text) && !/,\S/.test(text) && !/, [1-6], /.test(text);
 }
 
 /** A single filled cell is a title, and a sentence with a comma has too few cells. */
@@ -76,7 +80,9 @@ function isRow(cells: readonly string[], { columns, delimiter }: Table): boolean
   const minCellCount = delimiter === '|' || delimiter === '\t' ? 2 : Math.min(3, columns.length);
   const filledCells = cells.filter((cell) => cell !== '');
   const isDayCell = columns[cells.indexOf(filledCells[0] ?? '')]?.role === 'day';
-  return cells.length >= minCellCount && (filledCells.length > 1 || isDayCell);
+  const isSentence =
+    delimiter === ',' && filledCells.length === cells.length && !/\d/.test(cells.join());
+  return cells.length >= minCellCount && !isSentence && (filledCells.length > 1 || isDayCell);
 }
 
 function takeRowLines(lines: readonly string[], index: number, delimiter: Delimiter): string[] {
@@ -119,6 +125,6 @@ function removeEmptyCells(text: string): string {
   return text
     .replace(/^\s*[|;,]+ ?/, '')
     .replace(/^"([^"]+)"[;,\t]+$/, '$1')
-    .replace(/([^\s|;,])[\s|;,]+$/, '$1')
+    .replace(/([^\s|;,])(?!,\s*$)[\s|;,]+$/, '$1')
     .replace(/<br ?\/?>/gi, '; ');
 }

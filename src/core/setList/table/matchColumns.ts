@@ -95,6 +95,7 @@ function getRole(tokens: readonly Token[]): ColumnRole {
   const role = ROLE_BY_CLASSES.find(([classes]) => hasToken(tokens, classes))?.[1] ?? 'other';
   const hasNumber = tokens.some((token) => token.kind === 'number');
   const isIndex = hasToken(tokens, ['index']) || tokens.at(-1)?.key === '#';
+  if (hasNumber && hasToken(tokens, ['program'])) return 'sets';
   if (hasNumber) {
     const isSingleSet =
       (role === 'sets' || tokens[0]?.key === 's') &&

@@ -6,7 +6,7 @@ import { parseLine } from '../line/parseLine';
 import { splitTag } from '../line/splitTag';
 import { createHeading, type Statement, type StatementValue } from '../line/statement';
 import { readTerms } from '../terms/readTerms';
-import { hasWordOf } from '../terms/term';
+import { hasWordOf, isWordOf } from '../terms/term';
 import type { SourceLine } from '../text/sourceLine';
 
 export interface Row {
@@ -54,14 +54,21 @@ function parseRow(cells: readonly Cell[], line: SourceLine): StatementValue[] {
   const name = getText(cells, 'exercise');
   if (fields === '') return name === '' ? [] : parseLine({ ...line, text: name });
 
-  const fieldTerms = readTerms(fields);
   const tag = splitTag(name);
+  const nameTerms = readTerms(tag.text);
+  if (isWordOf(nameTerms[0], ['total'])) return [];
+  const fieldTerms = readTerms(fields);
   const statements: StatementValue[] =
     tag.text === ''
       ? [{ kind: 'details', details: collectDetails(fieldTerms) }]
-      : parseNamedFields(readTerms(tag.text), fieldTerms);
+      : parseNamedFields(nameTerms, fieldTerms);
   const group = getText(cells, 'group');
-  const notes = cells.flatMap(formatNote);
+  // Of several weeks side by side, the first gives the sets and the others are noted.
+  const laterWeeks = cells.filter(({ role }) => role === 'sets').slice(1);
+  const notes = [
+    ...cells.flatMap(formatNote),
+    ...laterWeeks.map(({ header, text }) => `${header}: ${text}`),
+  ];
   for (const statement of statements) {
     if ('details' in statement && notes.length > 0) {
       statement.details.note = [statement.details.note ?? [], notes].flat().join(', ');

@@ -15,6 +15,7 @@ export function refineColumns(headerColumns: readonly Column[], rows: Rows): Col
     const cells = rows.map((row) => row[index] ?? '');
     if (column.role === 'unit' && !cells.some((cell) => /^(?:kg|lb)s?$/i.test(cell)))
       column.role = 'day';
+    if (column.role === 'effort' && cells.some((cell) => cell.includes('%'))) column.role = 'load';
     if (column.role !== 'other' && column.role !== 'day') return;
     if (!findColumn(columns, 'exercise') && hasMostlyExercises(cells)) column.role = 'exercise';
     else if (!findColumn(columns, 'sets') && cells.some((cell) => SCHEME.test(cell)))

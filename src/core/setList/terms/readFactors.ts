@@ -93,7 +93,8 @@ function startsOtherTerm(
   const next = tokens[item.nextIndex];
   if (next?.key === sign && (sign === 'x' || sign === '@')) return true;
   if (isTight(tokens, getNextIndex(items))) return false;
-  if (next?.key === 'x' || tokens[getNextIndex(items)]?.key === '+') return true;
+  const isAddition = tokens[getNextIndex(items)]?.key === '+' && next?.kind === 'word';
+  if (next?.key === 'x' || isAddition) return true;
 
   const wordIndex = hasClass(next, 'of') ? item.nextIndex + 1 : item.nextIndex;
   const word = tokens[wordIndex];

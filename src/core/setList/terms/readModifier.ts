@@ -58,6 +58,17 @@ export function readNumbering(tokens: readonly Token[], index: number): Match<Te
   return isLabel ? { value: { kind: 'filler' }, nextIndex: numberIndex + 1 } : null;
 }
 
+/** Reads "Day 2" or "Week 1" as one word, so that its number is not taken for reps. */
+export function readNumberedHeading(
+  tokens: readonly Token[],
+  index: number,
+): Match<TermValue> | null {
+  if (!hasAnyClass(tokens[index], ['day', 'session', 'program'])) return null;
+  const number = readQuantity(tokens, index + 1);
+  if (number?.unit !== 'none' || tokens[number.nextIndex]?.key === 'x') return null;
+  return { value: { kind: 'word' }, nextIndex: number.nextIndex };
+}
+
 /** Returns the index of the value after the field name at `index`, as in "Reps: 8". */
 export function getValueIndex(tokens: readonly Token[], index: number): number {
   let valueIndex = skipWord(tokens, index);

@@ -47,6 +47,17 @@ const UNIT_BY_KEY = new Map<string, Unit>([
   ['m', 'distance'],
 ]);
 
+/** A number after one of these words numbers a heading. */
+const NUMBERED_CLASSES: WordClass[] = [
+  'superset',
+  'circuit',
+  'day',
+  'session',
+  'section',
+  'split',
+  'program',
+];
+
 export function isLoadUnit(unit: Unit): boolean {
   return unit === 'kg' || unit === 'lb' || unit === '%' || unit === 'load';
 }
@@ -97,7 +108,8 @@ function getUnit(token: Token | undefined): Unit {
 function readRange(tokens: readonly Token[], index: number, lower: Quantity): Quantity {
   const connector = tokens[lower.nextIndex];
   const upperToken = tokens[lower.nextIndex + 1];
-  if (connector?.key !== '-' && !hasClass(connector, 'to')) return lower;
+  const isWorded = hasClass(connector, hasClass(tokens[index - 1], 'between') ? 'and' : 'to');
+  if (connector?.key !== '-' && !isWorded) return lower;
   if (upperToken?.kind !== 'number') return lower;
 
   const upper = readNumber(tokens, lower.nextIndex + 1);
@@ -123,7 +135,7 @@ function isDashedNumber(tokens: readonly Token[], dashIndex: number, direction: 
   );
 }
 
-/** Tells "3x10 - 60 kg" and "3x10 - 60s rest" from the range "3 x 8 - 10". */
+/** Tells "3x10 - 60 kg" and "Superset 1 - 4 rounds" from the range "3 x 8 - 10". */
 function isSeparateField(
   tokens: readonly Token[],
   index: number,
@@ -132,7 +144,7 @@ function isSeparateField(
 ): boolean {
   const next = tokens[upper.nextIndex];
   const isTarget = tokens[index - 1]?.key === 'x' || hasClass(tokens[index - 2], 'set');
-  if (!isTarget) return false;
+  if (!isTarget) return hasAnyClass(tokens[index - 1], NUMBERED_CLASSES);
   const isRest =
     hasAnyClass(next, ['rest', 'pause']) && tokens[upper.nextIndex + 1]?.kind !== 'number';
   const maxRatio = upper.unit === 'seconds' ? 2 : 3;

@@ -2,7 +2,7 @@ import { readQuantity, type Quantity } from './readQuantity';
 import { hasAnyClass, hasClass, skipWord, type Match, type Token } from '../tokens/token';
 
 /** What a rest separates, when the text says so. */
-type RestScope = 'sets' | 'exercises' | 'rounds';
+export type RestScope = 'sets' | 'exercises' | 'rounds';
 
 export interface Rest {
   restSec: number;

@@ -48,11 +48,12 @@ export function readMultiplier(tokens: readonly Token[], index: number): Match<T
   return { value: { kind: 'scheme', scheme: { targets } }, nextIndex };
 }
 
-/** Reads "@ 135" as a load and "@ 8" as an RPE. */
+/** Reads "@ 135" as a load and "@ 8" as an RPE, and leaves "@ 2x24kg" to `readProduct`. */
 export function readAtSign(tokens: readonly Token[], index: number): Match<TermValue> | null {
   if (tokens[index]?.key !== '@') return null;
   const factor = readFactor(tokens, getValueIndex(tokens, index));
-  if (factor === null) return null;
+  if (factor === null || (factor[0].value === 2 && tokens[getNextIndex(factor)]?.key === 'x'))
+    return null;
   const { unit, value } = factor[0];
   const nextIndex = getNextIndex(factor);
   if (unit === 'none' && value <= MAX_RPE) return { value: { kind: 'remark' }, nextIndex };
@@ -76,7 +77,9 @@ export function readField(tokens: readonly Token[], index: number): Match<TermVa
     tokens[getValueIndex(tokens, nextIndex - 1)]?.kind === 'number';
   if (factors.length === 1 && (hasNextField || factor[0].unit === 'none')) {
     if (hasNextField) nextIndex--;
-    for (const quantity of factor) if (quantity.unit !== 'amrap') quantity.unit = unit;
+    // "Sets: 12/10/8" lists the reps of each set.
+    const itemUnit = unit === 'sets' && factor.length > 2 ? 'reps' : unit;
+    for (const quantity of factor) if (quantity.unit !== 'amrap') quantity.unit = itemUnit;
   }
   const isNamePart = factor[0].unit === 'amrap' && unit !== 'reps';
   return isNamePart ? null : { value: convertFactors(factors), nextIndex };

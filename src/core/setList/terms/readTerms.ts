@@ -1,4 +1,4 @@
-import { readNumbering, readPerSide, readRemark } from './readModifier';
+import { readNumberedHeading, readNumbering, readPerSide, readRemark } from './readModifier';
 import { readRest } from './readRest';
 import { readAtSign, readField, readMultiplier, readProduct } from './readScheme';
 import type { Term, TermValue } from './term';
@@ -10,7 +10,15 @@ type TermReader = (tokens: readonly Token[], index: number) => Match<TermValue> 
 /** The readers that can start at each kind of token, in order of precedence. */
 const READERS: Record<Token['kind'], TermReader[]> = {
   number: [readRestTerm, readRemark, readProduct],
-  word: [readRestTerm, readRemark, readNumbering, readField, readPerSide, readProduct],
+  word: [
+    readRestTerm,
+    readRemark,
+    readNumbering,
+    readNumberedHeading,
+    readField,
+    readPerSide,
+    readProduct,
+  ],
   symbol: [readMultiplier, readAtSign, readPerSide, readProduct],
 };
 

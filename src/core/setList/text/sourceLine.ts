@@ -7,6 +7,7 @@ export interface SourceLine {
   marker: 'none' | 'bullet' | 'plus' | 'number';
   /** 1–6 for a Markdown heading, then `BOLD_LEVEL` and `PLAIN_LEVEL`. */
   level: number;
+  isItalic?: boolean;
   /** True for a line that is all quoted or a code comment. */
   isComment: boolean;
   /** True for the first line and after an empty line or a horizontal rule. */
@@ -34,4 +35,8 @@ export function isSibling(line: SourceLine, other: SourceLine): boolean {
 export function isStyledAsHeading(line: SourceLine): boolean {
   if (line.level < BOLD_LEVEL || line.text.endsWith(':')) return true;
   return line.level === BOLD_LEVEL && line.marker === 'none';
+}
+
+export function countWords(text: string): number {
+  return text.split(' ').filter((word) => word.length > 1).length;
 }

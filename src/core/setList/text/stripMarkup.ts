@@ -21,8 +21,16 @@ const KEYCAP = /\d\uFE0F?\u20E3|🔟|[①-⑳]/gu;
 const EMOJI = /[\p{Extended_Pictographic}\u{1F1E6}-\u{1F1FF}\u{1F3FB}-\u{1F3FF}✓✗☐]/gu;
 const EMOJI_JOINER = /\uFE0F|\u200D/g;
 const HASHTAG = /(?:^|\s)#\d*\p{L}[\p{L}\d_]*/gu;
-const BULLET = /^(?:[-–—*+](?=[\s\p{L}[])|-(?=\d+ ?[x×\s])|[•·◦▪▸►●○■□‣⁃→➤➜]|[-=]>)\s*/u;
-const NUMBERING = /^(?:\d\d?(?:\.(?!\d)-?|\)| ?[-–] (?=[\p{L}*]))|\(\d\d?\)|#\d\d?\b[.:]?)\s*/u;
+const BULLETS = [
+  /^(?:[•·◦▪▸►●○■□‣⁃→➤➜]|[-=]>|o(?=\s+\p{Lu}))\s*/u,
+  /^(?:[-–—+]|\*(?!\S.*\*))(?=[\s\p{L}[])\s*/u,
+  // A dash before a number is a bullet in "-3x10" and a sign in "-20kg".
+  /^-(?=\d+ ?[x×\s])/,
+];
+const NUMBERINGS = [
+  /^(?:\d\d?(?:\.(?!\d)-?|\))|\(\d\d?\)|#\d\d?\b[.:]?)\s*/,
+  /^\d\d?(?: ?[-–]|[:/]|\.[1-4]) (?=[\p{L}*])/u,
+];
 const CHECKBOX = /^\[[ x]?\]\s*/i;
 const DECORATION = /^[=~#-]{2,}|[=~#-]{2,40}$/g;
 
@@ -38,10 +46,11 @@ export function stripMarkup(rawLine: string): Layout {
   const [innerMarker, plainText] = splitMarker(removeEmphasis(itemText));
 
   return {
-    text: plainText,
+    text: plainText.replace(/^\[([^[\]]+)\]$/, '$1'),
     indent: indentation.replaceAll('\t', ' '.repeat(TAB_WIDTH)).length,
     marker: outerMarker === 'none' ? innerMarker : outerMarker,
     level: headingMarks.length || (isBold ? BOLD_LEVEL : PLAIN_LEVEL),
+    isItalic: /^[*_][^*_]+[*_]$/.test(itemText),
     isComment: /^\/\/|^"[^"]*"$|^@[a-z][\w.]*$/i.test(plainText),
   };
 }
@@ -74,11 +83,14 @@ function removeEmphasis(text: string): string {
 }
 
 function splitMarker(text: string): [SourceLine['marker'], string] {
-  // An asterisk that is closed later on the line opens italics.
-  const bullet = /^\*\S.*\*/.test(text) ? '' : (BULLET.exec(text)?.[0] ?? '');
+  const bullet = findPrefix(text, BULLETS);
   const itemText = text.slice(bullet.length).replace(CHECKBOX, '');
-  const numbering = NUMBERING.exec(itemText)?.[0];
-  if (numbering !== undefined) return ['number', itemText.slice(numbering.length)];
+  const numbering = findPrefix(itemText, NUMBERINGS);
+  if (numbering !== '') return ['number', itemText.slice(numbering.length)];
   if (bullet.startsWith('+')) return ['plus', itemText];
   return [itemText === text ? 'none' : 'bullet', itemText];
+}
+
+function findPrefix(text: string, patterns: readonly RegExp[]): string {
+  return patterns.find((pattern) => pattern.test(text))?.exec(text)?.[0] ?? '';
 }

@@ -100,7 +100,7 @@ export const en: Vocabulary = {
   `),
   supersetWords: splitList(`
     superset, supersets, super set, supersetted, ss, pair, paired, triset, tri set, triplet,
-    giant set
+    giant set, s/s
   `),
   circuitWords: splitList('circuit, complex'),
   repeatWords: splitList('repeat'),
@@ -108,7 +108,7 @@ export const en: Vocabulary = {
     emom, tabata, hiit, interval, intervals, every minute, on the minute
   `),
   dayWords: splitList('day, rest day'),
-  sessionWords: splitList('workout, session, training'),
+  sessionWords: splitList('workout, session, training, gym'),
   splitWords: splitList(`
     push, pull, legs, leg, upper, lower, full body, fullbody, total body, upper body, lower body
   `),
@@ -149,7 +149,9 @@ export const en: Vocabulary = {
     because, just, very, really, please, hey, hi, hello, thanks, thank, cheers, ok, okay, sure,
     yes, yeah, lol, luck, enjoy, great, nice, felt, feel, feeling, slept, keep, stay, make, use,
     try, want, need, needed, remember, avoid, stop, drink, eat, go, got, see, save, follow,
-    focus on, tomorrow, late, sorry, tired, sore, i did, i do, i am
+    focus on, tomorrow, late, sorry, tired, sore, i did, i do, i am, dear, regards, welcome, gave,
+    went, took, think, know, maybe, pretty, still, always, never, too, bit, good job, well done,
+    following, below, about, tight, pain, hurt, hurts, done, squeeze, brace
   `),
   conditionWords: splitList(`
     if, when, once, unless, until, add, increase, reduce, decrease, deload, aim, hit, instead,

@@ -87,7 +87,8 @@ export const es: Vocabulary = {
   appWords: splitList('enviado desde'),
   proseWords: splitList(`
     hola, gracias, tu, te, que, aquí, está, muy, pero, puedes, tienes, recuerda, mantén, ánimo,
-    vamos, vale, nos, suerte, buenas, buenos
+    vamos, vale, nos, suerte, buenas, buenos, estoy, fue, hay, tengo, debes, quieres, siguiente,
+    siguientes, saludos, bastante
   `),
   conditionWords: splitList('si, cuando, aumenta, sube, añade, por semana, a la semana'),
   numberWords: {

@@ -79,7 +79,8 @@ export const fr: Vocabulary = {
   appWords: splitList('envoyé de'),
   proseWords: splitList(`
     je, j', tu, vous, nous, ton, ta, votre, est, voici, voilà, salut, bonjour, coucou, merci, bon,
-    bonne, bien, courage, pense, garde, très, mais, ça, demain, laisser
+    bonne, bien, courage, pense, garde, très, mais, ça, demain, laisser, suis, était, peux, veux,
+    faut, pense à, suivants, bises, trop, n'oublie
   `),
   conditionWords: splitList(`
     si, quand, dès que, augmente, augmenter, ajoute, ajouter, par semaine

@@ -78,7 +78,7 @@ export const it: Vocabulary = {
   appWords: splitList('inviato da'),
   proseWords: splitList(`
     ciao, grazie, ecco, ti, tuo, tua, che, non, sono, molto, buon, bene, ricorda, mantieni, puoi,
-    fammi, raccomando, domani
+    fammi, raccomando, domani, ho, hai, devi, vuoi, seguenti, saluti, troppo, bravo
   `),
   conditionWords: splitList('se, quando, aumenta, aumentare, aggiungi, a settimana'),
   numberWords: {

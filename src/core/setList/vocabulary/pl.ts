@@ -86,7 +86,7 @@ export const pl: Vocabulary = {
   appWords: splitList('wysłane z'),
   proseWords: splitList(`
     hej, siema, dzięki, oto, twój, jest, nie, bardzo, ale, pamiętaj, możesz, daj, powodzenia,
-    jutro, było
+    jutro, było, czuję, trochę, trzeba, musisz, pozdrawiam, dobrze
   `),
   conditionWords: splitList('jeśli, jeżeli, gdy, kiedy, zwiększ, dodaj, dołóż, w tygodniu'),
   numberWords: {

@@ -1,0 +1,42 @@
+import { hasAnySets, hasCompleteSets, type Item, type NamedItem } from './item';
+import { isNestedUnder, isSibling, isStyledAsHeading } from '../text/sourceLine';
+
+/** The items around a name. The previous one has its role already; the next one does not. */
+export interface Neighbors {
+  previous: Item | undefined;
+  next: Item | undefined;
+}
+
+/** Returns true when `item` directly follows an exercise with the same layout. */
+export function continuesList({ line }: NamedItem, previous: Item | undefined): boolean {
+  if (previous?.kind === 'rest') return !line.startsParagraph;
+  if (previous?.kind !== 'named' || previous.role === 'heading' || previous.role === 'ignored') {
+    return false;
+  }
+  return isSibling(line, previous.line) && (!line.startsParagraph || line.marker !== 'none');
+}
+
+/** Returns true when an exercise with the same layout directly follows `item`. */
+export function startsList({ line }: NamedItem, next: Item | undefined): boolean {
+  if (next?.kind !== 'named' || (next.line.startsParagraph && line.marker === 'none')) return false;
+  return isSibling(line, next.line) && (next.name.kind === 'exercise' || hasCompleteSets(next));
+}
+
+/** Returns true for an item that a heading can stand above. */
+export function isListContent(item: Item | undefined): boolean {
+  if (item?.kind !== 'named') return item?.kind === 'group' || item?.kind === 'details';
+  if (item.name.kind === 'exercise' || item.isExplicit || hasCompleteSets(item)) return true;
+  return item.name.kind === 'unknown' && (hasAnySets(item) || item.line.marker !== 'none');
+}
+
+/** Returns true when the layout puts the exercises that follow under `item`. */
+export function hasChildren(item: NamedItem, next: Item | undefined): boolean {
+  if (next === undefined || !isListContent(next)) return false;
+  const { line, details, name } = item;
+  const isColonList = name.kind === 'exercise' && next.line.text.endsWith(':');
+  if (line.text.endsWith(':') && !isColonList) return true;
+  // "Warm-up: 5 min bike" says what it consists of.
+  const isSelfContained =
+    details.note !== undefined && hasAnySets(item) && !isStyledAsHeading(line);
+  return isNestedUnder(next.line, line) && !isSelfContained;
+}
