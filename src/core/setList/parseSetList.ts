@@ -59,7 +59,7 @@ function isUnparsed(item: Item): boolean {
   return item.kind === 'named' && item.role === 'unparsed';
 }
 
-/** Lists the lines of exercises, day headings, dates, group headings and table headers. */
+/** Lists the lines that shaped the result: those of exercises, days and table headers. */
 function listUsedLineNumbers(
   days: readonly DayItems[],
   statements: readonly Statement[],
@@ -68,7 +68,7 @@ function listUsedLineNumbers(
   for (const { heading, items } of days) {
     for (const item of items) {
       if (isExercise(item)) for (const part of item.parts) lineNumbers.add(part.lineNumber);
-      else if (item === heading || ['date', 'group', 'link', 'details'].includes(item.kind))
+      else if (item === heading || item.kind === 'date' || item.kind === 'link')
         lineNumbers.add(item.line.lineNumber);
     }
   }

@@ -1,72 +1,80 @@
 import { chooseRole } from './chooseRole';
 import { hasCompleteSets, isExercise, isHeading, type Item, type NamedItem } from './item';
+import { createDetails, isDayKind } from '../line/statement';
 import { hasSets, isComplete, type Scheme } from '../terms/scheme';
 import { BOLD_LEVEL, isStyledAsHeading } from '../text/sourceLine';
 
-/** Sets the role of each named item, and gives the scheme of a heading to the names below it. */
+/** A scheme that one line gives to the names around it, as in "Main workout (all 3x12)". */
+interface SharedScheme {
+  scheme: Scheme;
+  lineNumber: number;
+}
+
+/** Sets the role of each named item, and gives shared schemes to the names that they cover. */
 export function assignRoles(items: readonly Item[]): void {
   let adviceHeading: NamedItem | undefined;
-  let sharedScheme: Scheme | undefined;
+  let shared: SharedScheme | undefined;
   let hasExercises = false;
   items.forEach((item, index) => {
-    const previous = items[index - 1];
     if (item.kind === 'named') {
-      if (adviceHeading && endsAdvice(item, adviceHeading)) adviceHeading = undefined;
-      item.role = adviceHeading
-        ? 'ignored'
-        : chooseRole(item, { previous, next: items[index + 1] });
-      if (sharedScheme && !adviceHeading) applySharedScheme(item, sharedScheme);
-      if (
-        isHeading(item) &&
-        item.name.kind === 'advice' &&
-        (hasExercises || isStyledAsHeading(item.line))
-      )
-        adviceHeading = item;
+      if (adviceHeading && !endsAdvice(item, adviceHeading)) {
+        item.role = 'ignored';
+        return;
+      }
+      item.role = chooseRole(item, { previous: items[index - 1], next: items[index + 1] });
+      if (shared) applySharedScheme(item, shared);
+      adviceHeading = startsAdvice(item, hasExercises) ? item : undefined;
       hasExercises ||= isExercise(item);
-    } else if (item.kind === 'details') {
-      applyToNamesAbove(items, index, item.details.schemes[0] ?? {});
     }
     if (isHeading(item) || ['details', 'group', 'date'].includes(item.kind))
-      sharedScheme = getSharedScheme(item);
+      shared = getSharedScheme(item);
+    if (shared && item.kind === 'details') applyToNamesAbove(items, index, shared);
   });
+}
+
+/** A plain "Notes" before any exercise may be only the title that a notes app adds. */
+function startsAdvice({ role, name, line }: NamedItem, hasExercises: boolean): boolean {
+  return (
+    role === 'heading' &&
+    name.kind === 'advice' &&
+    (hasExercises || (isStyledAsHeading(line) && line.level > 1))
+  );
 }
 
 /** Tips can mention schemes, so under a Markdown heading they last until the next heading. */
 function endsAdvice(item: NamedItem, heading: NamedItem): boolean {
-  if (item.line.level <= Math.min(heading.line.level, BOLD_LEVEL)) return true;
-  const isDay = ['numberedDay', 'focusDay'].includes(item.name.kind) && item.line.marker === 'none';
-  const isUnderHeading = heading.line.level < BOLD_LEVEL && item.line.level >= BOLD_LEVEL;
-  return (
-    isDay ||
-    item.isExplicit === true ||
-    (!isUnderHeading && item.name.kind === 'exercise' && hasCompleteSets(item))
-  );
+  const { line, name } = item;
+  if (item.isExplicit || line.level <= Math.min(heading.line.level, BOLD_LEVEL)) return true;
+  if (line.marker === 'none' && (isDayKind(name.kind) || name.kind === 'muscle')) return true;
+  const isUnderHeading = heading.line.level < BOLD_LEVEL && line.level >= BOLD_LEVEL;
+  return !isUnderHeading && name.kind === 'exercise' && hasCompleteSets(item);
 }
 
-function getSharedScheme(item: Item): Scheme | undefined {
+function getSharedScheme(item: Item): SharedScheme | undefined {
   const scheme = 'details' in item ? item.details.schemes[0] : undefined;
   if (scheme === undefined || !hasSets(scheme)) return undefined;
+  const { lineNumber } = item.line;
   // A round count applies to the members of the group only, which a later pass finds.
-  if (item.kind === 'group') return scheme.targets && { targets: scheme.targets };
-  return item.kind === 'details' || isComplete(scheme) ? scheme : undefined;
+  if (item.kind === 'group')
+    return scheme.targets && { scheme: { targets: scheme.targets }, lineNumber };
+  return item.kind === 'details' || isComplete(scheme) ? { scheme, lineNumber } : undefined;
 }
 
-function applySharedScheme(item: NamedItem, scheme: Scheme): void {
-  const isPlainName =
-    item.name.kind === 'unknown' && !isStyledAsHeading(item.line) && !item.line.startsParagraph;
-  if (
-    item.role === 'unparsed' ||
-    (isPlainName && (item.role === 'heading' || item.line.marker !== 'none'))
-  )
-    item.role = 'exercise';
-  if (item.role === 'exercise') item.sharedScheme = scheme;
+function applySharedScheme(item: NamedItem, { scheme, lineNumber }: SharedScheme): void {
+  const { name, line } = item;
+  const isPlainName = name.kind === 'unknown' && !isStyledAsHeading(line) && !line.startsParagraph;
+  const isListed = isPlainName && (item.role === 'heading' || line.marker !== 'none');
+  if (item.role !== 'unparsed' && item.role !== 'exercise' && !isListed) return;
+  item.role = 'exercise';
+  item.sharedScheme = scheme;
+  item.parts.push({ details: createDetails(), lineNumber });
 }
 
 /** Applies "3x10 for all" to the list of names that ends just before `index`. */
-function applyToNamesAbove(items: readonly Item[], index: number, scheme: Scheme): void {
-  for (let nameIndex = index - 1; hasSets(scheme); nameIndex--) {
+function applyToNamesAbove(items: readonly Item[], index: number, shared: SharedScheme): void {
+  for (let nameIndex = index - 1; ; nameIndex--) {
     const item = items[nameIndex];
-    if (item?.kind !== 'named' || item.role === 'heading') return;
-    applySharedScheme(item, scheme);
+    if (item?.kind !== 'named' || item.role === 'heading' || item.sharedScheme) return;
+    applySharedScheme(item, shared);
   }
 }

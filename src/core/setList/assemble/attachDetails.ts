@@ -27,6 +27,7 @@ export function attachDetails(statements: readonly Statement[]): Item[] {
       const item = Object.assign(statement, {
         parts: [{ details: statement.details, lineNumber }],
       });
+      if (isAboveLoggedSet(item, statements[index + 1])) item.name.kind = 'unknown';
       owner = item.isExplicit || OWNER_KINDS.includes(item.name.kind) ? item : undefined;
       items.push(item);
     } else if (hasOwnMeaning(statement)) {
@@ -35,6 +36,12 @@ export function attachDetails(statements: readonly Statement[]): Item[] {
     }
   });
   return items;
+}
+
+/** A name with a heading word, such as "Block pull", is an exercise above "100 kg x 5". */
+function isAboveLoggedSet({ name }: NamedItem, next: Statement | undefined): boolean {
+  if (next?.kind !== 'details' || !['focusDay', 'section'].includes(name.kind)) return false;
+  return !next.isShared && next.details.schemes.some(({ targets, loads }) => targets && loads);
 }
 
 /** A figure such as "Duration: 45 min" means nothing without an exercise to belong to. */
@@ -118,7 +125,9 @@ function isContinuation(statement: NamedLine, owner: NamedItem): boolean {
   const isField = !name.wordClass && isNested && line.text.startsWith(`${name.label}:`);
   const isOneWord = name.kind === 'unknown' && !name.label.includes(' ');
   return (
-    owner.name.wordClass === 'exercise' && isOneWord && (isField || name.wordClass === 'equipment')
+    owner.name.wordClass === 'exercise' &&
+    isOneWord &&
+    (isField || (name.wordClass === 'equipment' && !details.schemes.some(isComplete)))
   );
 }
 

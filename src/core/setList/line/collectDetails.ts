@@ -42,8 +42,15 @@ export function collectDetails(terms: readonly Term[]): Details {
     (index) => isSeparator(terms, index) || isSymbol(terms[index], '()'),
   );
   let index = 0;
+  let isInAside = false;
   for (const clause of clauses) {
-    const isComment = details.schemes.at(-1)?.targets !== undefined && isCommentClause(clause);
+    const hasTarget = details.schemes.at(-1)?.targets !== undefined;
+    // A field such as "warm-up: 2x5" after the working sets cannot give sets in their order.
+    isInAside ||=
+      hasTarget &&
+      isWordOf(clause.at(-1), ['section', 'note']) &&
+      isSymbol(terms[index + clause.length], ':');
+    const isComment = isInAside || (hasTarget && isCommentClause(clause));
     const startIndex = index;
     index += clause.length;
     const unusedTerms = clause.filter(

@@ -3,7 +3,13 @@ import { collectDetails } from './collectDetails';
 import { isDumbbellPair } from './resolveTerm';
 import { splitExercises, splitMembers } from './splitExercises';
 import { cleanName, isNameWord, splitName, type NameSplit } from './splitName';
-import { isDayKind, type Details, type NamedStatement, type StatementValue } from './statement';
+import {
+  isDayKind,
+  type Details,
+  type NamedStatement,
+  type NameKind,
+  type StatementValue,
+} from './statement';
 import { hasSets, isComplete } from '../terms/scheme';
 import {
   givesSets,
@@ -16,6 +22,7 @@ import {
   trimTerms,
   type Term,
 } from '../terms/term';
+import { countWords } from '../text/sourceLine';
 
 /** Parses the names and sets in `terms`. `isSuperset` is true after a prefix such as "Superset:". */
 export function parseExercises(terms: readonly Term[], isSuperset = false): StatementValue[] {
@@ -46,36 +53,60 @@ function parseExercise(
 ): StatementValue[] {
   const details = collectDetails(convertLeadingPair(otherTerms));
   const hasValues = details.schemes.length > 0 || details.rests.length > 0 || details.isPerSide;
-  if (hasValues && isSharedScheme(terms))
+  if (hasValues && isSharedScheme(terms)) {
     return [{ kind: 'details', details: { ...details, isPerSide: undefined }, isShared: true }];
+  }
   if (nameTerms.length === 0) {
-    if (hasValues) return [{ kind: 'details', details }];
-    return [details.note === undefined ? { kind: 'prose' } : { kind: 'note', text: details.note }];
+    return [hasValues ? { kind: 'details', details } : { kind: 'note', text: details.note ?? '' }];
   }
 
   const hasOwnSets = details.schemes.some(hasSets);
+  const isBareNumber =
+    hasOwnSets && otherTerms.every(({ kind }) => ['number', 'symbol', 'word'].includes(kind));
   const members = hasOwnSets
     ? splitMembers(nameTerms, isSuperset || hasWordOf(terms, ['superset']))
     : [nameTerms];
-  const isBareNumber =
-    hasOwnSets && otherTerms.every(({ kind }) => ['number', 'symbol', 'word'].includes(kind));
-  const link = members.length > 1 ? undefined : getLink(terms, nameTerms);
-  return members.map((memberTerms, index): NamedStatement => {
-    const name = createName(memberTerms);
-    if ((!hasOwnSets || isBareNumber) && name.kind !== 'exercise') name.kind = classifyName(terms);
-    else if (!details.schemes.some(isComplete) && !isDayKind(name.kind) && isAdvice(terms))
-      name.kind = 'sentence';
-
-    return {
+  const title = formatTitle(terms);
+  if (members.length === 1) {
+    const name = createName(nameTerms);
+    const statement: NamedStatement = {
       kind: 'named',
       name,
-      title: formatTitle(terms),
-      details: members.length > 1 ? getMemberDetails(details, index, members.length) : details,
+      title,
+      details,
       isNameLast,
       isBareNumber,
-      link: index > 0 ? 'previous' : link,
+      link: getLink(terms, nameTerms),
     };
-  });
+    name.kind = getKindInLine(statement, terms);
+    return [statement];
+  }
+  return members.map((memberTerms, index) => ({
+    kind: 'named',
+    name: createName(memberTerms),
+    title,
+    details: getMemberDetails(details, index, members.length),
+    link: index > 0 ? 'previous' : undefined,
+  }));
+}
+
+/** Corrects the kind of a name by the words around it. */
+function getKindInLine(
+  { name, details, isNameLast, isBareNumber }: NamedStatement,
+  terms: readonly Term[],
+): NameKind {
+  const { schemes, note } = details;
+  if (schemes.some(isComplete)) {
+    // Two words before a scheme are a name even if they are also a greeting.
+    const isShortName =
+      !isNameLast && !note && countWords(name.label) === 2 && !hasWordOf(terms, ['condition']);
+    return name.kind === 'sentence' && isShortName ? 'unknown' : name.kind;
+  }
+  if (name.kind !== 'exercise' && (isBareNumber || !schemes.some(hasSets)))
+    return classifyName(terms);
+  const isSettled =
+    isDayKind(name.kind) || (name.isCertain && !isNameLast && schemes.some(hasSets));
+  return !isSettled && isAdvice(terms) ? 'sentence' : name.kind;
 }
 
 /** Detects a sentence around a number, such as "Running 10 min late". A comment clause is allowed. */

@@ -2,7 +2,7 @@ import { classifyName } from './classifyName';
 import { collectDetails } from './collectDetails';
 import { isNameWord } from './splitName';
 import { createDetails, type StatementValue } from './statement';
-import { givesSets, hasWordOf, isSymbol, isWordOf, type Term } from '../terms/term';
+import { givesSets, hasWordOf, isFullScheme, isSymbol, isWordOf, type Term } from '../terms/term';
 
 /** A longer time in a heading is the length of the whole block, not of each set. */
 export const MAX_SHARED_DURATION_SEC = 120;
@@ -16,6 +16,13 @@ export function parseGroup(terms: readonly Term[]): StatementValue | null {
       ? countTerm !== undefined || classifyName(terms) !== 'sentence'
       : countTerm !== undefined && isRoundCount(countTerm, terms);
   if (!isGroup || hasWordOf(terms, ['condition', 'program'])) return null;
+  // "Ab circuit 3x20" is an exercise.
+  if (
+    !isSuperset &&
+    hasWordOf(terms, ['muscle']) &&
+    terms.some((term) => isFullScheme(term) && !term.isBracketed)
+  )
+    return null;
   if (isSuperset && endsWithConnector(terms)) return { kind: 'link' };
 
   const { schemes, rests } = collectDetails(

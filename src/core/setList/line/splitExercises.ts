@@ -108,12 +108,15 @@ function startsExercise(
       (!nextClause.some(isNameWord) || !isSymbol(nextClause[0], ',;.'))
     );
   }
-  if (isKnown) return true;
-  if (values.some(isFullScheme)) {
-    const isNameFirst = (terms: readonly Term[]): boolean =>
-      terms.findIndex(isNameWord) < terms.findIndex(givesSets);
-    return isNameFirst(clause) === isNameFirst(segment) && !hasWordOf(clause, ['set', 'setType']);
-  }
+  const isSameOrder = isNameFirst(clause) === isNameFirst(segment);
+  // In "3 sets, 30 s hold" the exercise word is a comment.
+  if (isKnown)
+    return isSameOrder || !hasWordOf(nameWords, ['everyday']) || values.some(isFullScheme);
+  if (values.some(isFullScheme)) return isSameOrder && !hasWordOf(clause, ['set', 'setType']);
   // In a list of counts such as "10 burpees, 15 tuck-ups" any name will do.
   return values[0]?.kind === 'number' && segment.find(givesSets)?.kind === 'number';
+}
+
+function isNameFirst(terms: readonly Term[]): boolean {
+  return terms.findIndex(isNameWord) < terms.findIndex(givesSets);
 }

@@ -38,16 +38,7 @@ const SCHEME_CLASSES: WordClass[] = [
   'effort',
 ];
 const LEADING_CLASSES: WordClass[] = ['of', 'with', 'and', 'leadIn', 'superset'];
-const TRAILING_CLASSES: WordClass[] = [
-  'of',
-  'to',
-  'with',
-  'and',
-  'leadIn',
-  'set',
-  'rep',
-  'superset',
-];
+const TRAILING_CLASSES: WordClass[] = ['of', 'to', 'with', 'and', 'leadIn', 'set', 'superset'];
 const VARIATION_CLASSES: WordClass[] = ['exercise', 'equipment', 'muscle'];
 const COMMENT_CLASSES: WordClass[] = [
   'prose',
@@ -110,6 +101,7 @@ function findMainIndex(terms: readonly Term[]): number {
 
 function rankTerm(term: Term, previous: Term | undefined, next: Term | undefined): number {
   if (term.kind === 'number') {
+    if (term.factor.length > 2) return 3;
     // A number between two words is part of the name, as in "Figure 4 stretch".
     const isInName =
       previous !== undefined && isNameWord(previous) && next !== undefined && isNameWord(next);
@@ -117,6 +109,15 @@ function rankTerm(term: Term, previous: Term | undefined, next: Term | undefined
   }
   if (term.kind === 'multiplier' || term.kind === 'rounds') return term.isBracketed ? 1 : 3;
   if (term.kind !== 'scheme' || !hasSets(term.scheme)) return 0;
+  // "Max height jump"
+  if (
+    previous === undefined &&
+    term.token.classes.has('amrap') &&
+    next &&
+    isNameWord(next) &&
+    !hasExerciseWord([next])
+  )
+    return 0;
   if (isComplete(term.scheme) && !isDumbbellPair(term.scheme, term))
     return term.isBracketed ? 3 : 4;
   return term.isBracketed ? 1 : 3;
@@ -155,15 +156,27 @@ function findTrailingName(terms: readonly Term[], firstValueIndex: number): Term
     (term, index) =>
       index > startIndex && !term.isBracketed && term.kind !== 'word' && term.kind !== 'symbol',
   );
-  while (startIndex > firstValueIndex + 1 && isAdjective(terms[startIndex - 1])) startIndex--;
+  while (
+    startIndex > firstValueIndex + 1 &&
+    (isAdjective(terms[startIndex - 1]) || isHyphenated(terms, startIndex))
+  )
+    startIndex--;
   return terms.slice(startIndex, endIndex < 0 ? terms.length : endIndex);
 }
 
 /** Detects the first word of "bodyweight squats" or "slow push-ups". */
 function isAdjective(term: Term | undefined): boolean {
   return (
-    isWordOf(term, ['remark', 'effort']) ||
+    isWordOf(term, ['remark', 'effort', 'setType', 'load', 'duration']) ||
     (term?.token.classes.has('bodyweight') === true && !/\d/.test(term.text))
+  );
+}
+
+/** Detects a term that a hyphen joins to the one before it, as in "Y-raise". */
+function isHyphenated(terms: readonly Term[], index: number): boolean {
+  return (
+    terms[index]?.token.isAttached === true &&
+    (isSymbol(terms[index], '-') || isSymbol(terms[index - 1], '-'))
   );
 }
 
@@ -212,7 +225,9 @@ function isBracketedVariation(part: readonly Term[]): boolean {
   return (
     content.length > 0 &&
     content.length <= MAX_VARIATION_WORD_COUNT &&
-    content.every((term) => term.kind === 'word' && !/^\d+$/.test(term.text)) &&
+    content.every(
+      (term) => (term.kind === 'word' || isAdjective(term)) && !/^\d+$/.test(term.text),
+    ) &&
     (isChoiceOfEquipment || !hasWordOf(content, COMMENT_CLASSES))
   );
 }

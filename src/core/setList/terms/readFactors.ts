@@ -1,6 +1,6 @@
 import { isLoadUnit, readQuantity, type Quantity } from './readQuantity';
 import { getLast, type NonEmptyArray } from '../../collections';
-import { hasAnyClass, hasClass, type Token } from '../tokens/token';
+import { hasAnyClass, hasClass, hasNumberNext, type Token } from '../tokens/token';
 
 /** One operand of a product: a quantity, or a list with one quantity per set. */
 export type Factor = NonEmptyArray<Quantity>;
@@ -31,7 +31,7 @@ export function readFactor(tokens: readonly Token[], index: number): Factor | nu
   if (first === null) return null;
   const isAfterSign = tokens[index - 1]?.key === 'x';
   const items: Factor = [first];
-  while (LIST_SEPARATORS.includes(tokens[getNextIndex(items)]?.key ?? '')) {
+  while (continuesList(tokens, first.nextIndex, getNextIndex(items))) {
     const item = readQuantity(tokens, getNextIndex(items) + 1);
     if (item === null || startsOtherTerm(tokens, index, items, item)) break;
     if (
@@ -46,6 +46,14 @@ export function readFactor(tokens: readonly Token[], index: number): Factor | nu
     }
   }
   return items;
+}
+
+/** Every separator of a list is written like its first. */
+function continuesList(tokens: readonly Token[], firstIndex: number, index: number): boolean {
+  const first = tokens[firstIndex];
+  const separator = tokens[index];
+  if (separator === undefined || !LIST_SEPARATORS.includes(separator.key)) return false;
+  return separator.key === first?.key && separator.isAttached === first.isAttached;
 }
 
 function readNextFactor(tokens: readonly Token[], previous: Factor): Factor | null {
@@ -99,8 +107,7 @@ function startsOtherTerm(
   const wordIndex = hasClass(next, 'of') ? item.nextIndex + 1 : item.nextIndex;
   const word = tokens[wordIndex];
   if (hasAnyClass(word, ['exercise', 'hold', 'cardio', 'between'])) return true;
-  if (!hasAnyClass(word, ['rest', 'pause', 'effort'])) return false;
-  return tokens.slice(wordIndex + 1, wordIndex + 3).every(({ kind }) => kind !== 'number');
+  return hasAnyClass(word, ['rest', 'pause', 'effort']) && !hasNumberNext(tokens, wordIndex);
 }
 
 /** Returns true when the unit and size of `item` fit the items before it. */

@@ -11,7 +11,12 @@ export function readPerSide(tokens: readonly Token[], index: number): Match<Term
   }
   if (token?.key !== '/' && !hasClass(token, 'each')) return null;
   // In "Lunge / Leg press" the word starts a name.
-  if (hasClass(next, 'side') && !hasAnyClass(tokens[index + 2], ['exercise', 'hold'])) {
+  if (
+    hasClass(next, 'side') &&
+    (token?.key !== '/' ||
+      !hasClass(tokens[index + 2], 'exercise') ||
+      (token.isAttached && tokens[index - 1]?.kind === 'number'))
+  ) {
     return {
       value: { kind: 'perSide', isImplicit: false },
       nextIndex: skipWord(tokens, index + 1),
@@ -36,7 +41,9 @@ export function readRemark(tokens: readonly Token[], index: number): Match<TermV
     const word = tokens[quantity.nextIndex];
     const isRemark =
       quantity.unit === 'none'
-        ? hasClass(word, 'effort') && !hasEffortValue(tokens, quantity.nextIndex)
+        ? hasClass(word, 'effort') &&
+          !hasEffortValue(tokens, quantity.nextIndex) &&
+          !hasClass(tokens[quantity.nextIndex + 1], 'exercise')
         : quantity.unit === 'seconds' && quantity.value < 10 && hasClass(word, 'pause');
     return isRemark ? { value: { kind: 'remark' }, nextIndex: quantity.nextIndex + 1 } : null;
   }

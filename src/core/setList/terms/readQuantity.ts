@@ -1,5 +1,12 @@
 import { readDuration } from './readDuration';
-import { hasAnyClass, hasClass, isAttachedKey, skipWord, type Token } from '../tokens/token';
+import {
+  hasAnyClass,
+  hasClass,
+  hasNumberNext,
+  isAttachedKey,
+  skipWord,
+  type Token,
+} from '../tokens/token';
 import type { WordClass } from '../vocabulary/vocabulary';
 
 export type Unit =
@@ -142,15 +149,24 @@ function isSeparateField(
   lower: Quantity,
   upper: Quantity,
 ): boolean {
+  const ratio =
+    (lower.unit === 'none' ? (tokens[lower.nextIndex + 1]?.value ?? 0) : upper.value) / lower.value;
+  const previous = tokens[index - 1];
   const next = tokens[upper.nextIndex];
-  const isTarget = tokens[index - 1]?.key === 'x' || hasClass(tokens[index - 2], 'set');
-  if (!isTarget) return hasAnyClass(tokens[index - 1], NUMBERED_CLASSES);
+  const isTarget = previous?.key === 'x' || hasClass(tokens[index - 2], 'set');
+  const endsList =
+    previous?.isAttached === true &&
+    tokens[index - 2]?.kind === 'number' &&
+    tokens[index]?.isAttached === true;
+  if (next?.key === 'x' || hasAnyClass(previous, NUMBERED_CLASSES) || (endsList && !isTarget))
+    return true;
+  if (isLoadUnit(upper.unit))
+    return lower.unit === 'none' && previous?.key !== '@' && (isTarget || ratio > 1.5);
   const isRest =
-    hasAnyClass(next, ['rest', 'pause']) && tokens[upper.nextIndex + 1]?.kind !== 'number';
-  const maxRatio = upper.unit === 'seconds' ? 2 : 3;
-  return (
-    isRest || next?.key === 'x' || isLoadUnit(upper.unit) || upper.value > lower.value * maxRatio
-  );
+    upper.unit === 'seconds' &&
+    hasAnyClass(next, ['rest', 'pause']) &&
+    !hasNumberNext(tokens, upper.nextIndex);
+  return (isTarget && isRest) || ratio > (isTarget && upper.unit === 'seconds' ? 2 : 3);
 }
 
 function readSignedLoad(tokens: readonly Token[], index: number, sign: Token): Quantity | null {

@@ -1,5 +1,13 @@
 import { readQuantity, type Quantity } from './readQuantity';
-import { hasAnyClass, hasClass, skipWord, type Match, type Token } from '../tokens/token';
+import {
+  hasAnyClass,
+  hasClass,
+  hasNumberNext,
+  skipWord,
+  type Match,
+  type Token,
+} from '../tokens/token';
+import type { WordClass } from '../vocabulary/vocabulary';
 
 /** What a rest separates, when the text says so. */
 export type RestScope = 'sets' | 'exercises' | 'rounds';
@@ -16,6 +24,18 @@ const MIN_PAUSE_SEC = 10;
 /** The most tokens between a rest word and its time, as in "rest for about 90 s". */
 const MAX_GAP_LENGTH = 4;
 const GAP_SYMBOLS = [':', '=', '|', '~', '-', '(', '.', '<', '→'];
+
+const GAP_ENDING_CLASSES: WordClass[] = [
+  'exercise',
+  'hold',
+  'cardio',
+  'day',
+  'and',
+  'or',
+  'leadIn',
+  'effort',
+  'pause',
+];
 
 /** Reads "rest 90s", "2 min rest between sets", "60s between rounds", "r75" or "no rest". */
 export function readRest(tokens: readonly Token[], index: number): Match<Rest> | null {
@@ -62,27 +82,21 @@ function readTimeFirst(tokens: readonly Token[], index: number): Match<Rest> | n
   }
   // In "plank 45s rest 30s" the word belongs to the time after it.
   if (!hasAnyClass(word, ['rest', 'pause']) || readWordFirst(tokens, wordIndex)) return null;
-  if (time.unit === 'none' && time.value < MIN_PAUSE_SEC) return null;
+  const isCount = time.value < MIN_PAUSE_SEC || hasClass(tokens[wordIndex + 1], 'exercise');
+  if (time.unit === 'none' && isCount) return null;
   return addScope(tokens, skipWord(tokens, wordIndex), convertToRestSec(time));
 }
 
 function isGapToken(token: Token | undefined): boolean {
   if (token?.kind !== 'word') return GAP_SYMBOLS.includes(token?.key ?? '');
-  return !hasAnyClass(token, [
-    'exercise',
-    'hold',
-    'cardio',
-    'day',
-    'and',
-    'or',
-    'leadIn',
-    'effort',
-  ]);
+  return !hasAnyClass(token, GAP_ENDING_CLASSES);
 }
 
 function isRestTime(tokens: readonly Token[], time: Quantity, word: Token | undefined): boolean {
-  if (tokens[time.nextIndex]?.key === 'x' && time.unit === 'none') return false;
-  if (time.unit !== 'seconds') return time.unit === 'none';
+  const next = tokens[time.nextIndex];
+  const isOtherNumber =
+    next?.key === 'x' || (hasClass(next, 'effort') && !hasNumberNext(tokens, time.nextIndex));
+  if (time.unit !== 'seconds') return time.unit === 'none' && !isOtherNumber;
   return !hasClass(word, 'pause') || time.value >= MIN_PAUSE_SEC || time.value === 0;
 }
 

@@ -39,3 +39,10 @@ export function skipWord(tokens: readonly Token[], index: number): number {
     isAttachedKey(tokens[index + 1], '.') && (tokens[index]?.key.length ?? 0) < 5;
   return isAbbreviated ? index + 2 : index + 1;
 }
+
+/** Returns true when the word at `index` has a number after it, as in "rest 90" or "rest: 90". */
+export function hasNumberNext(tokens: readonly Token[], index: number): boolean {
+  const next = tokens[index + 1];
+  const isPunctuated = next?.key === ':' || next?.key === '.';
+  return (isPunctuated ? tokens[index + 2] : next)?.kind === 'number';
+}

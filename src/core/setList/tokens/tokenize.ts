@@ -70,7 +70,7 @@ function isDecimalComma(tokens: readonly Token[], index: number, fraction: Token
 /** A spelled number counts only beside a unit, so that "One-arm row" stays a name. */
 function convertNumberWord(token: Token, tokens: readonly Token[], index: number): Token {
   const value = getNumberWordValue(token.key);
-  if (value === undefined) return token;
+  if (value === undefined || hasClass(tokens[index - 1], 'between')) return token;
   const isAfterSets = hasClass(tokens[index - 1], 'of') && hasClass(tokens[index - 2], 'set');
   if (!isAfterSets && !hasAnyClass(tokens[index + 1], COUNTED_CLASSES)) return token;
   return { ...token, kind: 'number', value, classes: new Set() };

@@ -38,7 +38,7 @@ export const de: Vocabulary = {
   durationWords: splitList('Zeit, Dauer, halten'),
   restWords: splitList('Satzpause, Satzpausen, Pausen, Pausenzeit, Erholung, Ruhe'),
   pauseWords: splitList('Pause'),
-  effortWords: splitList('Stufe, Kadenz, Intensität'),
+  effortWords: splitList('Stufe, Kadenz, Intensität, Wiederholungen in Reserve'),
   movementWords: splitList('Übung, Übungen, Uebung'),
   amrapWords: splitList(`
     maximal, Muskelversagen, bis Muskelversagen, bis zum Muskelversagen, bis zum Versagen,

@@ -13,7 +13,8 @@ export const en: Vocabulary = {
     deadbug, bird dog, superman, pallof, nordic, pistol, sled, slam, wall ball, battle rope,
     toes to bar, rotation, circle, clamshell, cat cow, inchworm, hydrant, frog pump, shoulder tap,
     high knees, laterals, dislocate, hinge, lever, dragon flag, windmill, halo, deads, ohp, rdl,
-    sldl, ghr, bss, dl, cgbp, hspu, split squat, hyper, skater, slide, opener, tap
+    sldl, ghr, bss, dl, cgbp, hspu, split squat, hyper, skater, slide, opener, tap, pull over,
+    leg lift, block pull, throw, flexion
   `),
   holdWords: splitList(`
     plank, hold, hang, wall sit, l sit, hollow, handstand, stretch, stretches, stance, pose,
@@ -33,7 +34,7 @@ export const en: Vocabulary = {
   muscleWords: splitList(`
     chest, back, shoulder, arm, bicep, tricep, bis, tris, glute, quad, hamstring, hams, calf,
     calves, abs, core, delt, lat, trap, forearm, hip, neck, oblique, posterior chain, booty,
-    upper back, lower back
+    upper back, lower back, ab
   `),
   setWords: splitList(`
     set, sets, working set, working sets, work sets, straight sets, hard sets
@@ -62,7 +63,8 @@ export const en: Vocabulary = {
   pauseWords: splitList('pause'),
   effortWords: splitList(`
     rpe, rir, tempo, rm, tm, level, zone, speed, cadence, intensity, effort, reps in reserve,
-    reps in the tank
+    reps in the tank, reps shy, reps short, rep shy, rep short, reps left, rep in reserve,
+    rep in the tank, reps from failure
   `),
   movementWords: splitList(`
     exercise, exercises, movement, movements, lift, lifts, move, moves, station, stations
@@ -102,7 +104,7 @@ export const en: Vocabulary = {
     superset, supersets, super set, supersetted, ss, pair, paired, triset, tri set, triplet,
     giant set, s/s
   `),
-  circuitWords: splitList('circuit, complex'),
+  circuitWords: splitList('circuit'),
   repeatWords: splitList('repeat'),
   intervalWords: splitList(`
     emom, tabata, hiit, interval, intervals, every minute, on the minute
@@ -180,6 +182,7 @@ export const en: Vocabulary = {
   everydayWords: splitList(`
     row, rows, press, bench, clean, dip, kick, swing, jump, circle, circles, bridge, extension,
     extensions, fly, chop, chops, raise, carry, hinge, hinges, lever, twist, rotation, chin, halo,
-    hold, hang, pose, stretch, vacuum, farmer, sled, slide, slides, tap, taps, opener
+    hold, hang, pose, stretch, vacuum, farmer, sled, slide, slides, tap, taps, opener, throw,
+    throws
   `),
 };

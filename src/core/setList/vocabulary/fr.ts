@@ -30,7 +30,7 @@ export const fr: Vocabulary = {
   durationWords: splitList('temps, durée'),
   restWords: splitList('repos, récup, récupération, temps de repos'),
   pauseWords: splitList('pause'),
-  effortWords: splitList('niveau, intensité'),
+  effortWords: splitList('niveau, intensité, répétitions en réserve'),
   movementWords: splitList('exercice, exercices, exo, exos, mouvement'),
   amrapWords: splitList("échec, à l'échec, jusqu'à l'échec, au max"),
   bodyweightWords: splitList('poids du corps, poids de corps, PDC'),

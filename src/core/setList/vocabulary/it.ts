@@ -32,7 +32,7 @@ export const it: Vocabulary = {
   durationWords: splitList('durata'),
   restWords: splitList('recupero, recuperi, rec, riposo, recupera'),
   pauseWords: splitList('pausa'),
-  effortWords: splitList('livello, buffer, intensità'),
+  effortWords: splitList('livello, buffer, intensità, ripetizioni di margine'),
   movementWords: splitList('esercizio, esercizi'),
   amrapWords: splitList(`
     cedimento, a cedimento, al cedimento, fino a cedimento, a esaurimento, ad esaurimento, massimo

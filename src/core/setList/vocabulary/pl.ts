@@ -38,7 +38,7 @@ export const pl: Vocabulary = {
   durationWords: splitList('czas'),
   restWords: splitList('przerwa, przerwy, przerwę, odpoczynek, odpoczynku, odpocznij'),
   pauseWords: splitList('pauza'),
-  effortWords: splitList('poziom, intensywność'),
+  effortWords: splitList('poziom, intensywność, powtórzenia w zapasie'),
   movementWords: splitList('ćwiczenie, ćwiczenia, ćwiczeń, ćwiczeniami, ćwiczeniu'),
   amrapWords: splitList(`
     maks, maksimum, do upadku, do upadku mięśniowego, do załamania, do oporu, do odmowy, na maksa
