@@ -28,3 +28,12 @@ export const settingsSchema = z.object({
 export type Settings = z.infer<typeof settingsSchema>;
 
 export const DEFAULT_SETTINGS: Settings = settingsSchema.parse({});
+
+export function hasAudibleCues(settings: Settings): boolean {
+  return settings.voiceOn || settings.beepsOn;
+}
+
+/** Background audio is allowed only while there is something to hear. */
+export function hasBackgroundCues(settings: Settings): boolean {
+  return settings.backgroundCuesOn && hasAudibleCues(settings);
+}
