@@ -81,7 +81,7 @@ function createSegments(
   restSec: number,
 ): Segment[] {
   const { kind, label, durationSec, isPerSide } = repetition.step;
-  const segment: Segment = { ...repetition, kind, label, durationSec, roundIndex, side: null };
+  const segment: Segment = { kind, label, durationSec, roundIndex, side: null, ...repetition };
   const segments: Segment[] =
     isPerSide && durationSec !== null
       ? [
