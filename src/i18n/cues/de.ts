@@ -1,0 +1,38 @@
+import type { CuePhrases } from './en';
+
+export const de: CuePhrases = {
+  getReady: 'Mach dich bereit',
+  halfway: 'Halbzeit',
+  switchSides: 'Seite wechseln',
+  complete: 'Training geschafft',
+  upNext: 'Als Nächstes: {{label}}',
+  sample: "Runde eins. Los geht's!",
+  set: 'Satz {{number}} von {{total}}',
+  round: 'Runde {{number}}',
+  reps_one: 'eine Wiederholung',
+  reps_other: '{{count}} Wiederholungen',
+  seconds_one: 'eine Sekunde',
+  seconds_other: '{{count}} Sekunden',
+  repRange: '{{min}} bis {{max}} Wiederholungen',
+  atLeast: 'Mindestens {{reps}}',
+  maxReps: 'So viele Wiederholungen wie möglich',
+  perSide: '{{target}} pro Seite',
+  kind: {
+    work: 'Los',
+    rest: 'Pause',
+    set: 'Satz',
+    round: 'Runde',
+    corner: 'Ringpause',
+    warmup: 'Aufwärmen',
+    cooldown: 'Abwärmen',
+  },
+  move: {
+    jab: 'Jab',
+    cross: 'Gerade',
+    hook: 'Haken',
+    uppercut: 'Aufwärtshaken',
+    bodyHook: 'Körperhaken',
+    slip: 'Meiden',
+    roll: 'Abtauchen',
+  },
+};

@@ -1,0 +1,38 @@
+export const en = {
+  getReady: 'Get ready',
+  halfway: 'Halfway',
+  switchSides: 'Switch sides',
+  complete: 'Workout complete',
+  upNext: 'Next: {{label}}',
+  sample: "Round one. Let's go!",
+  set: 'Set {{number}} of {{total}}',
+  round: 'Round {{number}}',
+  reps_one: '{{count}} rep',
+  reps_other: '{{count}} reps',
+  seconds_one: '{{count}} second',
+  seconds_other: '{{count}} seconds',
+  repRange: '{{min}} to {{max}} reps',
+  atLeast: 'At least {{reps}}',
+  maxReps: 'As many reps as possible',
+  perSide: '{{target}} each side',
+  kind: {
+    work: 'Work',
+    rest: 'Rest',
+    set: 'Set',
+    round: 'Round',
+    corner: 'Corner',
+    warmup: 'Warm-up',
+    cooldown: 'Cool-down',
+  },
+  move: {
+    jab: 'jab',
+    cross: 'cross',
+    hook: 'hook',
+    uppercut: 'uppercut',
+    bodyHook: 'body hook',
+    slip: 'slip',
+    roll: 'roll',
+  },
+};
+
+export type CuePhrases = typeof en & Record<string, unknown>;

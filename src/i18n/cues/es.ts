@@ -1,0 +1,38 @@
+import type { CuePhrases } from './en';
+
+export const es: CuePhrases = {
+  getReady: 'Prepárate',
+  halfway: 'Mitad del tiempo',
+  switchSides: 'Cambia de lado',
+  complete: 'Entrenamiento completado',
+  upNext: 'A continuación: {{label}}',
+  sample: 'Primer asalto. ¡Vamos!',
+  set: 'Serie {{number}} de {{total}}',
+  round: 'Asalto {{number}}',
+  reps_one: 'una repetición',
+  reps_other: '{{count}} repeticiones',
+  seconds_one: 'un segundo',
+  seconds_other: '{{count}} segundos',
+  repRange: 'De {{min}} a {{max}} repeticiones',
+  atLeast: 'Al menos {{reps}}',
+  maxReps: 'Todas las repeticiones posibles',
+  perSide: '{{target}} por lado',
+  kind: {
+    work: 'Trabajo',
+    rest: 'Descanso',
+    set: 'Serie',
+    round: 'Asalto',
+    corner: 'A la esquina',
+    warmup: 'Calentamiento',
+    cooldown: 'Vuelta a la calma',
+  },
+  move: {
+    jab: 'jab',
+    cross: 'directo',
+    hook: 'gancho',
+    uppercut: 'uppercut',
+    bodyHook: 'gancho al cuerpo',
+    slip: 'esquiva',
+    roll: 'cintura',
+  },
+};

@@ -1,0 +1,38 @@
+import type { CuePhrases } from './en';
+
+export const fr: CuePhrases = {
+  getReady: 'Prépare-toi',
+  halfway: 'Mi-parcours',
+  switchSides: 'Change de côté',
+  complete: 'Séance terminée',
+  upNext: 'Ensuite : {{label}}',
+  sample: "Premier round. C'est parti !",
+  set: 'Série {{number}} sur {{total}}',
+  round: 'Round {{number}}',
+  reps_one: 'une répétition',
+  reps_other: '{{count}} répétitions',
+  seconds_one: 'une seconde',
+  seconds_other: '{{count}} secondes',
+  repRange: '{{min}} à {{max}} répétitions',
+  atLeast: 'Au moins {{reps}}',
+  maxReps: 'Maximum de répétitions',
+  perSide: '{{target}} de chaque côté',
+  kind: {
+    work: 'Effort',
+    rest: 'Repos',
+    set: 'Série',
+    round: 'Round',
+    corner: 'Dans ton coin',
+    warmup: 'Échauffement',
+    cooldown: 'Retour au calme',
+  },
+  move: {
+    jab: 'jab',
+    cross: 'direct',
+    hook: 'crochet',
+    uppercut: 'uppercut',
+    bodyHook: 'crochet au corps',
+    slip: 'esquive',
+    roll: 'esquive rotative',
+  },
+};

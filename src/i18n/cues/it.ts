@@ -1,0 +1,38 @@
+import type { CuePhrases } from './en';
+
+export const it: CuePhrases = {
+  getReady: 'Preparati',
+  halfway: 'Metà tempo',
+  switchSides: 'Cambia lato',
+  complete: 'Allenamento completato',
+  upNext: 'A seguire: {{label}}',
+  sample: 'Prima ripresa. Andiamo!',
+  set: 'Serie {{number}} di {{total}}',
+  round: 'Ripresa {{number}}',
+  reps_one: 'una ripetizione',
+  reps_other: '{{count}} ripetizioni',
+  seconds_one: 'un secondo',
+  seconds_other: '{{count}} secondi',
+  repRange: 'Da {{min}} a {{max}} ripetizioni',
+  atLeast: 'Almeno {{reps}}',
+  maxReps: 'Più ripetizioni possibili',
+  perSide: '{{target}} per lato',
+  kind: {
+    work: 'Lavoro',
+    rest: 'Recupero',
+    set: 'Serie',
+    round: 'Ripresa',
+    corner: "All'angolo",
+    warmup: 'Riscaldamento',
+    cooldown: 'Defaticamento',
+  },
+  move: {
+    jab: 'jab',
+    cross: 'diretto',
+    hook: 'gancio',
+    uppercut: 'montante',
+    bodyHook: 'gancio al corpo',
+    slip: 'schivata',
+    roll: 'schivata circolare',
+  },
+};

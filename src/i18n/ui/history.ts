@@ -1,0 +1,46 @@
+export const summary = {
+  title: 'Summary',
+  completed: 'Workout complete',
+  ended_early: 'Ended early',
+  total: 'Total time: {{duration}}',
+  work: 'Work',
+  rest: 'Rest',
+  sets: 'Sets',
+  rounds: 'Rounds',
+  note: 'Note',
+  notePlaceholder: 'Add a note: how did it feel?',
+  results: 'What you did',
+  partlyDone: '{{completedCount}} of {{plannedCount}} done',
+  notDone: 'Not done',
+  repeat: 'Repeat',
+} as const;
+
+export const history = {
+  title: 'History',
+  recent: 'Last {{count}} days',
+  sessions: 'Sessions',
+  time: 'Time',
+  sessionsPerWeek: 'Sessions per week',
+  sessionCount_one: '1 session',
+  sessionCount_other: '{{count}} sessions',
+  thisWeek: 'This week',
+  lastWeek: 'Last week',
+  status: { completed: 'Completed', ended_early: 'Ended early' },
+  deleted: 'Session deleted.',
+  loading: 'Loading sessions',
+  loadFailed: "Couldn't load your sessions",
+  empty: 'No sessions yet',
+  emptyRecent: 'No recent sessions',
+  emptyDetail: 'Finish a workout and it shows up here, with your time, sets and notes.',
+  pickWorkout: 'Pick a workout',
+  older: 'Older sessions are in Calendar',
+} as const;
+
+export const calendar = {
+  title: 'Calendar',
+  previousMonth: 'Previous month',
+  nextMonth: 'Next month',
+  goToToday: 'Go to today',
+  emptyDay: 'No sessions on this day',
+  emptyDayDetail: 'Pick a day with a count, or start a workout from Home.',
+} as const;

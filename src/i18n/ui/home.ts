@@ -1,0 +1,21 @@
+export const home = {
+  question: 'What are you training today?',
+  describe: 'Describe a workout…',
+  paste: 'Paste your sets',
+  clipboardEmpty: 'Your clipboard is empty. Copy your sets, then tap again.',
+  presets: 'Presets',
+  presetDetail: {
+    tabata: '8 × 20 s / 10 s',
+    quickHiit: '10 × 40 s / 20 s',
+    sprintIntervals: '8 × 30 s / 90 s',
+    boxingRounds: '3 × 3 min / 1 min',
+    longEndurance: 'One steady effort',
+  },
+  saved: 'Saved workouts',
+  empty: 'No saved workouts yet',
+  emptyDetail: 'Paste a list, describe one, or pick a preset.',
+  build: 'Build your own',
+  startWorkout: 'Start {{name}}',
+  interrupted: 'Pick up where you left off?',
+  interruptedDetail: '{{name}} is paused at {{position}}.',
+} as const;
