@@ -1,0 +1,93 @@
+import { planComboCalls, type Combo } from '@/core/cues/combos';
+import { resolveCueLanguage } from '@/core/cues/cueLanguage';
+import { planCues, type Cue, type Phrase } from '@/core/cues/planCues';
+import { VOICES } from '@/core/cues/voices';
+import type { RunState } from '@/core/run/runState';
+import { getCurrentSegment, getSegmentDurationMs, getSegmentElapsedMs } from '@/core/run/selectors';
+import { formatPhrase } from '@/i18n/formatPhrase';
+import type { Utterance } from '@/services/types';
+
+import type { StoreDependencies } from '../storeDependencies';
+
+/** A cue that is later than this, as after a suspension, is dropped. */
+const MAX_CUE_DELAY_MS = 900;
+
+/** Only a new segment may cut speech off. */
+const WHEN_BUSY: Record<Phrase['type'], Utterance['whenBusy']> = {
+  getReady: 'interrupt',
+  segmentStart: 'interrupt',
+  switchSides: 'interrupt',
+  complete: 'interrupt',
+  upNext: 'queue',
+  halfway: 'skip',
+  combo: 'skip',
+};
+
+export interface ComboOptions {
+  combos: Combo[];
+  onComboCall: (combo: Combo) => void;
+}
+
+/** Returns a function that plays each cue of one run once, when a call finds it due. */
+export function createCuePlayer(
+  { services, getSettings }: StoreDependencies,
+  { combos, onComboCall }: ComboOptions,
+): (runState: RunState, nowMs: number) => void {
+  let entryCount: number | undefined;
+  let playedUntilMs = -1;
+  let comboCues: Cue[] = [];
+  let lastCombo: Combo | null = null;
+
+  function planComboCues(runState: RunState): Cue[] {
+    if (!runState.plan.combosEnabled || getCurrentSegment(runState)?.kind !== 'round') return [];
+    const durationMs = getSegmentDurationMs(runState) ?? 0;
+    return planComboCalls(durationMs, combos, lastCombo, Math.random).map(
+      ({ offsetMs, combo }) => ({ offsetMs, phrase: { type: 'combo', combo } }),
+    );
+  }
+
+  function playCue({ sound, phrase }: Cue, runState: RunState): void {
+    const settings = getSettings();
+    if (sound && settings.beepsOn) services.audio.playSound(sound);
+    if (sound && settings.haptics !== 'off') services.haptics.pulse(settings.haptics);
+    if (phrase?.type === 'combo') {
+      lastCombo = phrase.combo;
+      onComboCall(phrase.combo);
+    }
+    if (!phrase || !settings.voiceOn) return;
+
+    const language = resolveCueLanguage(
+      runState.segments,
+      runState.segmentIndex + (phrase.type === 'upNext' ? 1 : 0),
+      settings.cueLanguage,
+      services.system.getLanguageCode(),
+    );
+    services.speech.speak({
+      ...VOICES[settings.voiceCharacter],
+      text: formatPhrase(phrase, language),
+      language,
+      whenBusy: WHEN_BUSY[phrase.type],
+    });
+  }
+
+  return (runState, nowMs) => {
+    const { outcome } = runState;
+    if (outcome?.status === 'completed' && nowMs - outcome.endedAtMs <= MAX_CUE_DELAY_MS) {
+      const sound = getCurrentSegment(runState)?.kind === 'round' ? 'bell' : 'finish';
+      playCue({ offsetMs: 0, sound, phrase: { type: 'complete' } }, runState);
+    }
+    if (outcome !== null || runState.pausedAtMs !== null) return;
+
+    if (runState.entryCount !== entryCount) {
+      entryCount = runState.entryCount;
+      playedUntilMs = -1;
+      comboCues = planComboCues(runState);
+    }
+    const elapsedMs = getSegmentElapsedMs(runState, nowMs);
+    const dueAfterMs = Math.max(playedUntilMs, elapsedMs - MAX_CUE_DELAY_MS);
+    playedUntilMs = elapsedMs;
+    for (const cue of [...planCues(runState), ...comboCues]) {
+      if (cue.offsetMs > dueAfterMs && cue.offsetMs <= elapsedMs) playCue(cue, runState);
+    }
+  };
+}

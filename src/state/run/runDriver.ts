@@ -1,0 +1,62 @@
+import type { RunCommand } from '@/core/run/reduceRun';
+import type { RunState } from '@/core/run/runState';
+import { getActiveDeadlineMs } from '@/core/run/selectors';
+import { hasBackgroundCues } from '@/core/settings';
+import { formatRunPosition } from '@/i18n/formatWorkout';
+
+import type { StoreDependencies } from '../storeDependencies';
+import { listRunNotifications } from './runNotifications';
+
+const TICK_INTERVAL_MS = 50;
+
+export interface RunDriver {
+  /** Brings the audio session and the pending notifications in line with `runState`. */
+  syncDevice: (runState: RunState) => void;
+  stop: () => void;
+}
+
+/** Connects one run to the device: it supplies the ticks, in the foreground and while locked. */
+export function startRunDriver(
+  { services, getSettings }: StoreDependencies,
+  dispatch: (command: RunCommand) => void,
+): RunDriver {
+  const { audio, lifecycle, notifications, speech } = services;
+  const dispatchTick = (): void => dispatch({ type: 'tick' });
+  const isInBackground = (): boolean => lifecycle.getStatus() === 'background';
+  // In the background, a tick without the audio loop would cancel a notification and play nothing.
+  const dispatchForegroundTick = (): void => {
+    if (!isInBackground()) dispatchTick();
+  };
+
+  const intervalId = setInterval(dispatchForegroundTick, TICK_INTERVAL_MS);
+  const unsubscribeFromLifecycle = lifecycle.subscribe(dispatchForegroundTick);
+  const audioSession = audio.openSession({
+    onTick: dispatchTick,
+    onPauseRequest: () => dispatch({ type: 'pause' }),
+    onResumeRequest: () => dispatch({ type: 'resume' }),
+  });
+
+  return {
+    syncDevice: (runState) => {
+      const settings = getSettings();
+      audioSession.setNowPlaying({
+        title: runState.plan.workoutName,
+        subtitle: formatRunPosition(runState),
+      });
+      audioSession.setLooping(
+        hasBackgroundCues(settings) && getActiveDeadlineMs(runState) !== null,
+      );
+      if (runState.pausedAtMs !== null || runState.outcome?.status === 'ended_early') speech.stop();
+
+      // A run that completes in the background still owes the athlete its finish notification.
+      if (runState.outcome?.status === 'completed' && isInBackground()) return;
+      notifications.replaceScheduled('run', listRunNotifications(runState, settings));
+    },
+
+    stop: () => {
+      clearInterval(intervalId);
+      unsubscribeFromLifecycle();
+      audioSession.close();
+    },
+  };
+}
