@@ -17,7 +17,11 @@ const importZones = [
 
 const barrelImports = [
   { name: '@expo/vector-icons', message: 'The root bundles every icon font. Use Icon.' },
-  { name: 'date-fns', message: 'The root bundles every function. Import date-fns/<name>.' },
+  {
+    name: 'date-fns',
+    allowTypeImports: true,
+    message: 'The root bundles every function. Import date-fns/<name>.',
+  },
 ];
 
 const hermesMessage = 'Hermes does not implement this API.';
@@ -26,7 +30,7 @@ module.exports = defineConfig(
   globalIgnores(['**/dist', '**/.expo', 'android', 'ios', 'test-results']),
   expoConfig,
   {
-    settings: { 'import/resolver': { typescript: true } },
+    settings: { 'import/resolver': { typescript: true }, 'import/internal-regex': '^@/' },
     rules: {
       'import/no-restricted-paths': ['error', { zones: importZones }],
       'import/order': [

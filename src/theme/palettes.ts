@@ -98,5 +98,11 @@ export const PALETTES = {
   },
 } satisfies Record<string, Palette>;
 
-export type PaletteName = keyof typeof PALETTES;
 export type ColorName = keyof Palette;
+
+/** Dims the screen behind a dialog, sheet or drawer in every palette. */
+export const SCRIM_COLOR = '#000000A6';
+
+export function isDarkPalette(palette: Palette): boolean {
+  return palette !== PALETTES.light && palette !== PALETTES.calm;
+}

@@ -1,0 +1,38 @@
+import type { PropsWithChildren, ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { KeyboardStickyView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { SPACE } from '@/theme/tokens';
+import { usePalette } from '@/theme/usePalette';
+
+interface ActionBarProps extends PropsWithChildren {
+  background?: 'background' | 'surface';
+}
+
+/** The fixed row of buttons at the bottom. It moves up with the keyboard. */
+export function ActionBar({ background = 'background', children }: ActionBarProps): ReactNode {
+  const palette = usePalette();
+  const insets = useSafeAreaInsets();
+  return (
+    <KeyboardStickyView
+      offset={{ opened: insets.bottom }}
+      style={[
+        styles.bar,
+        { backgroundColor: palette[background], paddingBottom: insets.bottom + SPACE.gap },
+      ]}
+    >
+      {children}
+    </KeyboardStickyView>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: 10,
+    paddingTop: SPACE.gap,
+    paddingHorizontal: SPACE.screen,
+  },
+});

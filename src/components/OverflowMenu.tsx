@@ -1,0 +1,76 @@
+import { useState, type ReactNode } from 'react';
+import { Menu } from 'react-native-paper';
+
+import { defineStyles } from '@/theme/defineStyles';
+import { FONTS, RADIUS } from '@/theme/tokens';
+
+import { Icon, type IconName } from './Icon';
+import { RoundButton } from './RoundButton';
+
+export interface MenuAction {
+  label: string;
+  icon: IconName;
+  onPress: () => void;
+  isHidden?: boolean;
+  isDestructive?: boolean;
+}
+
+interface OverflowMenuProps {
+  label: string;
+  actions: MenuAction[];
+}
+
+export function OverflowMenu({ label, actions }: OverflowMenuProps): ReactNode {
+  const styles = useStyles();
+  const [isOpen, setIsOpen] = useState(false);
+  const visibleActions = actions.filter((action) => !action.isHidden);
+  if (visibleActions.length === 0) return null;
+
+  const button = (
+    <RoundButton
+      icon="dots-vertical"
+      label={label}
+      fill={null}
+      aria-expanded={isOpen}
+      onPress={() => setIsOpen(true)}
+    />
+  );
+  // A list has one menu per row, so a closed menu mounts only its button.
+  if (!isOpen) return button;
+
+  return (
+    <Menu
+      visible
+      anchor={button}
+      anchorPosition="bottom"
+      onDismiss={() => setIsOpen(false)}
+      contentStyle={styles.menu}
+    >
+      {visibleActions.map((action) => (
+        <Menu.Item
+          key={action.label}
+          title={action.label}
+          accessibilityLabel={action.label}
+          titleStyle={[styles.title, action.isDestructive && styles.destructiveTitle]}
+          leadingIcon={() => (
+            <Icon
+              name={action.icon}
+              size={24}
+              color={action.isDestructive ? 'danger' : 'textMuted'}
+            />
+          )}
+          onPress={() => {
+            setIsOpen(false);
+            action.onPress();
+          }}
+        />
+      ))}
+    </Menu>
+  );
+}
+
+const useStyles = defineStyles((palette) => ({
+  menu: { minWidth: 200, borderRadius: RADIUS.card, borderWidth: 1, borderColor: palette.outline },
+  title: { fontFamily: FONTS.semibold },
+  destructiveTitle: { color: palette.danger },
+}));

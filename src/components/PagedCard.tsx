@@ -1,0 +1,49 @@
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+
+import { t } from '@/i18n';
+
+import { Card } from './Card';
+import { ThemedText } from './ThemedText';
+import { Touchable } from './Touchable';
+
+const SHOW_MORE_COUNT = 40;
+
+interface PagedCardProps<Item> {
+  items: Item[];
+  pageSize: number;
+  renderItem: (item: Item) => ReactNode;
+  tab?: string;
+  style?: StyleProp<ViewStyle>;
+}
+
+/** A card that starts with `pageSize` rows, so a long list in a scroll view stays fast. */
+export function PagedCard<Item>({
+  items,
+  pageSize,
+  renderItem,
+  tab,
+  style,
+}: PagedCardProps<Item>): ReactNode {
+  const [visibleCount, setVisibleCount] = useState(pageSize);
+  const hiddenCount = items.length - visibleCount;
+  return (
+    <Card hasRows tab={tab} style={style}>
+      {items.slice(0, visibleCount).map(renderItem)}
+      {hiddenCount > 0 && (
+        <Touchable
+          onPress={() => setVisibleCount(visibleCount + SHOW_MORE_COUNT)}
+          style={styles.showMore}
+        >
+          <ThemedText variant="label" color="accent">
+            {t('action.showMore', { count: hiddenCount })}
+          </ThemedText>
+        </Touchable>
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  showMore: { minHeight: 48, alignItems: 'center', justifyContent: 'center' },
+});
