@@ -1,0 +1,48 @@
+import { CommonActions, useNavigation } from '@react-navigation/native';
+import { Keyboard } from 'react-native';
+
+import type { RunPlan } from '@/core/run/runState';
+import { createDefaultStep, createWorkout, type WorkoutTemplate } from '@/core/workout/draft';
+import { t } from '@/i18n';
+import { useAppModel } from '@/state/AppModelContext';
+
+interface WorkoutNavigation {
+  /** Opens a new, unsaved workout in the Editor. */
+  editNewWorkout: (template: WorkoutTemplate) => void;
+  editBlankWorkout: () => void;
+  startRun: (plan: RunPlan) => Promise<void>;
+}
+
+export function useWorkoutNavigation(): WorkoutNavigation {
+  const navigation = useNavigation();
+  const { services, stores } = useAppModel();
+
+  function editNewWorkout(template: WorkoutTemplate): void {
+    const { createId, getNowMs } = services.system;
+    Keyboard.dismiss();
+    navigation.navigate('Editor', { workout: createWorkout(template, createId, getNowMs()) });
+  }
+
+  return {
+    editNewWorkout,
+    editBlankWorkout: () =>
+      editNewWorkout({
+        name: t('editor.defaultName'),
+        type: 'custom',
+        source: 'manual',
+        steps: [createDefaultStep('custom')],
+      }),
+    startRun: async (plan) => {
+      stores.messages.getState().hideMessage();
+      await stores.run.getState().startRun(plan);
+      // Only the drawer stays beneath Run, so leaving it never returns to Compose or the Editor.
+      const stackNavigation = navigation.getParent() ?? navigation;
+      stackNavigation.dispatch((state) =>
+        CommonActions.reset({
+          index: 1,
+          routes: [{ name: 'Main', key: state.routes[0]?.key }, { name: 'Run' }],
+        }),
+      );
+    },
+  };
+}

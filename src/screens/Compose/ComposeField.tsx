@@ -1,0 +1,100 @@
+import { useImperativeHandle, useRef, useState, type ReactNode, type Ref } from 'react';
+import { TextInput, View } from 'react-native';
+
+import { RoundButton } from '@/components/RoundButton';
+import { t } from '@/i18n';
+import { useAppStore } from '@/state/AppModelContext';
+import { usePalette } from '@/theme/usePalette';
+
+import { useStyles } from './ComposeScreen.styles';
+import { getLineEndOffset } from './sourceLines';
+
+export interface ComposeFieldHandle {
+  moveCursorToLine: (lineNumber: number) => void;
+}
+
+interface ComposeFieldProps {
+  ref: Ref<ComposeFieldHandle>;
+  text: string;
+  isAutoFocused: boolean;
+  isEditable: boolean;
+  onChangeText: (text: string) => void;
+  onDictate: () => void;
+}
+
+export function ComposeField({
+  ref,
+  text,
+  isAutoFocused,
+  isEditable,
+  onChangeText,
+  onDictate,
+}: ComposeFieldProps): ReactNode {
+  const styles = useStyles();
+  const palette = usePalette();
+  const replaceText = useAppStore('compose', (state) => state.replaceText);
+  const inputRef = useRef<TextInput>(null);
+  const [isFocused, setIsFocused] = useState(false);
+  // The selection is controlled only until the cursor moves again.
+  const [selection, setSelection] = useState<{ start: number; end: number }>();
+
+  useImperativeHandle(ref, () => ({
+    moveCursorToLine: (lineNumber) => {
+      const offset = getLineEndOffset(text, lineNumber);
+      inputRef.current?.focus();
+      setSelection({ start: offset, end: offset });
+    },
+  }));
+
+  function changeText(newText: string): void {
+    setSelection(undefined);
+    onChangeText(newText);
+  }
+
+  function clearText(): void {
+    replaceText('');
+    changeText('');
+  }
+
+  return (
+    <View>
+      <TextInput
+        ref={inputRef}
+        aria-label={t('compose.field')}
+        placeholder={t('compose.placeholder')}
+        placeholderTextColor={palette.textMuted}
+        selectionColor={palette.accent}
+        value={text}
+        selection={selection}
+        multiline
+        autoFocus={isAutoFocused}
+        autoCorrect={false}
+        readOnly={!isEditable}
+        maxFontSizeMultiplier={2}
+        onChangeText={changeText}
+        onSelectionChange={() => setSelection(undefined)}
+        onFocus={() => setIsFocused(true)}
+        onBlur={() => setIsFocused(false)}
+        style={[styles.input, isFocused && styles.focusedInput]}
+      />
+      {isEditable && text !== '' && (
+        <RoundButton
+          icon="close"
+          label={t('compose.clear')}
+          fill={null}
+          iconColor="textMuted"
+          onPress={clearText}
+          style={styles.clearButton}
+        />
+      )}
+      {isEditable && (
+        <RoundButton
+          icon="microphone"
+          label={t('dictation.start')}
+          onPress={onDictate}
+          style={styles.dictateButton}
+        />
+      )}
+    </View>
+  );
+}

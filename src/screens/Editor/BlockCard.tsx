@@ -1,0 +1,111 @@
+import type { ReactNode } from 'react';
+import { Pressable, View } from 'react-native';
+import { useReorderableDrag } from 'react-native-reorderable-list';
+
+import { Card } from '@/components/Card';
+import { Icon } from '@/components/Icon';
+import { ListRow } from '@/components/ListRow';
+import { PyramidSets } from '@/components/PyramidSets';
+import { Tag } from '@/components/Tag';
+import { ThemedText } from '@/components/ThemedText';
+import { Touchable } from '@/components/Touchable';
+import { getLast } from '@/core/collections';
+import { formatDuration } from '@/core/duration';
+import { countPasses, countRepetitions, type Block, type Exercise } from '@/core/workout/blocks';
+import type { Step } from '@/core/workout/step';
+import { t } from '@/i18n';
+import {
+  formatGroupName,
+  formatLabel,
+  formatRest,
+  formatScheme,
+  formatSetDetails,
+  joinDetails,
+} from '@/i18n/formatWorkout';
+import { KIND_COLORS } from '@/theme/tokens';
+
+import { useStyles } from './EditorScreen.styles';
+import { ExerciseMenu, type StepListActions } from './ExerciseMenu';
+
+interface BlockCardProps {
+  block: Block<Step>;
+  nextBlock: Block<Step> | undefined;
+  actions: StepListActions;
+}
+
+/** One exercise or group. The rest that follows is part of it, so both are dragged together. */
+export function BlockCard({ block, nextBlock, actions }: BlockCardProps): ReactNode {
+  const styles = useStyles();
+  const startDrag = useReorderableDrag();
+  const restBeforeNextSec = nextBlock ? (getLast(getLast(block)).restBeforeNextSec ?? 0) : 0;
+  const groupTab =
+    block.length > 1
+      ? joinDetails([
+          formatGroupName(block),
+          t('workout.roundCount', { count: countPasses(block) }),
+        ])
+      : undefined;
+
+  return (
+    <View>
+      <Card hasRows tab={groupTab}>
+        {block.map((exercise) => {
+          const [step] = exercise;
+          return (
+            <View key={step.id} style={styles.exerciseRow}>
+              {/* Screen readers reorder with Move up and Move down. */}
+              <Pressable
+                aria-hidden
+                tabIndex={-1}
+                testID="drag-handle"
+                onPressIn={startDrag}
+                style={styles.rowControl}
+              >
+                <Icon name="drag-vertical" size={26} color="textMuted" />
+              </Pressable>
+              <View style={styles.exerciseBody}>
+                <Touchable
+                  accessibilityHint={t('editor.editStepHint')}
+                  onPress={() => actions.editStep(step)}
+                >
+                  <ListRow
+                    title={formatLabel(step)}
+                    badge={<Tag text={t(`kind.${step.kind}`)} color={KIND_COLORS[step.kind]} />}
+                    detail={formatExerciseDetail(exercise)}
+                    value={formatScheme(exercise)}
+                  />
+                </Touchable>
+                <PyramidSets steps={exercise} onSelect={actions.editStep} />
+              </View>
+              <View style={styles.rowControl}>
+                <ExerciseMenu
+                  exercise={exercise}
+                  block={block}
+                  nextBlock={nextBlock}
+                  actions={actions}
+                />
+              </View>
+            </View>
+          );
+        })}
+      </Card>
+      <View style={styles.blockGap}>
+        {restBeforeNextSec > 0 && (
+          <>
+            <Icon name="timer-sand" size={16} color="rest" />
+            <ThemedText variant="detail" color="textMuted" style={styles.restText}>
+              {t('editor.restBeforeNext', { duration: formatDuration(restBeforeNextSec) })}
+            </ThemedText>
+          </>
+        )}
+      </View>
+    </View>
+  );
+}
+
+function formatExerciseDetail(exercise: Exercise): string {
+  const [{ kind, restAfterSec, groupId, note }] = exercise;
+  const hasRepetitions = groupId !== undefined || countRepetitions(exercise) > 1;
+  const isRestShown = hasRepetitions && (restAfterSec > 0 || kind === 'set');
+  return joinDetails([formatSetDetails(exercise), isRestShown && formatRest(restAfterSec), note]);
+}

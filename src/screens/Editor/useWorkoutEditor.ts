@@ -1,0 +1,110 @@
+import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
+import { useRef, useState } from 'react';
+
+import { createRunPlan } from '@/core/run/runState';
+import { formatSetList } from '@/core/setList/formatSetList';
+import { createNumberedName, createWorkout } from '@/core/workout/draft';
+import { workoutSchema, type Workout } from '@/core/workout/workout';
+import { t } from '@/i18n';
+import { useWorkoutNavigation } from '@/navigation/useWorkoutNavigation';
+import { useAppModel, useAppStore } from '@/state/AppModelContext';
+
+export interface WorkoutEditor {
+  draft: Workout;
+  isValid: boolean;
+  isStored: boolean;
+  /** Set while a back action waits for the answer to "Discard changes?". */
+  discardPrompt: { confirm: () => void; cancel: () => void } | null;
+  updateDraft: (changes: Partial<Workout>) => void;
+  saveAndClose: () => Promise<void>;
+  saveAndStart: () => Promise<void>;
+  duplicateWorkout: () => void;
+  deleteWorkout: () => void;
+  shareWorkout: () => void;
+}
+
+export function useWorkoutEditor(initialWorkout: Workout): WorkoutEditor {
+  const navigation = useNavigation();
+  const { services, stores } = useAppModel();
+  const { startRun } = useWorkoutNavigation();
+  const { workouts, saveWorkout, deleteWorkout } = useAppStore('workouts', (state) => state);
+  const { showMessage, hideMessage } = stores.messages.getState();
+  const [original, setOriginal] = useState(initialWorkout);
+  const [draft, setDraft] = useState(initialWorkout);
+  const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
+  // A ref, because navigation follows a save before the next render.
+  const isClosingRef = useRef(false);
+
+  usePreventRemove(JSON.stringify(draft) !== JSON.stringify(original), ({ data }) => {
+    if (isClosingRef.current) navigation.dispatch(data.action);
+    else setBlockedAction(data.action);
+  });
+
+  function saveDraft(): Promise<boolean> {
+    const isFromCompose = navigation.getState()?.routes.some((route) => route.name === 'Compose');
+    if (isFromCompose && draft.source !== 'manual') stores.compose.getState().setText('');
+    return saveWorkout(draft);
+  }
+
+  function closeToHome(): void {
+    isClosingRef.current = true;
+    navigation.navigate('Main', undefined, { pop: true });
+  }
+
+  return {
+    draft,
+    isValid: workoutSchema.safeParse(draft).success,
+    isStored: workouts.some((workout) => workout.id === draft.id),
+    discardPrompt: blockedAction && {
+      confirm: () => {
+        hideMessage();
+        navigation.dispatch(blockedAction);
+      },
+      cancel: () => setBlockedAction(null),
+    },
+
+    updateDraft: (changes) => {
+      // An Undo that is still on screen would revert this change too.
+      hideMessage();
+      setDraft((currentDraft) => ({ ...currentDraft, ...changes }));
+    },
+
+    saveAndClose: async () => {
+      if (!(await saveDraft())) return;
+      showMessage({ text: t('editor.saved') });
+      closeToHome();
+    },
+
+    // A full disk must not prevent training, so the run starts whether or not the write succeeds.
+    saveAndStart: async () => {
+      isClosingRef.current = true;
+      void saveDraft();
+      await startRun(createRunPlan(draft));
+    },
+
+    duplicateWorkout: () => {
+      const existingNames = workouts.map((workout) => workout.name);
+      const name = createNumberedName(draft.name, existingNames);
+      const copy = createWorkout(
+        { ...draft, name },
+        services.system.createId,
+        services.system.getNowMs(),
+      );
+      void saveWorkout(copy);
+      setOriginal(copy);
+      setDraft(copy);
+      showMessage({ text: t('editor.duplicated') });
+    },
+
+    deleteWorkout: () => {
+      void deleteWorkout(original);
+      closeToHome();
+    },
+
+    shareWorkout: () => {
+      services.system
+        .shareText(formatSetList(draft))
+        .catch(() => showMessage({ text: t('editor.shareFailed') }));
+    },
+  };
+}

@@ -1,0 +1,45 @@
+import { useWindowDimensions } from 'react-native';
+
+import type { StepContent } from '@/core/workout/step';
+import { SPACE } from '@/theme/tokens';
+
+const COMPACT_WINDOW_HEIGHT = 700;
+
+const REGULAR_SIZES = {
+  gap: 12,
+  labelHeight: 68,
+  loadHeight: 34,
+  upNextHeight: 74,
+  doneHeight: 76,
+};
+const COMPACT_SIZES = { gap: 8, labelHeight: 54, loadHeight: 24, upNextHeight: 56, doneHeight: 56 };
+
+const NOTE_HEIGHT = 32;
+const TRANSPORT_HEIGHT = 108;
+const SET_BUTTON_ROW_HEIGHT = 52;
+
+export interface RunLayout {
+  gap: number;
+  contentWidth: number;
+  labelHeight: number;
+  loadHeight: number;
+  captionHeight: number;
+  upNextHeight: number;
+  controlsHeight: number;
+}
+
+/** Reserves the most space that any of `steps` needs, so the ring never moves between segments. */
+export function useRunLayout(steps: StepContent[]): RunLayout {
+  const { width, height } = useWindowDimensions();
+  const { doneHeight, ...sizes } = height < COMPACT_WINDOW_HEIGHT ? COMPACT_SIZES : REGULAR_SIZES;
+  const hasLoadLine = steps.some((step) => step.load !== undefined || step.isPerSide);
+  const hasNote = steps.some((step) => step.note !== undefined);
+  const hasRepSets = steps.some((step) => step.durationSec === null);
+  return {
+    ...sizes,
+    contentWidth: width - 2 * SPACE.screen,
+    captionHeight:
+      sizes.labelHeight + (hasLoadLine ? sizes.loadHeight : 0) + (hasNote ? NOTE_HEIGHT : 0),
+    controlsHeight: hasRepSets ? doneHeight + SET_BUTTON_ROW_HEIGHT : TRANSPORT_HEIGHT,
+  };
+}

@@ -1,0 +1,95 @@
+import { useState, type ReactNode } from 'react';
+import { Keyboard, View } from 'react-native';
+
+import { ActionBar } from '@/components/ActionBar';
+import { Card } from '@/components/Card';
+import { ChoiceGroup } from '@/components/ChoiceGroup';
+import { Dial, DialDigits } from '@/components/Dial';
+import { FieldError } from '@/components/FieldError';
+import { CountRing } from '@/components/Rings';
+import { ScrollBody } from '@/components/ScrollBody';
+import { StepperRow } from '@/components/StepperRow';
+import { TransportControls } from '@/components/TransportControls';
+import { useInvalidInputs } from '@/components/useInvalidInputs';
+import { formatDuration } from '@/core/duration';
+import { MAX_TIMER_MINUTES, timerSchema } from '@/core/timers/timer';
+import { t } from '@/i18n';
+import { useAppStore } from '@/state/AppModelContext';
+
+import { useDialSize, useStyles } from './TimerScreen.styles';
+
+const QUICK_CHOICES_SEC = [30, 60, 90, 180, 300, 600];
+/** A smaller ring means a short screen, where the space goes to the inputs instead. */
+const MIN_DIAL_SIZE = 200;
+
+export function TimerSetup(): ReactNode {
+  const styles = useStyles();
+  const dialSize = useDialSize(0.31);
+  const { timer, startTimer } = useAppStore('timer', (state) => state);
+  const [durationSec, setDurationSec] = useState(timer.durationSec);
+  const { hasInvalidInput, registerInvalidInput } = useInvalidInputs();
+  const minutes = Math.floor(durationSec / 60);
+  const seconds = durationSec % 60;
+  const isInRange = timerSchema.shape.durationSec.safeParse(durationSec).success;
+
+  function chooseDuration(chosenSec: number): void {
+    Keyboard.dismiss();
+    setDurationSec(chosenSec);
+  }
+
+  return (
+    <>
+      <ScrollBody hasActionBar>
+        {dialSize >= MIN_DIAL_SIZE && (
+          <View style={styles.dialArea}>
+            <Dial
+              size={dialSize}
+              ring={<CountRing size={dialSize} color="accent" currentIndex={0} count={1} />}
+            >
+              <DialDigits dialSize={dialSize} text={formatDuration(durationSec)} />
+            </Dial>
+          </View>
+        )}
+        <ChoiceGroup
+          variant="segments"
+          label={t('timer.quickChoices')}
+          options={QUICK_CHOICES_SEC}
+          value={durationSec}
+          formatOption={formatDuration}
+          onChange={chooseDuration}
+        />
+        <Card hasRows>
+          <StepperRow
+            label={t('timer.minutes')}
+            value={minutes}
+            min={0}
+            max={MAX_TIMER_MINUTES}
+            onChange={(value) => setDurationSec(value * 60 + seconds)}
+            registerInvalidInput={registerInvalidInput}
+          />
+          <StepperRow
+            label={t('timer.seconds')}
+            value={seconds}
+            min={0}
+            max={59}
+            step={5}
+            onChange={(value) => setDurationSec(minutes * 60 + value)}
+            registerInvalidInput={registerInvalidInput}
+          />
+        </Card>
+        {!isInRange && <FieldError message={t('timer.outOfRange', { max: MAX_TIMER_MINUTES })} />}
+      </ScrollBody>
+      <ActionBar>
+        <TransportControls
+          color="accent"
+          center={{
+            icon: 'play',
+            label: t('action.start'),
+            disabled: !isInRange || hasInvalidInput,
+            onPress: () => void startTimer(durationSec),
+          }}
+        />
+      </ActionBar>
+    </>
+  );
+}
