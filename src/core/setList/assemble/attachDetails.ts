@@ -24,9 +24,8 @@ export function attachDetails(statements: readonly Statement[]): Item[] {
     } else if (statement.kind === 'named') {
       const isProse = statement.name.kind === 'sentence' && !statement.isExplicit;
       if (isProse || (owner && isCue(statement, owner))) return;
-      const item = Object.assign(statement, {
-        parts: [{ details: statement.details, lineNumber }],
-      });
+      const parts: NamedItem['parts'] = [{ details: statement.details, lineNumber }];
+      const item = Object.assign(statement, { parts });
       if (isAboveLoggedSet(item, statements[index + 1])) item.name.kind = 'unknown';
       owner = item.isExplicit || OWNER_KINDS.includes(item.name.kind) ? item : undefined;
       items.push(item);

@@ -1,20 +1,10 @@
 import { expandScheme } from './expandScheme';
-import { resolveAmbiguities } from './resolveAmbiguities';
-import { groupAdjacent, sumBy } from '../../collections';
-import { mergeScheme } from '../line/mergeScheme';
-import { omitUndefined } from '../omitUndefined';
-import { hasSets, type Scheme } from '../terms/scheme';
-import type { SetListEntry } from '../types';
 import { findLimitWarnings } from './findLimitWarnings';
-import type { NamedItem, Part } from './item';
-
-type LocatedScheme = Scheme & { part: Part };
-
-/** An entry with the exercise that it came from. */
-interface Draft {
-  entry: SetListEntry;
-  exercise: NamedItem;
-}
+import type { NamedItem } from './item';
+import { listSchemes } from './listSchemes';
+import { omitUndefined } from '../omitUndefined';
+import type { Rest } from '../terms/readRest';
+import type { SetListEntry } from '../types';
 
 const COMPARED_FIELDS = [
   'label',
@@ -31,90 +21,78 @@ const COMPARED_FIELDS = [
 
 /** Converts the exercises of a day to entries, merging consecutive identical sets. */
 export function buildEntries(exercises: readonly NamedItem[]): SetListEntry[] {
-  const drafts = exercises.flatMap((exercise) =>
-    listEntries(exercise).map((entry) => ({ entry, exercise })),
-  );
-  return groupAdjacent(drafts, isSameSet).map((run) => {
-    const entries = run.map(({ entry }) => entry);
-    const entry = omitUndefined({
-      ...run[0].entry,
-      setCount: sumBy(entries, ({ setCount }) => setCount),
-      note: joinNotes(entries),
+  const entries: SetListEntry[] = [];
+  exercises.forEach((exercise) => {
+    listEntries(exercise).forEach((entry) => {
+      const previous = entries.at(-1);
+      const isSame = previous && COMPARED_FIELDS.every((field) => previous[field] === entry[field]);
+      if (isSame && !exercise.isVerbatim) mergeEntry(previous, entry);
+      else entries.push(entry);
     });
-    const warnings = new Set(entries.flatMap((each) => each.warnings));
-    return { ...entry, warnings: [...warnings, ...findLimitWarnings(entry)] };
+  });
+  return entries.map((entry) => {
+    entry.warnings = entry.warnings.concat(findLimitWarnings(entry));
+    return omitUndefined(entry);
   });
 }
 
-function isSameSet(previous: Draft, current: Draft): boolean {
-  if (current.exercise.isVerbatim && current.exercise !== previous.exercise) return false;
-  return COMPARED_FIELDS.every((field) => previous.entry[field] === current.entry[field]);
+function mergeEntry(entry: SetListEntry, next: SetListEntry): void {
+  entry.setCount += next.setCount;
+  entry.note = joinNotes(entry.note, next.note);
+  for (const warning of next.warnings) {
+    const isRepeated = warning.code !== 'unusedNumber' && entry.warnings[0]?.code === warning.code;
+    if (!isRepeated) entry.warnings.push(warning);
+  }
 }
 
+/** A line's note is on each of its entries and its warnings are on the first. */
 function listEntries(exercise: NamedItem): SetListEntry[] {
   const { name, parts, groupNumber } = exercise;
   const schemes = listSchemes(exercise);
   const setParts = new Set(schemes.map(({ part }) => part));
-  const commonDetails = parts.filter((part) => !setParts.has(part)).map(({ details }) => details);
-  const commonNote = { note: joinNotes(commonDetails) };
-  const commonWarnings = commonDetails.flatMap(({ warnings }) => warnings);
+  const otherParts = parts.filter((part) => !setParts.has(part));
+  const commonNote = otherParts.map(({ details }) => details.note).reduce(joinNotes, undefined);
   const rests = parts.flatMap(({ details }) => details.rests);
-  const setRest = rests.find(({ scope }) => scope !== 'exercises');
-  const finalRest = rests.find(({ scope }) => scope === 'exercises');
+  const setRest = rests.find(isBetweenSets);
+  const finalRest = rests.find((rest) => !isBetweenSets(rest));
   const isPerSide = parts.some(({ details }) => details.isPerSide) || undefined;
 
-  return schemes.flatMap((scheme) => {
+  const entries: SetListEntry[] = [];
+  let warnings = otherParts.flatMap(({ details }) => details.warnings);
+  schemes.forEach((scheme, index) => {
     const { details, lineNumber } = scheme.part;
-    const ownRest = details.rests.find(({ scope }) => scope !== 'exercises');
-    const warnings = [...(scheme.assumption ? [scheme.assumption] : []), ...details.warnings];
-    return expandScheme(scheme).map((run) => ({
-      label: name.label,
-      ...run,
-      isPerSide: scheme.isPerSide ?? isPerSide,
-      restSec: (ownRest ?? setRest ?? finalRest)?.restSec,
-      restBeforeNextSec: setRest && finalRest?.restSec,
-      groupNumber,
-      note: joinNotes([details, commonNote]),
-      lineNumber,
-      warnings: scheme === schemes[0] ? [...warnings, ...commonWarnings] : warnings,
-    }));
-  });
-}
-
-/** Merges the schemes of all lines, and fills in what a heading shares. */
-function listSchemes(exercise: NamedItem): LocatedScheme[] {
-  const merged: LocatedScheme[] = [];
-  for (const part of exercise.parts) {
-    part.details.schemes.forEach((scheme, index) => {
-      if (index === 0) mergeScheme(merged, { ...scheme, part });
-      else merged.push({ ...scheme, part });
+    if (scheme.part !== schemes[index - 1]?.part) warnings = warnings.concat(details.warnings);
+    if (scheme.assumption) warnings.unshift(scheme.assumption);
+    expandScheme(scheme).forEach(({ setCount, target, load }) => {
+      entries.push({
+        label: name.label,
+        setCount,
+        reps: target.reps,
+        repsMax: target.repsMax,
+        durationSec: target.durationSec,
+        isAmrap: target.isAmrap,
+        isPerSide: scheme.isPerSide ?? isPerSide,
+        load,
+        restSec: (details.rests.find(isBetweenSets) ?? setRest ?? finalRest)?.restSec,
+        restBeforeNextSec: setRest && finalRest?.restSec,
+        groupNumber,
+        note: joinNotes(details.note, commonNote),
+        lineNumber,
+        warnings,
+      });
+      warnings = [];
     });
-  }
-  const { sharedScheme, details, line } = exercise;
-  const ownPart = exercise.parts[0] ?? { details, lineNumber: line.lineNumber };
-  const schemes = merged.some(hasSets) ? merged.filter(hasSets) : [merged[0] ?? { part: ownPart }];
-  const [first] = schemes;
-  // A load on the name's line applies to all of the sets below it.
-  const nameLoads = details.schemes.find((scheme) => !hasSets(scheme))?.loads;
-  for (const scheme of schemes) scheme.loads ??= nameLoads;
-  for (const { loads = [], part } of merged.filter(
-    (scheme) => !hasSets(scheme) && scheme !== first,
-  )) {
-    part.details.warnings.push(
-      ...loads
-        .filter((load) => load !== '')
-        .map((text) => ({ code: 'unusedNumber', text }) as const),
-    );
-  }
-  if (first && sharedScheme && schemes.length === 1) {
-    first.setCount ??= sharedScheme.setCount;
-    first.targets ??= sharedScheme.targets;
-    first.loads ??= sharedScheme.loads;
-  }
-  return resolveAmbiguities(schemes, exercise.name);
+  });
+  // The rest between exercises does not separate the sets of a pyramid.
+  for (const entry of finalRest ? entries.slice(0, -1) : []) entry.restBeforeNextSec = undefined;
+  return entries;
 }
 
-function joinNotes(sources: readonly { note?: string }[]): string | undefined {
-  const notes = sources.flatMap(({ note }) => note ?? []);
-  return notes.length === 0 ? undefined : [...new Set(notes)].join(', ');
+function isBetweenSets({ scope }: Rest): boolean {
+  return scope !== 'exercises';
+}
+
+function joinNotes(first: string | undefined, second: string | undefined): string | undefined {
+  if (first === undefined || second === undefined) return first ?? second;
+  return first.endsWith(second) ? first : `${first}, ${second}`;
 }

@@ -41,7 +41,8 @@ function chooseForHeadingWord(item: NamedItem, { previous, next }: Neighbors): R
   const isInList = continuesList(item, previous);
   if (!hasAnySets(item) || isNumberedHeading(item)) {
     const isListItem = isInList && (item.line.marker !== 'none' || !isListContent(next));
-    return isListItem && item.name.wordClass === 'muscle' ? 'unparsed' : 'heading';
+    const isMuscle = item.name.wordClass === 'muscle' && item.name.kind !== 'focusDay';
+    return isListItem && isMuscle && !isStyledAsHeading(item.line) ? 'unparsed' : 'heading';
   }
   if (isTimedLine(item)) {
     const isBlockLength =

@@ -10,7 +10,7 @@ const MAX_PLAUSIBLE_REPS = 300;
 /** Tells a strength list from other text with numbers, and from an interval description. */
 export function isSetList(items: readonly Item[], text: string): boolean {
   const exercises = items.filter(isExercise);
-  if (exercises.some((item) => item.isVerbatim)) return true;
+  if (exercises.some(isConclusive)) return true;
   const candidates = exercises.filter(isStrengthWork);
   if (candidates.length === 0 || isIntervalWorkout(items, candidates, text)) return false;
 
@@ -40,6 +40,14 @@ export function isNameList(items: readonly Item[]): boolean {
     isConfirmed &&
     knownNames.length * 2 >= lineCount &&
     !items.some(({ kind }) => kind === 'interval')
+  );
+}
+
+/** One quoted exercise, or one such as "Squat 3x5", makes a list. */
+function isConclusive(item: NamedItem): boolean {
+  if (item.isVerbatim) return true;
+  return (
+    (item.name.isCertain === true || isBareLift(item)) && hasCompleteSets(item) && !isTimed(item)
   );
 }
 

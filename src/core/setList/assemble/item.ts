@@ -1,3 +1,4 @@
+import type { NonEmptyArray } from '../../collections';
 import type { Details, NamedStatement, Statement } from '../line/statement';
 import { hasSets, isComplete, isLoneDuration, type Scheme } from '../terms/scheme';
 import type { SourceLine } from '../text/sourceLine';
@@ -14,7 +15,7 @@ export type Role = 'exercise' | 'heading' | 'unparsed' | 'ignored';
 export interface NamedItem extends NamedStatement {
   line: SourceLine;
   /** The first part is the name's own line. */
-  parts: Part[];
+  parts: NonEmptyArray<Part>;
   role?: Role;
   groupNumber?: number;
   /** True for each member of a group but the last. */

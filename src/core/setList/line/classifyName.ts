@@ -14,6 +14,7 @@ const MAX_NAME_WORD_COUNT = 10;
 /** A name with one prose word, such as "Dead stop row", has at most this many words. */
 const MAX_SHORT_NAME_WORD_COUNT = 4;
 
+const PROSE_CLASSES: WordClass[] = ['prose', 'condition'];
 const NAME_CLASSES = ['exercise', 'hold', 'cardio', 'equipment', 'muscle'] as const;
 const HEADING_CLASSES: WordClass[] = [
   'split',
@@ -48,7 +49,7 @@ function getWordClass(words: readonly Term[]): Name['wordClass'] {
   const lastWord = words.findLast((word) => !word.isBracketed && !isWordOf(word, ['equipment']));
   if (isWordOf(lastWord, ['hold'])) return 'hold';
   const wordClass = NAME_CLASSES.find((nameClass) =>
-    words.some(({ token }) => token.classes.has(nameClass)),
+    words.some(({ token }) => token.classes.includes(nameClass)),
   );
   return wordClass === 'hold' ? 'exercise' : wordClass;
 }
@@ -70,8 +71,9 @@ export function classifyName(terms: readonly Term[]): NameKind {
 }
 
 export function isSentence(terms: readonly Term[]): boolean {
+  if (terms.length <= MAX_NAME_WORD_COUNT && !hasWordOf(terms, PROSE_CLASSES)) return false;
   const words = terms.filter((term) => term.kind === 'word' && !term.isBracketed);
-  const proseCount = words.filter((term) => isWordOf(term, ['prose', 'condition'])).length;
+  const proseCount = words.filter((term) => isWordOf(term, PROSE_CLASSES)).length;
   const wordCount = words.filter((term) => !term.token.isAttached).length;
   if (proseCount > 1 || wordCount > MAX_NAME_WORD_COUNT) return true;
   const isName =
@@ -81,29 +83,32 @@ export function isSentence(terms: readonly Term[]): boolean {
 
 function classifyClause(terms: readonly Term[]): NameKind {
   const words = terms.filter((term) => term.kind === 'word');
-  const classes = new Set(words.flatMap(({ token }) => [...token.classes]));
+  const classes: WordClass[] = [];
+  words.forEach(({ token }) => classes.push(...token.classes));
 
-  if (classes.has('app') || isSentence(terms)) return 'sentence';
+  if (classes.includes('app') || isSentence(terms)) return 'sentence';
   // "Monday warm-up" is a part of that day.
-  if (classes.has('weekday') && classes.has('section') && classes.has('setType')) return 'section';
+  if (classes.includes('weekday') && classes.includes('section') && classes.includes('setType'))
+    return 'section';
   if (terms.some((_, index) => isDayNumber(terms, index))) return 'numberedDay';
 
-  const isExercise = classes.has('exercise') || classes.has('hold') || classes.has('cardio');
+  const isExercise =
+    classes.includes('exercise') || classes.includes('hold') || classes.includes('cardio');
   const isHeading = words.every(
     (word) => isWordOf(word, HEADING_CLASSES) || word.token.key.length < 3,
   );
-  const hasTitleWord = classes.has('day') || classes.has('session');
+  const hasTitleWord = classes.includes('day') || classes.includes('session');
   if (isExercise && !isHeading && !hasTitleWord) return 'exercise';
-  if (classes.has('note')) return 'advice';
-  if (classes.has('program')) return 'program';
-  if (classes.has('day')) return 'focusDay';
-  if (classes.has('section')) return 'section';
-  if (classes.has('split') && (isHeading || hasTitleWord || startsWithSplit(words)))
+  if (classes.includes('note')) return 'advice';
+  if (classes.includes('program')) return 'program';
+  if (classes.includes('day')) return 'focusDay';
+  if (classes.includes('section')) return 'section';
+  if (classes.includes('split') && (isHeading || hasTitleWord || startsWithSplit(words)))
     return 'focusDay';
   if (!isHeading) return hasTitleWord ? 'session' : 'unknown';
   if (words.some((word) => isWordOf(word, ['muscle']) && !isWordOf(word, ['topic'])))
     return 'muscle';
-  if (classes.has('topic')) return 'topic';
+  if (classes.includes('topic')) return 'topic';
   if (hasWordOf(words, ['movement', 'setType'])) return 'section';
   return hasTitleWord ? 'session' : 'unknown';
 }
@@ -118,7 +123,7 @@ function isDayNumber(terms: readonly Term[], index: number): boolean {
   const term = terms[index];
   const next = terms[index + 1];
   if (term?.kind !== 'word') return false;
-  if (term.token.classes.has('weekday')) {
+  if (term.token.classes.includes('weekday')) {
     // A short form is also an ordinary word, as in "Sun salutation".
     const isShortForm = term.token.key.length <= 3;
     return (

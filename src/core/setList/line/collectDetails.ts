@@ -116,7 +116,7 @@ function applyTerm(details: Details, term: Term, context: TermContext): boolean 
     return true;
   }
   const scheme = resolveTerm(term, context);
-  if (scheme !== null) mergeScheme(details.schemes, scheme);
+  if (scheme !== null) mergeScheme(details.schemes, { ...scheme });
   return scheme !== null;
 }
 
@@ -146,7 +146,9 @@ function getImplicitRestSec(
 /** Applies "last set AMRAP" or "all sets AMRAP" to the sets before it. */
 function applyAmrapRemark(details: Details, terms: readonly Term[]): boolean {
   const scheme = details.schemes.at(-1);
-  const hasAmrap = terms.some((term) => term.kind === 'scheme' && term.token.classes.has('amrap'));
+  const hasAmrap = terms.some(
+    (term) => term.kind === 'scheme' && term.token.classes.includes('amrap'),
+  );
   if (!hasAmrap || scheme?.targets?.length !== 1) return false;
   const isLastOnly = hasWordOf(terms, ['last']);
   if (!isLastOnly && !hasWordOf(terms, ['all'])) return false;

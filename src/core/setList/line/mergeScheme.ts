@@ -7,7 +7,7 @@ import { hasSets, type Scheme } from '../terms/scheme';
 export function mergeScheme<S extends Scheme>(schemes: S[], next: S): void {
   const last = schemes.at(-1);
   if (last === undefined || sharesField(last, next)) {
-    schemes.push({ ...next });
+    schemes.push(next);
   } else if (!hasSets(next) && schemes.every((scheme) => scheme.loads === undefined)) {
     for (const scheme of schemes) scheme.loads = next.loads;
   } else {

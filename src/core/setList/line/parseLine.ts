@@ -1,3 +1,4 @@
+import { parsePlainExercise } from './parsePlainExercise';
 import { parsePrefixed } from './parsePrefixed';
 import { parseUnprefixed } from './parseUnprefixed';
 import { removeDate } from './removeDate';
@@ -37,7 +38,7 @@ export function parseLine(line: SourceLine): StatementValue[] {
 
   const { tag, groupKey, text } = splitTag(undatedText ?? line.text);
   const statements = parseTerms(text === line.text ? readTerms(text, tokens) : readTerms(text));
-  const [first] = statements;
+  const first = statements[0];
   if (first?.kind === 'named') {
     first.groupKey = groupKey;
     first.title = tag + first.title;
@@ -49,7 +50,10 @@ export function parseLine(line: SourceLine): StatementValue[] {
 }
 
 function parseTerms(terms: readonly Term[]): StatementValue[] {
-  const [first, second] = terms;
+  const exercise = parsePlainExercise(terms);
+  if (exercise !== null) return [exercise];
+  const first = terms[0];
+  const second = terms[1];
   // "Total sets: 5"
   if (isWordOf(first, ['total']) && second?.kind !== 'word') return [{ kind: 'prose' }];
   // "or dumbbell press 3x8" is an alternative to the exercise above.

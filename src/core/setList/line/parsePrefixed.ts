@@ -65,7 +65,8 @@ function isMetadata(head: readonly Term[], [value]: readonly Term[]): boolean {
       value?.kind !== 'scheme' || (value.scheme.targets?.[0]?.durationSec ?? 0) >= MIN_WORKOUT_SEC
     );
   }
-  const isBodyweight = words.length === 1 && words[0]?.token.classes.has('bodyweight') === true;
+  const isBodyweight =
+    words.length === 1 && words[0]?.token.classes.includes('bodyweight') === true;
   return isBodyweight || hasWordOf(words, ['metadata', 'total']);
 }
 

@@ -1,16 +1,21 @@
 import { hasAnyClass, hasClass, type Token } from '../tokens/token';
+import type { WordClass } from '../vocabulary/vocabulary';
 
-const FULL_DATES = [
-  /\b20\d\d([-/.])[01]?\d\1[0-3]?\d\b/,
-  /\b[0-3]?\d([-/.])[0-3]?\d\1(?:20)\d\d\b/,
-];
+/** The indexes of the first and last token of a date. */
+type Span = [number, number];
+
+const YEAR_FIRST_DATE = /\b20\d\d([-/.])[01]?\d\1[0-3]?\d\b/;
+const YEAR_LAST_DATE = /\b[0-3]?\d([-/.])[0-3]?\d\1(?:20)\d\d\b/;
 /** A date without a century, which is also how the reps of two or three sets are written. */
 const SHORT_DATE = /(?<![\d/.,x×@-])([0-3]?\d)([/.])([0-3]?\d)(?:\2[23]\d|\.)?(?![\d/])/;
+
 const MAX_DATE_LINE_LENGTH = 200;
+const MIN_YEAR = 2_000;
+const TITLE_CLASSES: WordClass[] = ['split', 'muscle', 'day', 'session', 'and'];
 
 /**
- * Returns `text` without its date, weekday and time of day, or null if it has no date.
- * `isHeading` allows a date that could also be reps, such as "12/10".
+ * Returns `text` without its date, weekday and time of day, or null if it neither starts nor ends
+ * with a date. `isHeading` allows a date that could also be reps, such as "12/10".
  */
 export function removeDate(
   text: string,
@@ -25,41 +30,40 @@ export function removeDate(
   while (isTrailingPart(tokens, lastIndex + 1)) lastIndex++;
   const before = text.slice(0, tokens[firstIndex]?.start);
   const after = text.slice(tokens[lastIndex]?.end);
-  // A date in the middle or at the end of an exercise is a comment.
-  const isComment =
-    (before !== '' && after !== '') ||
-    tokens.slice(0, firstIndex).some((token) => token.key === 'x');
-  return isComment ? null : (before + after).trim();
+  const isAfterScheme = tokens.slice(0, firstIndex).some((token) => token.key === 'x');
+  return isAfterScheme || (before !== '' && after !== '') ? null : (before + after).trim();
 }
 
-function findNumericDate(
-  text: string,
-  tokens: readonly Token[],
-  isHeading: boolean,
-): [number, number] | null {
-  const fullMatch = FULL_DATES[0]?.exec(text) ?? FULL_DATES[1]?.exec(text);
+function findNumericDate(text: string, tokens: readonly Token[], isHeading: boolean): Span | null {
+  if (!/\d[-/.]\d/.test(text)) return null;
+  const fullMatch = YEAR_FIRST_DATE.exec(text) ?? YEAR_LAST_DATE.exec(text);
   const match = fullMatch ?? SHORT_DATE.exec(text);
-  if (!match) return null;
+  if (match === null) return null;
   const firstIndex = tokens.findIndex((token) => token.end > match.index);
   const lastIndex = tokens.findLastIndex((token) => token.start < match.index + match[0].length);
   if (fullMatch) return [firstIndex, lastIndex];
 
-  const parts = [Number(match[1]), Number(match[3])];
-  if (Math.min(...parts) < 1 || Math.min(...parts) > 12 || Math.max(...parts) > 31) return null;
-  const others = tokens.filter(
-    (token, index) =>
-      (index < firstIndex || index > lastIndex) && (token.kind !== 'symbol' || token.key === 'x'),
+  const others = [...tokens.slice(0, firstIndex), ...tokens.slice(lastIndex + 1)].filter(
+    ({ kind, key }) => kind !== 'symbol' || key === 'x',
   );
-  const isTitle = others.every(
-    (token) =>
-      hasAnyClass(token, ['split', 'muscle', 'day', 'session', 'and']) || /^[a-d]$/.test(token.key),
+  const isInTitle =
+    isHeading &&
+    others.every((token) => hasAnyClass(token, TITLE_CLASSES) || /^[a-d]$/.test(token.key));
+  const isAfterWeekday = hasClass(others[0], 'weekday') && firstIndex <= 2;
+  return isDayAndMonth(Number(match[1]), Number(match[3])) && (isInTitle || isAfterWeekday)
+    ? [firstIndex, lastIndex]
+    : null;
+}
+
+function isDayAndMonth(first: number, second: number): boolean {
+  return (
+    Math.min(first, second) >= 1 && Math.min(first, second) <= 12 && Math.max(first, second) <= 31
   );
-  return hasClass(others[0], 'weekday') || (isHeading && isTitle) ? [firstIndex, lastIndex] : null;
 }
 
 /** Finds "9 June", "2nd of May" or "Mar 13". */
-function findWordedDate(tokens: readonly Token[]): [number, number] | null {
-  const monthIndex = tokens.findIndex((token) => token.classes.has('month'));
+function findWordedDate(tokens: readonly Token[]): Span | null {
+  const monthIndex = tokens.findIndex((token) => token.classes.includes('month'));
   if (monthIndex < 0) return null;
   let dayIndex = monthIndex - 1;
   while (dayIndex > monthIndex - 3 && isParticle(tokens[dayIndex])) dayIndex--;
@@ -78,26 +82,21 @@ function isParticle(token: Token | undefined): boolean {
   return token?.kind === 'word' ? token.key.length <= 2 : token?.key === '.';
 }
 
+/** Detects punctuation, a weekday, or a two-letter article or weekday that starts the line. */
 function isLeadingPart(tokens: readonly Token[], index: number): boolean {
   const token = tokens[index];
   if (token?.kind === 'symbol') return token.key !== ')';
   return hasAnyClass(token, ['weekday', 'date']) || (index === 0 && token?.key.length === 2);
 }
 
+/** Detects the parts of ", 2026 at 6:40 am (Friday)". */
 function isTrailingPart(tokens: readonly Token[], index: number): boolean {
-  const token = tokens[index];
-  if (token === undefined) return false;
-  if (token.kind === 'symbol') return true;
-  const next = tokens[index + 1];
-  if (token.kind === 'number') {
-    return (
-      token.value > 1_999 ||
-      (tokens[index - 1]?.key === ':' && token.isAttached) ||
-      (next?.isAttached === true && next.key !== 'x')
-    );
+  const [previous, token, next] = tokens.slice(index - 1, index + 2);
+  if (token?.kind === 'number') {
+    const isHour = next?.isAttached === true && next.key !== 'x';
+    const isMinute = previous?.key === ':' && token.isAttached;
+    return token.value >= MIN_YEAR || isHour || isMinute;
   }
-  const isBesideNumber = tokens[index - 1]?.kind === 'number' || next?.kind === 'number';
-  return (
-    hasAnyClass(token, ['weekday', 'otherUnit']) || (isBesideNumber && hasClass(token, 'clock'))
-  );
+  if (token?.kind === 'symbol' || hasAnyClass(token, ['weekday', 'otherUnit'])) return true;
+  return hasClass(token, 'clock') && (previous?.kind === 'number' || next?.kind === 'number');
 }

@@ -13,7 +13,8 @@ import {
 } from '../terms/term';
 
 /** Splits a line such as "Squat 3x5, dips 3x8 SS curls 3x12" into the terms of each exercise. */
-export function splitExercises(terms: readonly Term[]): Term[][] {
+export function splitExercises(terms: readonly Term[]): (readonly Term[])[] {
+  if (terms.filter(givesSets).length < 2) return [terms];
   const segments: Term[][] = [];
   let hasName = false;
   let hasValue = false;

@@ -112,7 +112,7 @@ function rankTerm(term: Term, previous: Term | undefined, next: Term | undefined
   // "Max height jump"
   if (
     previous === undefined &&
-    term.token.classes.has('amrap') &&
+    term.token.classes.includes('amrap') &&
     next &&
     isNameWord(next) &&
     !hasExerciseWord([next])
@@ -168,7 +168,7 @@ function findTrailingName(terms: readonly Term[], firstValueIndex: number): Term
 function isAdjective(term: Term | undefined): boolean {
   return (
     isWordOf(term, ['remark', 'effort', 'setType', 'load', 'duration']) ||
-    (term?.token.classes.has('bodyweight') === true && !/\d/.test(term.text))
+    (term?.token.classes.includes('bodyweight') === true && !/\d/.test(term.text))
   );
 }
 

@@ -20,8 +20,11 @@ const OTHER_TAGS = [
   /^(?:[wdfs]\d?|\d\d?): (?=[\d+-])/i,
 ];
 
+const STARTS_WITH_WORD = /^[a-hj-uwyz][a-z]{2}/i;
+
 /** Splits the tag that numbers an exercise or a set from the start of `text`. */
 export function splitTag(text: string): TaggedText {
+  if (STARTS_WITH_WORD.test(text)) return { tag: '', text };
   for (const pattern of GROUP_TAGS) {
     const match = pattern.exec(text);
     const ending = match && TAG_END.exec(text.slice(match[0].length));

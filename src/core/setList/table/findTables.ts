@@ -27,6 +27,7 @@ export interface Table {
 
 const MAX_LINES_PER_ROW = 8;
 const HAS_CONTENT = /[\p{L}\d]/u;
+const HAS_DELIMITER = /[|\t;,<]|\S {2}/;
 const MARKDOWN_RULER = /^[\s|:]*-[\s|:-]*$/;
 
 /** Splits normalized lines into tables and lines of text. Lines without letters or digits are dropped. */
@@ -37,6 +38,11 @@ export function findTables(lines: readonly string[]): Block[] {
     const text = lines[index] ?? '';
     if (!HAS_CONTENT.test(text)) continue;
     const line = createRowLine(lines, index);
+    const { lineNumber, startsParagraph } = line;
+    if (!HAS_DELIMITER.test(text)) {
+      blocks.push({ kind: 'text', lineNumber, startsParagraph, text });
+      continue;
+    }
     const header = findTable(text, matchColumns);
     if (header !== null || (text.includes('|') && isRuler(lines[index + 1]))) {
       table = header;
@@ -52,7 +58,6 @@ export function findTables(lines: readonly string[]): Block[] {
       addRow(blocks, rowTable, { line, cells });
       index += rowLines.length - 1;
     } else {
-      const { lineNumber, startsParagraph } = line;
       blocks.push({ kind: 'text', lineNumber, startsParagraph, text: removeEmptyCells(text) });
     }
   }

@@ -1,5 +1,5 @@
 import type { Column, ColumnRole } from './matchColumns';
-import { refineColumns } from './refineColumns';
+import { isUnitRow, refineColumns } from './refineColumns';
 import { collectDetails } from '../line/collectDetails';
 import { parseNamedFields } from '../line/parseExercises';
 import { parseLine } from '../line/parseLine';
@@ -8,6 +8,7 @@ import { createHeading, type Statement, type StatementValue } from '../line/stat
 import { readTerms } from '../terms/readTerms';
 import { hasWordOf, isWordOf } from '../terms/term';
 import type { SourceLine } from '../text/sourceLine';
+import { foldWord } from '../vocabulary';
 
 export interface Row {
   line: SourceLine;
@@ -26,16 +27,16 @@ export function parseTable(headerColumns: readonly Column[], rows: readonly Row[
   const statements: Statement[] = [];
   let currentDate = '';
   let currentDay = '';
-  for (const { line, cells: texts } of rows) {
+  for (const { line, cells: texts } of rows.filter((row) => !isUnitRow(row.cells))) {
     const cells = columns
       .map((column, index) => ({ ...column, text: texts[index] ?? '' }))
       .filter(({ text }) => /[\p{L}\d]/u.test(text));
     const date = getText(cells, 'date').replace(/[ T]\d\d?:\d\d.*/, '') || currentDate;
-    const day = getText(cells, 'day') || currentDay;
+    const day = getText(cells, 'day').replace(/[.:]$/, '') || currentDay;
+    const isNextDay = date !== currentDate || foldWord(day) !== foldWord(currentDay);
     const values: StatementValue[] = [];
     if (date !== currentDate) values.push({ kind: 'date' });
-    if (day !== '' && (date !== currentDate || day !== currentDay))
-      values.push(parseDay(day, columns));
+    if (day !== '' && isNextDay) values.push(parseDay(day, columns));
     [currentDate, currentDay] = [date, day];
     values.push(...parseRow(cells, line));
     statements.push(...values.map((value) => ({ ...value, line })));

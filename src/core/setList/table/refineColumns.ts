@@ -6,13 +6,16 @@ type Rows = readonly (readonly string[])[];
 
 const SCHEME = /^\d\d?(?: ?[x×]| sets? )/i;
 const SET_COUNT = /^(?:[1-9]|10)(?: ?[-–] ?\d)?$/;
+const UNIT = /^[([]?(kg|lbs?|s|sec|min|%)[)\]]?$/i;
 const GROUP_TAG = /^(?:[a-h][1-9]|\d[a-e])[.)]?$/i;
 
 /** Settles the roles that a header leaves open by looking at the cells below it. */
 export function refineColumns(headerColumns: readonly Column[], rows: Rows): Column[] {
   const columns = headerColumns.map((column) => ({ ...column }));
+  const hasUnitRow = isUnitRow(rows[0] ?? []);
   columns.forEach((column, index) => {
     const cells = rows.map((row) => row[index] ?? '');
+    if (hasUnitRow) column.unit ||= UNIT.exec(cells[0] ?? '')?.[1] ?? '';
     if (column.role === 'unit' && !cells.some((cell) => /^(?:kg|lb)s?$/i.test(cell)))
       column.role = 'day';
     if (column.role === 'effort' && cells.some((cell) => cell.includes('%'))) column.role = 'load';
@@ -41,6 +44,11 @@ export function inferColumns(cells: readonly string[]): Column[] | null {
   const roles: ColumnRole[] = ['exercise', 'sets'];
   if (setsIndex === 2) roles.unshift(/^.?\d\d?.?$/.test(cells[0] ?? '') ? 'other' : 'day');
   return cells.map((_, index) => ({ role: roles[index] ?? 'reps', header: '', unit: '' }));
+}
+
+/** Detects a row below the header that only gives the units of the columns. */
+export function isUnitRow(cells: readonly string[]): boolean {
+  return !cells.some((cell) => /\d/.test(cell)) && cells.some((cell) => UNIT.test(cell));
 }
 
 function hasMostlyExercises(cells: readonly string[]): boolean {

@@ -9,7 +9,7 @@ export function interpretProduct(factors: readonly Factor[]): Scheme | null {
   if (factors.some((factor) => factor[0].unit === 'other')) return null;
   if (factors.length > 3) return interpretChain(factors);
   const roles = assignRoles(factors);
-  if (new Set(roles).size < factors.length) return null;
+  if (roles.some((role, index) => roles.indexOf(role) < index)) return null;
 
   const sets = factors[roles.indexOf('sets')]?.[0];
   const target = factors[roles.indexOf('target')];
@@ -41,6 +41,7 @@ function interpretChain([first, ...others]: readonly Factor[]): Scheme | null {
 /** Takes roles from units first, then from the size and order of the unitless factors. */
 function assignRoles(factors: readonly Factor[]): Role[] {
   const roles = factors.map((factor) => getUnitRole(factor[0].unit));
+  if (roles.every((role) => role !== null)) return roles;
   const loadIndex = roles.includes('load') ? -1 : findUnitlessLoadIndex(factors, roles);
   if (loadIndex >= 0) roles[loadIndex] = 'load';
 

@@ -17,8 +17,12 @@ export function getNextIndex(factor: Factor): number {
 }
 
 /** Reads a product such as "3 x 10 x 60 kg" or "3 sets of 12/10/8". */
-export function readFactors(tokens: readonly Token[], index: number): NonEmptyArray<Factor> | null {
-  let factor = readFactor(tokens, index);
+export function readFactors(
+  tokens: readonly Token[],
+  index: number,
+  first: Quantity | null = readQuantity(tokens, index),
+): NonEmptyArray<Factor> | null {
+  let factor = readFactor(tokens, index, first);
   if (factor === null) return null;
   const factors: NonEmptyArray<Factor> = [factor];
   while ((factor = readNextFactor(tokens, factor)) !== null) factors.push(factor);
@@ -26,8 +30,11 @@ export function readFactors(tokens: readonly Token[], index: number): NonEmptyAr
 }
 
 /** Reads a quantity and the list that it starts. A unit on the last item applies to all. */
-export function readFactor(tokens: readonly Token[], index: number): Factor | null {
-  const first = readQuantity(tokens, index);
+export function readFactor(
+  tokens: readonly Token[],
+  index: number,
+  first: Quantity | null = readQuantity(tokens, index),
+): Factor | null {
   if (first === null) return null;
   const isAfterSign = tokens[index - 1]?.key === 'x';
   const items: Factor = [first];

@@ -1,4 +1,5 @@
-import { readQuantity } from './readQuantity';
+import { readQuantity, type Quantity } from './readQuantity';
+import { MIN_PAUSE_SEC } from './readRest';
 import type { TermValue } from './term';
 import { hasAnyClass, hasClass, skipWord, type Match, type Token } from '../tokens/token';
 
@@ -32,22 +33,28 @@ export function readPerSide(tokens: readonly Token[], index: number): Match<Term
   return { value: { kind: 'perSide', isImplicit: true }, nextIndex: skipWord(tokens, index) };
 }
 
-/** Reads "RPE 8", "tempo 3-1-X-0", "2 RIR" or "2s pause". */
+/** Reads the word after `quantity` in "2 RIR" or "2s pause". */
+export function readTrailingRemark(
+  tokens: readonly Token[],
+  quantity: Quantity,
+): Match<TermValue> | null {
+  const wordIndex = quantity.nextIndex;
+  const isEffort =
+    quantity.unit === 'none' &&
+    hasClass(tokens[wordIndex], 'effort') &&
+    !hasEffortValue(tokens, wordIndex);
+  const isPause =
+    quantity.unit === 'seconds' &&
+    quantity.value < MIN_PAUSE_SEC &&
+    hasClass(tokens[wordIndex], 'pause');
+  // "12 tempo squats" counts reps.
+  const isRemark = isPause || (isEffort && !hasClass(tokens[wordIndex + 1], 'exercise'));
+  return isRemark ? { value: { kind: 'remark' }, nextIndex: wordIndex + 1 } : null;
+}
+
+/** Reads "RPE 8" or "tempo 3-1-X-0". */
 export function readRemark(tokens: readonly Token[], index: number): Match<TermValue> | null {
-  const token = tokens[index];
-  if (token?.kind === 'number') {
-    const quantity = readQuantity(tokens, index);
-    if (quantity === null) return null;
-    const word = tokens[quantity.nextIndex];
-    const isRemark =
-      quantity.unit === 'none'
-        ? hasClass(word, 'effort') &&
-          !hasEffortValue(tokens, quantity.nextIndex) &&
-          !hasClass(tokens[quantity.nextIndex + 1], 'exercise')
-        : quantity.unit === 'seconds' && quantity.value < 10 && hasClass(word, 'pause');
-    return isRemark ? { value: { kind: 'remark' }, nextIndex: quantity.nextIndex + 1 } : null;
-  }
-  if (!hasClass(token, 'effort') || !hasEffortValue(tokens, index)) return null;
+  if (!hasClass(tokens[index], 'effort') || !hasEffortValue(tokens, index)) return null;
   let nextIndex = getValueIndex(tokens, index) + 1;
   while (isEffortPart(tokens[nextIndex])) nextIndex++;
   return { value: { kind: 'remark' }, nextIndex };

@@ -73,7 +73,13 @@ export function isLoadUnit(unit: Unit): boolean {
 export function readQuantity(tokens: readonly Token[], index: number): Quantity | null {
   const token = tokens[index];
   if (token === undefined) return null;
-  if (token.kind === 'number') return readRange(tokens, index, readNumber(tokens, index));
+  if (token.kind === 'number') {
+    const next = tokens[index + 1];
+    const isBare = next === undefined || next.key === 'x';
+    return isBare
+      ? { value: token.value, unit: 'none', nextIndex: index + 1 }
+      : readRange(tokens, index, readNumber(tokens, index));
+  }
   if (token.kind === 'symbol') return readSignedLoad(tokens, index, token);
   if (hasClass(token, 'bodyweight')) return readBodyweight(tokens, index);
   if (!hasClass(token, 'amrap') && (token.key !== 'f' || tokens[index - 1]?.key !== 'x')) {
@@ -107,8 +113,8 @@ function readNumber(tokens: readonly Token[], index: number): Quantity {
 
 function getUnit(token: Token | undefined): Unit {
   if (token === undefined) return 'none';
-  if (token.classes.size === 0) return UNIT_BY_KEY.get(token.key) ?? 'none';
-  return UNIT_BY_CLASS.find((pair) => token.classes.has(pair[0]))?.[1] ?? 'none';
+  if (token.classes.length === 0) return UNIT_BY_KEY.get(token.key) ?? 'none';
+  return UNIT_BY_CLASS.find((pair) => token.classes.includes(pair[0]))?.[1] ?? 'none';
 }
 
 /** Extends `lower`, which starts at `index`, to a range if an upper bound follows. */

@@ -17,10 +17,15 @@ export interface Rest {
   scope?: RestScope;
 }
 
+interface RestValue {
+  kind: 'rest';
+  rest: Rest;
+}
+
 /** A unitless rest up to this value is in minutes. */
 const MAX_UNITLESS_MINUTES = 5;
 /** A "pause" that is shorter than this is part of a rep. */
-const MIN_PAUSE_SEC = 10;
+export const MIN_PAUSE_SEC = 10;
 /** The most tokens between a rest word and its time, as in "rest for about 90 s". */
 const MAX_GAP_LENGTH = 4;
 const GAP_SYMBOLS = [':', '=', '|', '~', '-', '(', '.', '<', '→'];
@@ -37,20 +42,17 @@ const GAP_ENDING_CLASSES: WordClass[] = [
   'pause',
 ];
 
-/** Reads "rest 90s", "2 min rest between sets", "60s between rounds", "r75" or "no rest". */
-export function readRest(tokens: readonly Token[], index: number): Match<Rest> | null {
-  const token = tokens[index];
-  if (token?.kind === 'number') return readTimeFirst(tokens, index);
-  if (hasClass(token, 'noRest')) return addScope(tokens, index + 1, 0);
-  return token?.kind === 'word' ? readWordFirst(tokens, index) : null;
-}
-
-export function convertToRestSec({ unit, value }: Quantity): number {
+function convertToRestSec({ unit, value }: Quantity): number {
   return Math.round(unit === 'none' && value <= MAX_UNITLESS_MINUTES ? value * 60 : value);
 }
 
-function readWordFirst(tokens: readonly Token[], index: number): Match<Rest> | null {
+/** Reads "rest 90s", "rest between sets: 2 min", "r75" or "no rest". */
+export function readRestBeforeTime(
+  tokens: readonly Token[],
+  index: number,
+): Match<RestValue> | null {
   const word = tokens[index];
+  if (hasClass(word, 'noRest')) return addScope(tokens, index + 1, 0);
   const isInitial = word?.key === 'r' || word?.key === 'p';
   if (!isInitial && !hasAnyClass(word, ['rest', 'pause', 'between'])) return null;
   const scopeIndex = hasClass(word, 'between') ? index : skipWord(tokens, index);
@@ -68,12 +70,17 @@ function readWordFirst(tokens: readonly Token[], index: number): Match<Rest> | n
 
   const restSec = convertToRestSec(time);
   if (scope === null) return addScope(tokens, time.nextIndex, restSec);
-  return { value: { restSec, scope: scope.value }, nextIndex: time.nextIndex };
+  return {
+    value: { kind: 'rest', rest: { restSec, scope: scope.value } },
+    nextIndex: time.nextIndex,
+  };
 }
 
-function readTimeFirst(tokens: readonly Token[], index: number): Match<Rest> | null {
-  const time = readQuantity(tokens, index);
-  if (time === null) return null;
+/** Reads the words after `time` in "2 min rest" or "60s between rounds". */
+export function readRestAfterTime(
+  tokens: readonly Token[],
+  time: Quantity,
+): Match<RestValue> | null {
   const wordIndex = hasClass(tokens[time.nextIndex], 'of') ? time.nextIndex + 1 : time.nextIndex;
   const word = tokens[wordIndex];
   if (word?.kind !== 'word' || !isRestTime(tokens, time, word)) return null;
@@ -81,7 +88,7 @@ function readTimeFirst(tokens: readonly Token[], index: number): Match<Rest> | n
     return addScope(tokens, wordIndex, convertToRestSec(time));
   }
   // In "plank 45s rest 30s" the word belongs to the time after it.
-  if (!hasAnyClass(word, ['rest', 'pause']) || readWordFirst(tokens, wordIndex)) return null;
+  if (!hasAnyClass(word, ['rest', 'pause']) || readRestBeforeTime(tokens, wordIndex)) return null;
   const isCount = time.value < MIN_PAUSE_SEC || hasClass(tokens[wordIndex + 1], 'exercise');
   if (time.unit === 'none' && isCount) return null;
   return addScope(tokens, skipWord(tokens, wordIndex), convertToRestSec(time));
@@ -100,9 +107,12 @@ function isRestTime(tokens: readonly Token[], time: Quantity, word: Token | unde
   return !hasClass(word, 'pause') || time.value >= MIN_PAUSE_SEC || time.value === 0;
 }
 
-function addScope(tokens: readonly Token[], index: number, restSec: number): Match<Rest> {
+function addScope(tokens: readonly Token[], index: number, restSec: number): Match<RestValue> {
   const scope = readScope(tokens, index);
-  return { value: { restSec, scope: scope?.value }, nextIndex: scope?.nextIndex ?? index };
+  return {
+    value: { kind: 'rest', rest: { restSec, scope: scope?.value } },
+    nextIndex: scope?.nextIndex ?? index,
+  };
 }
 
 /** Reads "between sets" or "after each round". */

@@ -1,7 +1,7 @@
 import { interpretProduct } from './interpretProduct';
 import { getNextIndex, readFactor, readFactors, type Factor } from './readFactors';
 import { getValueIndex } from './readModifier';
-import { isLoadUnit, type Unit } from './readQuantity';
+import { isLoadUnit, readQuantity, type Quantity, type Unit } from './readQuantity';
 import { convertToLoads, convertToTargets } from './scheme';
 import type { TermValue } from './term';
 import { getLast, type NonEmptyArray } from '../../collections';
@@ -20,8 +20,12 @@ const UNIT_BY_FIELD: [WordClass, Unit][] = [
 ];
 
 /** Reads a quantity or a product: "10", "3x", "4 rounds", "3x10", "60 kg x 8". */
-export function readProduct(tokens: readonly Token[], index: number): Match<TermValue> | null {
-  const factors = readFactors(tokens, index);
+export function readProduct(
+  tokens: readonly Token[],
+  index: number,
+  first: Quantity | null = readQuantity(tokens, index),
+): Match<TermValue> | null {
+  const factors = readFactors(tokens, index, first);
   if (factors === null) return null;
   const factor = factors[0];
   const nextIndex = getNextIndex(getLast(factors));

@@ -1,60 +1,95 @@
-import { readNumberedHeading, readNumbering, readPerSide, readRemark } from './readModifier';
-import { readRest } from './readRest';
+import {
+  readNumberedHeading,
+  readNumbering,
+  readPerSide,
+  readRemark,
+  readTrailingRemark,
+} from './readModifier';
+import { readQuantity } from './readQuantity';
+import { readRestAfterTime, readRestBeforeTime } from './readRest';
 import { readAtSign, readField, readMultiplier, readProduct } from './readScheme';
 import type { Term, TermValue } from './term';
-import type { Match, Token } from '../tokens/token';
+import { hasAnyClass, type Match, type Token } from '../tokens/token';
 import { tokenize } from '../tokens/tokenize';
+import type { WordClass } from '../vocabulary/vocabulary';
 
-type TermReader = (tokens: readonly Token[], index: number) => Match<TermValue> | null;
-
-/** The readers that can start at each kind of token, in order of precedence. */
-const READERS: Record<Token['kind'], TermReader[]> = {
-  number: [readRestTerm, readRemark, readProduct],
-  word: [
-    readRestTerm,
-    readRemark,
-    readNumbering,
-    readNumberedHeading,
-    readField,
-    readPerSide,
-    readProduct,
-  ],
-  symbol: [readMultiplier, readAtSign, readPerSide, readProduct],
-};
+/** The classes of the words that can start a term other than a plain word. */
+const KEYWORD_CLASSES: WordClass[] = [
+  'rest',
+  'noRest',
+  'pause',
+  'between',
+  'effort',
+  'set',
+  'rep',
+  'round',
+  'load',
+  'kilogram',
+  'movement',
+  'day',
+  'session',
+  'program',
+  'each',
+  'perSide',
+  'amrap',
+  'bodyweight',
+];
 
 /** Splits a line into terms, which together cover all of its text. */
 export function readTerms(text: string, tokens: readonly Token[] = tokenize(text)): Term[] {
   const terms: Term[] = [];
   let bracketDepth = 0;
-  let nextIndex = 0;
-  tokens.forEach((token, index) => {
-    if (index < nextIndex) return;
+  let index = 0;
+  for (let token = tokens[0]; token !== undefined; token = tokens[index]) {
     const match = readTerm(tokens, index, token);
-    nextIndex = match.nextIndex;
+    index = match?.nextIndex ?? index + 1;
     if (token.key === '(') bracketDepth++;
-    const termText = text.slice(token.start, tokens[nextIndex - 1]?.end);
-    terms.push(
-      Object.assign(match.value, {
-        token,
-        text: token.isAttached ? termText : ` ${termText}`,
-        isBracketed: bracketDepth > 0,
-      }),
-    );
+    // The value is new, so it is completed in place; a copy per term is slow without a JIT.
+    const term = (match?.value ?? { kind: token.kind === 'symbol' ? 'symbol' : 'word' }) as Term;
+    term.token = token;
+    term.text = (token.isAttached ? '' : ' ') + text.slice(token.start, tokens[index - 1]?.end);
+    term.isBracketed = bracketDepth > 0;
+    terms.push(term);
     if (token.key === ')' && bracketDepth > 0) bracketDepth--;
-  });
+  }
   return terms;
 }
 
-function readTerm(tokens: readonly Token[], index: number, token: Token): Match<TermValue> {
-  const isUnknownWord = token.kind === 'word' && token.classes.size === 0 && token.key.length > 1;
-  for (const read of isUnknownWord ? [] : READERS[token.kind]) {
-    const match = read(tokens, index);
-    if (match !== null) return match;
-  }
-  return { value: { kind: token.kind === 'symbol' ? 'symbol' : 'word' }, nextIndex: index + 1 };
+function readTerm(tokens: readonly Token[], index: number, token: Token): Match<TermValue> | null {
+  if (token.kind === 'number') return readFromNumber(tokens, index);
+  if (token.kind === 'symbol') return readFromSymbol(tokens, index, token.key);
+  const isKeyword = token.key.length === 1 || hasAnyClass(token, KEYWORD_CLASSES);
+  return isKeyword ? readFromWord(tokens, index) : null;
 }
 
-function readRestTerm(tokens: readonly Token[], index: number): Match<TermValue> | null {
-  const match = readRest(tokens, index);
-  return match && { value: { kind: 'rest', rest: match.value }, nextIndex: match.nextIndex };
+function readFromNumber(tokens: readonly Token[], index: number): Match<TermValue> | null {
+  const quantity = readQuantity(tokens, index);
+  const isBeforeWord = quantity !== null && tokens[quantity.nextIndex]?.kind === 'word';
+  const match = isBeforeWord
+    ? (readRestAfterTime(tokens, quantity) ?? readTrailingRemark(tokens, quantity))
+    : null;
+  return match ?? readProduct(tokens, index, quantity);
+}
+
+function readFromWord(tokens: readonly Token[], index: number): Match<TermValue> | null {
+  return (
+    readRestBeforeTime(tokens, index) ??
+    readRemark(tokens, index) ??
+    readNumbering(tokens, index) ??
+    readNumberedHeading(tokens, index) ??
+    readField(tokens, index) ??
+    readPerSide(tokens, index) ??
+    readProduct(tokens, index)
+  );
+}
+
+function readFromSymbol(
+  tokens: readonly Token[],
+  index: number,
+  key: string,
+): Match<TermValue> | null {
+  if (key === 'x') return readMultiplier(tokens, index);
+  if (key === '@') return readAtSign(tokens, index);
+  if (key === '/') return readPerSide(tokens, index);
+  return key === '+' || key === '-' ? readProduct(tokens, index) : null;
 }

@@ -1,5 +1,6 @@
 /** Removes the differences that editors and operating systems add. */
 export function normalizeText(text: string): string {
+  if (!/[^\t -~]/.test(text)) return text;
   return text
     .normalize('NFC')
     .replace(/[\uFEFF\u00AD\u200B\u200E\u200F\u202A-\u202E\u2060]/g, '')

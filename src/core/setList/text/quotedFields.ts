@@ -16,6 +16,7 @@ export function quoteValue(value: string): string {
 /** Splits a line into its quoted fields and the text that remains to be parsed. */
 export function extractQuotedFields(line: string): { fields: QuotedFields; remainder: string } {
   const fields: Record<string, string> = {};
+  if (!line.includes('"')) return { fields, remainder: line };
   const remainder = line.replace(QUOTED_FIELD, (match, name: string, literal: string) => {
     try {
       fields[name.toLowerCase()] = String(JSON.parse(literal));

@@ -4,6 +4,9 @@ type Layout = Omit<SourceLine, 'lineNumber' | 'startsParagraph'>;
 
 const TAB_WIDTH = 4;
 
+/** A line that starts with a word and has no character that markup or a link needs. */
+const PLAIN_LINE = /^[a-z]{2}(?: ?(?:[a-z\d@%,()+]|[-./:](?=[\d ])))*$/i;
+
 /** The timestamp and sender that messengers put before a copied message. */
 const CHAT_PREFIXES = [
   /^\[[^\]]{0,14}\d:\d\d[^\]]{0,20}\] ?(?:[^:]{1,30}:(?: |$))?/,
@@ -36,6 +39,10 @@ const DECORATION = /^[=~#-]{2,}|[=~#-]{2,40}$/g;
 
 /** Splits a normalized line into its text and its layout. */
 export function stripMarkup(rawLine: string): Layout {
+  if (PLAIN_LINE.test(rawLine)) {
+    return { text: rawLine, indent: 0, marker: 'none', level: PLAIN_LEVEL, isComment: false };
+  }
+
   const indentation = rawLine.slice(0, rawLine.length - rawLine.trimStart().length);
   let text = removeNoise(rawLine.trim()).replace(/^[>\s]+/, '');
 
@@ -61,9 +68,12 @@ export function stripCellMarkup(cell: string): string {
 }
 
 function removeNoise(text: string): string {
-  let result = text.replace(LINK, '$1');
-  for (const prefix of CHAT_PREFIXES) result = result.replace(prefix, '');
-  for (const pattern of NOISE_PATTERNS) result = result.replace(pattern, ' ');
+  let result = text;
+  if (/[[<&【:]|www/.test(text)) {
+    result = result.replace(LINK, '$1');
+    for (const prefix of CHAT_PREFIXES) result = result.replace(prefix, '');
+    for (const pattern of NOISE_PATTERNS) result = result.replace(pattern, ' ');
+  }
   if (!/[^\t -~]/.test(result)) return result;
   return result
     .replaceAll('✖', '×')
@@ -73,6 +83,7 @@ function removeNoise(text: string): string {
 }
 
 function removeEmphasis(text: string): string {
+  if (!/[*`\\~[\]_&=#\t]|--|  /.test(text)) return text.trim();
   return text
     .replace(/(\d|kg|lbs?)( ?)\\?\*\2(?=\d|max)/gi, '$1$2×$2')
     .replace(/[*`\\]|~~|\[\[|\]\]|\b_+|_{1,3}\b/g, '')

@@ -5,17 +5,19 @@ import { WORD_CLASSES, type WordClass } from '../vocabulary/vocabulary';
 
 /** A trie node. The path from the root spells a phrase, one token key per edge. */
 interface PhraseNode {
-  classes: Set<WordClass>;
+  classes: WordClass[];
   children: Map<string, PhraseNode>;
 }
 
 const PLURALIZED_CLASSES: WordClass[] = ['exercise', 'hold', 'cardio', 'equipment', 'muscle'];
 
+const MIN_COMPOUND_LENGTH = 8;
+
 const vocabularies = Object.values(VOCABULARIES);
 const rootNode = buildTrie();
 const exerciseSuffixes = vocabularies.flatMap(({ exerciseSuffixes = [] }) => exerciseSuffixes);
 const compoundPattern = new RegExp(`..(?:${exerciseSuffixes.map(foldWord).join('|')})$`);
-const compoundClasses: ReadonlySet<WordClass> = new Set(['exercise']);
+const compoundClasses: readonly WordClass[] = ['exercise'];
 const valueByNumberWord = new Map(
   vocabularies
     .flatMap(({ numberWords }) => Object.entries(numberWords))
@@ -26,18 +28,19 @@ const valueByNumberWord = new Map(
 export function matchPhrase(
   tokens: readonly Token[],
   startIndex: number,
-): Match<ReadonlySet<WordClass>> | null {
-  let match: Match<ReadonlySet<WordClass>> | null = null;
+): Match<readonly WordClass[]> | null {
+  let match: Match<readonly WordClass[]> | null = null;
   let index = startIndex;
   const firstKey = tokens[index]?.key ?? '';
   let node = rootNode.children.get(firstKey);
   while (node !== undefined) {
     index++;
-    if (node.classes.size > 0) match = { value: node.classes, nextIndex: index };
+    if (node.classes.length > 0) match = { value: node.classes, nextIndex: index };
     if (isAttachedKey(tokens[index], '-')) index++;
     node = node.children.get(tokens[index]?.key ?? '');
   }
-  if (match !== null || !compoundPattern.test(firstKey)) return match;
+  if (match !== null || firstKey.length < MIN_COMPOUND_LENGTH || !compoundPattern.test(firstKey))
+    return match;
   return { value: compoundClasses, nextIndex: startIndex + 1 };
 }
 
@@ -64,9 +67,9 @@ function addPhrase(root: PhraseNode, phrase: string, wordClass: WordClass): void
     node.children.set(key, child);
     node = child;
   }
-  node.classes.add(wordClass);
+  if (!node.classes.includes(wordClass)) node.classes.push(wordClass);
 }
 
 function createNode(): PhraseNode {
-  return { classes: new Set(), children: new Map() };
+  return { classes: [], children: new Map() };
 }

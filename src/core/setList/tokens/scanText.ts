@@ -2,10 +2,21 @@ import { foldWord } from '../vocabulary';
 import type { Token } from './token';
 import type { WordClass } from '../vocabulary/vocabulary';
 
-const NO_CLASSES: ReadonlySet<WordClass> = new Set();
+const NO_CLASSES: readonly WordClass[] = [];
 
-/** A number, an "x" that touches a number, a word, or any other character. */
-const LEXEME = /(\d+(?:\.\d+)?)|(?<=\d ?)x|((?:kg|lbs?|bw|s)(?=x ?\d)|\p{L}+)|''|[-=]>|\S/giu;
+/** Explicit ranges, because `\p{L}` is several times slower without a JIT. */
+const LETTER = /[a-zA-ZÀ-ÖØ-öø-\u1FFF\u3040-\uD7FF]/;
+
+const LEXEMES = [
+  /\d+(?:\.\d+)?/,
+  // The sign of "3xmax" and the unit of "60kgx8" end before the next letter.
+  /[xX](?<=\d ?.)/,
+  /(?:kg|KG|lbs?|LBS?|bw|BW|s)(?=[xX] ?\d)/,
+  new RegExp(`${LETTER.source}+`),
+  /''|[-=]>|\S/,
+];
+const LEXEME = new RegExp(LEXEMES.map(({ source }) => source).join('|'), 'g');
+const DIGITS = '0123456789';
 
 const SYMBOL_KEYS = new Map([
   ...['x', '×', '✕', 'х'].map((symbol) => [symbol, 'x'] as const),
@@ -21,23 +32,28 @@ const SYMBOL_KEYS = new Map([
 
 /** Splits `text` into numbers, single words and symbols, without word classes. */
 export function scanText(text: string): Token[] {
-  const tokens: Token[] = [];
-  let previousEnd = -1;
-  for (let match = LEXEME.exec(text); match !== null; match = LEXEME.exec(text)) {
-    const isNumber = match[1] !== undefined;
-    const foldedText = isNumber ? match[0] : foldWord(match[0]);
+  const isAscii = !/[^ -~]/.test(text);
+  let end = 0;
+  return (text.match(LEXEME) ?? []).map((lexeme) => {
+    const start = text.indexOf(lexeme, end);
+    const isAttached = start === end && start > 0;
+    end = start + lexeme.length;
+    if (DIGITS.includes(lexeme.charAt(0))) {
+      const value = Math.min(Number(lexeme), Number.MAX_SAFE_INTEGER);
+      return { kind: 'number', key: lexeme, value, classes: NO_CLASSES, start, end, isAttached };
+    }
+    const foldedText = isAscii ? lexeme.toLowerCase() : foldWord(lexeme);
     const symbolKey = SYMBOL_KEYS.get(foldedText);
-    const textKind = match[2] === undefined || symbolKey !== undefined ? 'symbol' : 'word';
-    tokens.push({
-      kind: isNumber ? 'number' : textKind,
+    const kind =
+      symbolKey === undefined && (lexeme.length > 1 || LETTER.test(lexeme)) ? 'word' : 'symbol';
+    return {
+      kind,
       key: symbolKey ?? foldedText,
-      value: isNumber ? Math.min(Number(match[0]), Number.MAX_SAFE_INTEGER) : 0,
+      value: 0,
       classes: NO_CLASSES,
-      start: match.index,
-      end: LEXEME.lastIndex,
-      isAttached: match.index === previousEnd,
-    });
-    previousEnd = LEXEME.lastIndex;
-  }
-  return tokens;
+      start,
+      end,
+      isAttached,
+    };
+  });
 }

@@ -6,7 +6,7 @@ export interface Token {
   key: string;
   /** The value of a number; 0 for the other kinds. */
   value: number;
-  classes: ReadonlySet<WordClass>;
+  classes: readonly WordClass[];
   /** Offsets into the tokenized text. */
   start: number;
   end: number;
@@ -21,12 +21,18 @@ export interface Match<Value> {
 }
 
 export function hasClass(token: Token | undefined, wordClass: WordClass): boolean {
-  return token !== undefined && token.classes.has(wordClass);
+  return token !== undefined && token.classes.includes(wordClass);
 }
 
 export function hasAnyClass(token: Token | undefined, wordClasses: readonly WordClass[]): boolean {
-  if (token === undefined || token.classes.size === 0) return false;
-  return wordClasses.some((wordClass) => token.classes.has(wordClass));
+  if (token === undefined) return false;
+  // The parser's most frequent call; an index loop allocates nothing.
+  const { classes } = token;
+  for (let index = classes.length - 1; index >= 0; index--) {
+    const wordClass = classes[index];
+    if (wordClass !== undefined && wordClasses.includes(wordClass)) return true;
+  }
+  return false;
 }
 
 export function isAttachedKey(token: Token | undefined, key: string): boolean {

@@ -9,8 +9,8 @@ const PLATE_FRACTIONS = ['5', '25', '75'];
 
 /** Splits a line into numbers, symbols, and words or phrases with their classes. */
 export function tokenize(text: string): Token[] {
-  const tokens = joinDecimalCommas(joinPhrases(scanText(text)));
-  return tokens.map((token, index) => convertNumberWord(token, tokens, index));
+  const tokens = joinPhrases(scanText(text));
+  return (text.includes(',') ? joinDecimalCommas(tokens) : tokens).map(convertNumberWord);
 }
 
 function joinPhrases(tokens: Token[]): Token[] {
@@ -68,10 +68,10 @@ function isDecimalComma(tokens: readonly Token[], index: number, fraction: Token
 }
 
 /** A spelled number counts only beside a unit, so that "One-arm row" stays a name. */
-function convertNumberWord(token: Token, tokens: readonly Token[], index: number): Token {
-  const value = getNumberWordValue(token.key);
+function convertNumberWord(token: Token, index: number, tokens: readonly Token[]): Token {
+  const value = token.kind === 'word' ? getNumberWordValue(token.key) : undefined;
   if (value === undefined || hasClass(tokens[index - 1], 'between')) return token;
   const isAfterSets = hasClass(tokens[index - 1], 'of') && hasClass(tokens[index - 2], 'set');
   if (!isAfterSets && !hasAnyClass(tokens[index + 1], COUNTED_CLASSES)) return token;
-  return { ...token, kind: 'number', value, classes: new Set() };
+  return { ...token, kind: 'number', value, classes: [] };
 }

@@ -84,7 +84,7 @@ export const en: Vocabulary = {
   `),
   lastWords: splitList('last, final'),
   allWords: splitList('all, everything, throughout, default'),
-  betweenWords: splitList('between, btw, after'),
+  betweenWords: splitList('between, btw, after, before'),
   previousWords: splitList('above, previous'),
   remarkWords: splitList(`
     optional, heavy, light, easy, moderate, slow, controlled, explosive, main, compound, isolation,

@@ -1,0 +1,41 @@
+import type { NamedItem, Part } from './item';
+import { resolveAmbiguities } from './resolveAmbiguities';
+import { mergeScheme } from '../line/mergeScheme';
+import { hasSets, type Scheme } from '../terms/scheme';
+
+/** A scheme with the line that started it. */
+export type LocatedScheme = Scheme & { part: Part };
+
+/** Merges the schemes on all lines of `exercise`, and fills in what a heading shares. */
+export function listSchemes(exercise: NamedItem): LocatedScheme[] {
+  const { parts, sharedScheme, details, name } = exercise;
+  const merged: LocatedScheme[] = [];
+  parts.forEach((part) => {
+    part.details.schemes.forEach((scheme, index) => {
+      if (index === 0) mergeScheme(merged, { part, ...scheme });
+      else merged.push({ part, ...scheme });
+    });
+  });
+
+  const schemes = merged.filter(hasSets);
+  if (schemes.length === 0) schemes.push(merged[0] ?? { part: parts[0] });
+  // A load on the name's line applies to all of the sets below it.
+  const nameLoads = details.schemes.some(hasSets) ? undefined : details.schemes[0]?.loads;
+  merged.forEach((scheme) => {
+    if (hasSets(scheme)) scheme.loads ??= nameLoads;
+    else if (scheme !== schemes[0]) flagUnusedLoad(scheme);
+  });
+
+  const first = schemes[0];
+  if (first && sharedScheme && schemes.length === 1) {
+    first.setCount ??= sharedScheme.setCount;
+    first.targets ??= sharedScheme.targets;
+    first.loads ??= sharedScheme.loads;
+  }
+  return resolveAmbiguities(schemes, name);
+}
+
+function flagUnusedLoad({ loads = [], part }: LocatedScheme): void {
+  const text = loads.join(', ');
+  if (text !== '') part.details.warnings.push({ code: 'unusedNumber', text });
+}
