@@ -14,6 +14,9 @@ const MAX_NAME_WORD_COUNT = 10;
 /** A name with one prose word, such as "Dead stop row", has at most this many words. */
 const MAX_SHORT_NAME_WORD_COUNT = 4;
 
+/** An abbreviated day such as "D1" or "W2D3". */
+const DAY_CODE = /^(?:[a-z]{1,2}\d){1,2}$/i;
+
 const PROSE_CLASSES: WordClass[] = ['prose', 'condition'];
 const NAME_CLASSES = ['exercise', 'hold', 'cardio', 'equipment', 'muscle'] as const;
 const HEADING_CLASSES: WordClass[] = [
@@ -60,6 +63,8 @@ export function classifyName(terms: readonly Term[]): NameKind {
     (term, index) => term.isBracketed || isSeparator(terms, index),
   );
   const head = headLength > 0 ? terms.slice(0, headLength) : terms;
+  if (head[1]?.token.kind === 'number' && DAY_CODE.test(joinTerms(head)) && !hasExerciseWord(terms))
+    return 'numberedDay';
   const headKind = classifyClause(head);
   if (head === terms || headKind === 'numberedDay' || headKind === 'advice') return headKind;
   const kind = classifyClause(terms.filter((term) => !term.isBracketed));

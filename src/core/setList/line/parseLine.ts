@@ -3,10 +3,10 @@ import { parsePrefixed } from './parsePrefixed';
 import { parseUnprefixed } from './parseUnprefixed';
 import { removeDate } from './removeDate';
 import { splitTag } from './splitTag';
-import type { StatementValue } from './statement';
+import { createHeading, type StatementValue } from './statement';
 import { readTerms } from '../terms/readTerms';
 import { hasWordOf, isWordOf, joinTerms, type Term } from '../terms/term';
-import { isStyledAsHeading, type SourceLine } from '../text/sourceLine';
+import { BOLD_LEVEL, isStyledAsHeading, type SourceLine } from '../text/sourceLine';
 import { hasClass } from '../tokens/token';
 import { tokenize } from '../tokens/tokenize';
 import type { WordClass } from '../vocabulary/vocabulary';
@@ -42,7 +42,11 @@ export function parseLine(line: SourceLine): StatementValue[] {
   if (first?.kind === 'named') {
     first.groupKey = groupKey;
     first.title = tag + first.title;
+    if (first.name.kind === 'sentence' && line.level < BOLD_LEVEL) first.name.kind = 'unknown';
   }
+  // A heading of keywords only, such as "Working sets", starts a section.
+  if (first?.kind === 'note' && isStyledAsHeading(line) && !/:./.test(text))
+    return [createHeading(text, 'section')];
   // A date in a sentence starts no day.
   const isContent =
     first?.kind === 'named' ? first.name.kind !== 'sentence' : first?.kind === 'details';

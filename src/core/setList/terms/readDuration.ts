@@ -53,11 +53,17 @@ function convertMinutes({ key, value }: Token): number {
   return seconds === undefined ? Math.round(value * 60) : Math.floor(value) * 60 + Number(seconds);
 }
 
-/** Reads the "30" of "1 min 30", unless that number belongs to what follows it. */
-function readTrailingSeconds(tokens: readonly Token[], index: number): Match<number> {
+/** Reads the end of "1 min 30" or "1 minute and a half", unless it belongs to what follows. */
+function readTrailingSeconds(tokens: readonly Token[], startIndex: number): Match<number> {
+  if (hasClass(tokens[startIndex], 'half')) return { value: 30, nextIndex: startIndex + 1 };
+  const index =
+    hasClass(tokens[startIndex], 'and') &&
+    !hasAnyClass(tokens[startIndex + 3], ['rest', 'pause', 'exercise', 'hold'])
+      ? startIndex + 1
+      : startIndex;
   const number = tokens[index];
   const next = tokens[index + 1];
-  const none = { value: 0, nextIndex: index };
+  const none = { value: 0, nextIndex: startIndex };
   if (number === undefined || !/^[0-5]?\d$/.test(number.key)) return none;
   if (hasClass(next, 'second') || isAttachedKey(next, '"')) {
     return { value: number.value, nextIndex: skipWord(tokens, index + 1) };

@@ -107,4 +107,5 @@ export const de: Vocabulary = {
   indexWords: splitList('Nr, Nummer'),
   totalWords: splitList('Gesamt, insgesamt'),
   everydayWords: splitList('Drücken, halten, Hängen'),
+  halfWords: splitList('einhalb'),
 };

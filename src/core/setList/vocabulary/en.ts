@@ -185,4 +185,5 @@ export const en: Vocabulary = {
     hold, hang, pose, stretch, vacuum, farmer, sled, slide, slides, tap, taps, opener, throw,
     throws
   `),
+  halfWords: splitList('and a half'),
 };

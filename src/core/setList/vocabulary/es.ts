@@ -106,4 +106,5 @@ export const es: Vocabulary = {
   indexWords: splitList('número, orden, tipo'),
   totalWords: splitList('total'),
   everydayWords: splitList('banca, prensa, puente, fondos, salto, cruce, apertura, militar'),
+  halfWords: splitList('y medio'),
 };

@@ -102,4 +102,5 @@ export const fr: Vocabulary = {
   everydayWords: splitList(`
     presse, pont, tirage, tirages, relevé, chaise, chaises, planche, planches
   `),
+  halfWords: splitList('et demie'),
 };

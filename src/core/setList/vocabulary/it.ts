@@ -97,4 +97,5 @@ export const it: Vocabulary = {
   indexWords: splitList('numero, ordine'),
   totalWords: splitList('totale'),
   everydayWords: splitList('ponte, sedia'),
+  halfWords: splitList('e mezzo'),
 };

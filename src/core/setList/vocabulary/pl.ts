@@ -106,4 +106,5 @@ export const pl: Vocabulary = {
   indexWords: splitList('numer, lp'),
   totalWords: splitList('razem, suma, łącznie'),
   everydayWords: splitList('deski, mostek'),
+  halfWords: splitList('i pół'),
 };

@@ -15,6 +15,8 @@ export const WORD_CLASSES = [
   'times', // "3 times"
   'second',
   'minute',
+  'half', // follows the minutes: "and a half"
+
   'kilogram',
   'pound',
   'distance', // a target that the app cannot count: "metres", "calories"
