@@ -2,7 +2,7 @@ import { hasAnySets, hasCompleteSets, type Item, type ItemOf, type NamedItem } f
 import { WORKOUT_LIMITS } from '../../workout/limits';
 import { createDetails, type Details, type NameKind, type Statement } from '../line/statement';
 import { hasSets, isComplete } from '../terms/scheme';
-import { countWords, isNestedUnder } from '../text/sourceLine';
+import { BOLD_LEVEL, countWords, isNestedUnder } from '../text/sourceLine';
 
 type NamedLine = Extract<Statement, { kind: 'named' }>;
 
@@ -111,8 +111,10 @@ function isContinuation(statement: NamedLine, owner: NamedItem): boolean {
   if (statement.isExplicit || name.kind === 'exercise' || !details.schemes.some(hasSets))
     return false;
   const isNested = isNestedUnder(line, owner.line);
+  const isListedName = isNested && owner.line.marker === 'number' && owner.name.kind === 'unknown';
   const hasSetLines =
-    !owner.details.schemes.some(hasSets) && (awaitsSets(owner) || hasAnySets(owner));
+    !owner.details.schemes.some(hasSets) &&
+    (awaitsSets(owner) || hasAnySets(owner) || isListedName);
   if (name.kind === 'section') {
     return (
       (hasSetLines || (hasCompleteSets(owner) && isNested)) && details.schemes.some(isComplete)
@@ -145,7 +147,8 @@ function isCue({ name, details, line, isExplicit }: NamedLine, owner: NamedItem)
       (!hasCount || (awaitsSets(owner) && owner.name.wordClass === 'exercise'))
     );
   }
-  if (line.startsParagraph) return false;
+  if (line.startsParagraph)
+    return owner.line.level < BOLD_LEVEL && name.kind === 'unknown' && !hasCount;
   if (!isKnownName) return true;
   const sharesScheme = owner.name.kind !== 'exercise' && owner.parts.length === 1;
   return !sharesScheme && !(hasCount && name.isCertain);

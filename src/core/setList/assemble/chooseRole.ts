@@ -7,7 +7,7 @@ import {
   type Role,
 } from './item';
 import { continuesList, hasChildren, isListContent, startsList, type Neighbors } from './neighbors';
-import { countWords, isStyledAsHeading } from '../text/sourceLine';
+import { BOLD_LEVEL, countWords, isStyledAsHeading } from '../text/sourceLine';
 
 const MAX_UNKNOWN_NAME_WORD_COUNT = 5;
 const MAX_SHORT_NAME_WORD_COUNT = 3;
@@ -47,7 +47,9 @@ function chooseForHeadingWord(item: NamedItem, { previous, next }: Neighbors): R
   if (isTimedLine(item)) {
     const isBlockLength =
       hasBracketedTime(item) && isListContent(next) && item.line.marker === 'none';
-    return item.name.kind === 'focusDay' || isBlockLength ? 'heading' : 'exercise';
+    const hasSubheading =
+      next !== undefined && next.line.level > item.line.level && next.line.level < BOLD_LEVEL;
+    return item.name.kind === 'focusDay' || isBlockLength || hasSubheading ? 'heading' : 'exercise';
   }
   // "Upper (3x10)" above a list of names
   const sharesScheme =
@@ -91,7 +93,9 @@ function chooseForUnknownText(item: NamedItem, { previous, next }: Neighbors): R
   const { line, name } = item;
   const wordCount = countWords(name.label);
   if (isStyledAsHeading(line)) return 'heading';
-  if (wordCount > MAX_TITLE_WORD_COUNT) return 'ignored';
+  const isUnknownField = !name.wordClass && /^\S+ ?[:=] /.test(line.text);
+  if (wordCount > MAX_TITLE_WORD_COUNT || isUnknownField || line.text.endsWith('?'))
+    return 'ignored';
   const isInList = continuesList(item, previous);
   if (line.marker !== 'none') {
     if (hasChildren(item, next)) return 'heading';
@@ -103,12 +107,12 @@ function chooseForUnknownText(item: NamedItem, { previous, next }: Neighbors): R
   if (!isInList) {
     const isShortTitle =
       wordCount <= MAX_SHORT_NAME_WORD_COUNT && line.text.endsWith('!') && isListContent(next);
-    return isShortTitle || !/[.,!?]$/.test(line.text) ? 'heading' : 'ignored';
+    return isShortTitle || !/[.,!]$/.test(line.text) ? 'heading' : 'ignored';
   }
   // The last line of a list is as often a closing remark as an exercise.
   const isSurrounded =
     startsList(item, next) || (previous?.kind === 'named' && !hasAnySets(previous));
-  const isName = isNameLike(item) && !line.isItalic && !/[.!?]$/.test(line.text);
+  const isName = isNameLike(item) && !line.isItalic && !/[.!]$/.test(line.text);
   return isName && (isSurrounded || name.wordClass) ? 'unparsed' : 'ignored';
 }
 

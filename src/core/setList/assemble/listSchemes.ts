@@ -8,7 +8,7 @@ export type LocatedScheme = Scheme & { part: Part };
 
 /** Merges the schemes on all lines of `exercise`, and fills in what a heading shares. */
 export function listSchemes(exercise: NamedItem): LocatedScheme[] {
-  const { parts, sharedScheme, details, name } = exercise;
+  const { parts, sharedScheme, name } = exercise;
   const merged: LocatedScheme[] = [];
   parts.forEach((part) => {
     part.details.schemes.forEach((scheme, index) => {
@@ -19,10 +19,11 @@ export function listSchemes(exercise: NamedItem): LocatedScheme[] {
 
   const schemes = merged.filter(hasSets);
   if (schemes.length === 0) schemes.push(merged[0] ?? { part: parts[0] });
-  // A load on the name's line applies to all of the sets below it.
-  const nameLoads = details.schemes.some(hasSets) ? undefined : details.schemes[0]?.loads;
+  // A line with only a load applies to all of the sets below it.
+  const firstSchemes = merged[0]?.part.details.schemes ?? [];
+  const leadingLoads = firstSchemes.some(hasSets) ? undefined : firstSchemes[0]?.loads;
   merged.forEach((scheme) => {
-    if (hasSets(scheme)) scheme.loads ??= nameLoads;
+    if (hasSets(scheme)) scheme.loads ??= leadingLoads;
     else if (scheme !== schemes[0]) flagUnusedLoad(scheme);
   });
 

@@ -1,4 +1,6 @@
+import { sumBy } from '../../collections';
 import type { Name } from '../line/statement';
+import { MAX_UNITLESS_SET_COUNT } from '../terms/readFactors';
 import type { Scheme } from '../terms/scheme';
 
 /** The smallest unitless target of a hold that is read as seconds. */
@@ -27,11 +29,9 @@ function isRepsByLoad(schemes: readonly Scheme[]): boolean {
   const values = schemes.map(getUnitlessValue);
   if (values.includes(0)) return false;
   if (values.some((value) => !Number.isInteger(value))) return true;
-  return (
-    values.length >= MIN_PAIR_COUNT &&
-    values.every((value) => value >= MIN_PAIR_LOAD) &&
-    new Set(values).size > 1
-  );
+  if (values.length < MIN_PAIR_COUNT || new Set(values).size === 1) return false;
+  const totalSetCount = sumBy(schemes, ({ setCount = 0 }) => setCount);
+  return totalSetCount > MAX_UNITLESS_SET_COUNT || values.every((value) => value >= MIN_PAIR_LOAD);
 }
 
 /** Returns the B of a unitless "A x B", or 0 for any other scheme. */

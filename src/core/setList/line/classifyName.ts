@@ -104,7 +104,9 @@ function classifyClause(terms: readonly Term[]): NameKind {
   );
   const hasTitleWord = classes.includes('day') || classes.includes('session');
   if (isExercise && !isHeading && !hasTitleWord) return 'exercise';
-  if (classes.includes('note')) return 'advice';
+  const isListOfFacts =
+    isWordOf(words[0], ['metadata']) && !isWordOf(words[0], ['remark']) && !hasTitleWord;
+  if (classes.includes('note') || isListOfFacts) return 'advice';
   if (classes.includes('program')) return 'program';
   if (classes.includes('day')) return 'focusDay';
   if (classes.includes('section')) return 'section';

@@ -54,7 +54,7 @@ export const de: Vocabulary = {
   allWords: splitList('alle, allen, alles, überall, immer'),
   betweenWords: splitList('zwischen, nach'),
   previousWords: splitList('oben, vorheriger'),
-  remarkWords: splitList('schwer, leicht, locker, langsam, kontrolliert, Fokus'),
+  remarkWords: splitList('schwer, leicht, locker, langsam, kontrolliert, Fokus, Volumen'),
   ofWords: splitList('à, mit, je, zu'),
   toWords: splitList('bis'),
   withWords: splitList('mit, bei'),

@@ -88,7 +88,7 @@ export const en: Vocabulary = {
   previousWords: splitList('above, previous'),
   remarkWords: splitList(`
     optional, heavy, light, easy, moderate, slow, controlled, explosive, main, compound, isolation,
-    primary, secondary, focus, pr, pb, skipped, skip, rest pause
+    primary, secondary, focus, pr, pb, skipped, skip, rest pause, volume
   `),
   ofWords: splitList('of, for, by'),
   toWords: splitList('to'),

@@ -30,7 +30,7 @@ export const es: Vocabulary = {
   poundWords: splitList('libras'),
   distanceWords: splitList('metros, distancia'),
   otherUnitWords: splitList('hora, horas, días, semanas, grados, gramos'),
-  loadWords: splitList('peso, carga, lastre'),
+  loadWords: splitList('peso, carga, lastre, pesos'),
   durationWords: splitList('tiempo, duración'),
   restWords: splitList('descanso, descansos, descansa, descansar, desc, recuperación'),
   pauseWords: splitList('pausa'),
@@ -68,7 +68,7 @@ export const es: Vocabulary = {
   `),
   sectionWords: splitList(`
     calentamiento, enfriamiento, vuelta a la calma, principal, accesorios, estiramientos, bloque,
-    parte, entrada en calor
+    parte, entrada en calor, aproximación
   `),
   programWords: splitList('semana, rutina, programa, fase'),
   noteWords: splitList(`
