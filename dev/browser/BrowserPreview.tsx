@@ -1,3 +1,5 @@
+import './preview.css';
+
 import type { ReactElement } from 'react';
 
 import { App } from '@/App';

@@ -50,6 +50,7 @@ export function ChoiceGroup<Value extends string | number>({
             style={[
               styles.option,
               isChips ? styles.chip : styles.segment,
+              isTabs && styles.tab,
               isSelected && styles.selected,
             ]}
           >
@@ -83,6 +84,7 @@ const useStyles = defineStyles((palette) => ({
     borderRadius: RADIUS.full,
   },
   segment: { flexGrow: 1, paddingHorizontal: 6 },
-  chip: { maxWidth: 260, paddingHorizontal: 16, backgroundColor: palette.surfaceRaised },
+  tab: { flexBasis: 0 },
+  chip: { maxWidth: 260, paddingHorizontal: 15, backgroundColor: palette.surfaceRaised },
   selected: { backgroundColor: palette.accent },
 }));

@@ -43,7 +43,7 @@ export function Dial({
     <View style={[styles.dial, { width: size, height: size }]}>
       <View style={[StyleSheet.absoluteFill, isMuted && styles.mutedRing]}>{ring}</View>
       <View style={styles.tag}>
-        {tag && <Tag {...tag} fontSize={Math.max(13, size * 0.058)} />}
+        {tag && <Tag {...tag} fontSize={Math.max(11, size * 0.058)} />}
       </View>
       {children}
       <ThemedText

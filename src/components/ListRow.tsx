@@ -1,9 +1,12 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { PixelRatio, StyleSheet, View } from 'react-native';
 
 import { SPACE } from '@/theme/tokens';
 
 import { ThemedText } from './ThemedText';
+
+/** When less than this is left for the text, the end of the row moves to a second line. */
+const MIN_TEXT_WIDTH = { besideValue: 110, besideControl: 76 };
 
 interface ListRowProps {
   title: string;
@@ -13,6 +16,8 @@ interface ListRowProps {
   badge?: ReactNode;
   /** A figure at the end of the row. */
   value?: string;
+  /** A remark across the full width, under everything else. */
+  note?: string;
   leading?: ReactNode;
   trailing?: ReactNode;
 }
@@ -22,32 +27,50 @@ export function ListRow({
   detail,
   badge,
   value,
+  note = '',
   leading,
   trailing,
 }: ListRowProps): ReactNode {
+  const minTextWidth = MIN_TEXT_WIDTH[value === undefined ? 'besideControl' : 'besideValue'];
   return (
     <View style={styles.row}>
       {leading}
-      <View style={styles.text}>
-        <ThemedText variant="rowTitle">{title}</ThemedText>
-        {(Boolean(detail) || Boolean(badge)) && (
-          <View style={styles.detailLine}>
-            {badge}
-            <ThemedText variant="detail" color="textMuted" style={styles.detail}>
-              {detail}
-            </ThemedText>
-          </View>
+      <View style={styles.body}>
+        <View style={[styles.text, { flexBasis: minTextWidth * PixelRatio.getFontScale() }]}>
+          <ThemedText variant="rowTitle">{title}</ThemedText>
+          {(Boolean(detail) || Boolean(badge)) && (
+            <View style={styles.detailLine}>
+              {badge}
+              <ThemedText variant="detail" color="textMuted" style={styles.detail}>
+                {detail}
+              </ThemedText>
+            </View>
+          )}
+        </View>
+        {value !== undefined && <ThemedText variant="numeral">{value}</ThemedText>}
+        {trailing}
+        {note !== '' && (
+          <ThemedText variant="caption" color="textMuted" style={styles.note}>
+            {note}
+          </ThemedText>
         )}
       </View>
-      {value !== undefined && <ThemedText variant="numeral">{value}</ThemedText>}
-      {trailing}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACE.gap, minHeight: 56 },
-  text: { flex: 1, gap: 2, paddingVertical: 10 },
+  body: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: SPACE.gap,
+    paddingVertical: 6,
+  },
+  text: { flexGrow: 1, flexShrink: 1, gap: 2, paddingVertical: 4 },
   detailLine: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 6, rowGap: 2 },
   detail: { flexShrink: 1 },
+  note: { width: '100%', paddingBottom: 4 },
 });

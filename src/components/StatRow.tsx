@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { ColorName } from '@/theme/palettes';
+import { useIsCompactWindow } from '@/theme/useIsCompactWindow';
 
 import { ThemedText } from './ThemedText';
 
@@ -12,6 +13,7 @@ interface Stat {
 }
 
 export function StatRow({ stats }: { stats: Stat[] }): ReactNode {
+  const isCompact = useIsCompactWindow();
   return (
     <View style={styles.row}>
       {stats.map(({ label, value, color }) => (
@@ -19,7 +21,7 @@ export function StatRow({ stats }: { stats: Stat[] }): ReactNode {
           <ThemedText variant="detail" color="textMuted">
             {label}
           </ThemedText>
-          <ThemedText variant="numeral" color={color} style={styles.value}>
+          <ThemedText variant="numeral" color={color} style={!isCompact && styles.largeValue}>
             {value}
           </ThemedText>
         </View>
@@ -31,5 +33,5 @@ export function StatRow({ stats }: { stats: Stat[] }): ReactNode {
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: 10 },
   stat: { flexGrow: 1 },
-  value: { fontSize: 30 },
+  largeValue: { fontSize: 30 },
 });

@@ -20,7 +20,11 @@ export function Tag({ text, color, fontSize }: TagProps): ReactNode {
   const isHeadline = fontSize !== undefined;
   return (
     <View
-      style={[styles.tag, isHeadline && styles.headlineTag, { backgroundColor: palette[color] }]}
+      style={[
+        styles.tag,
+        isHeadline && { paddingHorizontal: fontSize * 0.8, paddingVertical: fontSize * 0.2 },
+        { backgroundColor: palette[color] },
+      ]}
     >
       <ThemedText
         variant="overline"
@@ -37,6 +41,5 @@ export function Tag({ text, color, fontSize }: TagProps): ReactNode {
 const styles = StyleSheet.create({
   tag: { paddingHorizontal: 8, paddingVertical: 2.5, borderRadius: RADIUS.full },
   text: { fontSize: 11, letterSpacing: 0.6 },
-  headlineTag: { paddingHorizontal: 16, paddingVertical: 4 },
   headlineText: { fontFamily: FONTS.condensed },
 });

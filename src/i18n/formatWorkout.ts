@@ -46,6 +46,10 @@ export function formatSetDetails(exercise: Exercise): string {
   ]);
 }
 
+export function formatNotes(exercise: Exercise): string {
+  return joinDetails([...new Set(exercise.map((step) => step.note))]);
+}
+
 /** Names a block of several members: "Superset", "Circuit" or "Intervals". */
 export function formatGroupName(block: Block): string {
   const exercises = block.filter(([step]) => !isRestKind(step.kind));

@@ -10,7 +10,7 @@ export const compose = {
   generatingDetail: 'This can take a few seconds.',
   useSets: 'Use these sets',
   buildManually: 'Build manually',
-  aiDisclosure: 'Generate and the mic send your words to an outside AI service.',
+  aiDisclosure: 'Generate and the mic send your words to an outside\u00A0AI\u00A0service.',
   promptTooLong:
     'Generate takes up to {{max, number}} characters. This text has {{length, number}}.',
   listTooLong: 'This text is too long',

@@ -18,7 +18,7 @@ export const settings = {
     crashReportsOn: 'Crash reports',
   },
   beepsDetail: 'With step tones and the boxing bell',
-  backgroundCuesDetail: 'If your phone stops them, notifications take over',
+  backgroundCuesDetail: 'Best effort, with notifications as backup',
   autoDimDetail: 'After 10 seconds without a touch',
   shakeDetail: 'A few quick, firm shakes',
   analyticsDetail: 'Which features get used, with no identifier',
@@ -47,7 +47,7 @@ export const settings = {
   deleteAll: 'Delete all data',
   deleteAllTitle: 'Delete all data?',
   deleteAllDetail:
-    'Every workout, session, combo and setting on this phone will be removed. This cannot be undone.',
+    'Every workout, session, combo and setting on this phone will be removed, and analytics and crash reports go back on. This cannot be undone.',
   deleteAllConfirm: 'Delete everything',
   deletedAll: 'All data deleted.',
   deleteAllFailed: "Couldn't delete your data. Try again.",

@@ -4,6 +4,7 @@ import { TextInput, View } from 'react-native';
 import { RoundButton } from '@/components/RoundButton';
 import { t } from '@/i18n';
 import { useAppStore } from '@/state/AppModelContext';
+import { useIsCompactWindow } from '@/theme/useIsCompactWindow';
 import { usePalette } from '@/theme/usePalette';
 
 import { useStyles } from './ComposeScreen.styles';
@@ -32,6 +33,7 @@ export function ComposeField({
 }: ComposeFieldProps): ReactNode {
   const styles = useStyles();
   const palette = usePalette();
+  const isCompact = useIsCompactWindow();
   const replaceText = useAppStore('compose', (state) => state.replaceText);
   const inputRef = useRef<TextInput>(null);
   const [isFocused, setIsFocused] = useState(false);
@@ -57,7 +59,8 @@ export function ComposeField({
   }
 
   return (
-    <View>
+    // On a short screen, the dictation panel needs this space for its Stop button.
+    <View style={isCompact && !isEditable && styles.hidden}>
       <TextInput
         ref={inputRef}
         aria-label={t('compose.field')}
@@ -75,7 +78,7 @@ export function ComposeField({
         onSelectionChange={() => setSelection(undefined)}
         onFocus={() => setIsFocused(true)}
         onBlur={() => setIsFocused(false)}
-        style={[styles.input, isFocused && styles.focusedInput]}
+        style={[styles.input, isCompact && styles.compactInput, isFocused && styles.focusedInput]}
       />
       {isEditable && text !== '' && (
         <RoundButton

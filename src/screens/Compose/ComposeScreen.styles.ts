@@ -16,6 +16,8 @@ export const useStyles = defineStyles((palette) => ({
     color: palette.text,
     textAlignVertical: 'top',
   },
+  compactInput: { minHeight: 118, maxHeight: 118 },
+  hidden: { display: 'none' },
   focusedInput: { borderColor: palette.accent },
   clearButton: { position: 'absolute', top: 4, right: 8 },
   dictateButton: { position: 'absolute', bottom: 8, right: 8 },

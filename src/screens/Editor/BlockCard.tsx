@@ -17,6 +17,7 @@ import { t } from '@/i18n';
 import {
   formatGroupName,
   formatLabel,
+  formatNotes,
   formatRest,
   formatScheme,
   formatSetDetails,
@@ -73,6 +74,7 @@ export function BlockCard({ block, nextBlock, actions }: BlockCardProps): ReactN
                     badge={<Tag text={t(`kind.${step.kind}`)} color={KIND_COLORS[step.kind]} />}
                     detail={formatExerciseDetail(exercise)}
                     value={formatScheme(exercise)}
+                    note={formatNotes(exercise)}
                   />
                 </Touchable>
                 <PyramidSets steps={exercise} onSelect={actions.editStep} />
@@ -104,8 +106,8 @@ export function BlockCard({ block, nextBlock, actions }: BlockCardProps): ReactN
 }
 
 function formatExerciseDetail(exercise: Exercise): string {
-  const [{ kind, restAfterSec, groupId, note }] = exercise;
+  const [{ kind, restAfterSec, groupId }] = exercise;
   const hasRepetitions = groupId !== undefined || countRepetitions(exercise) > 1;
   const isRestShown = hasRepetitions && (restAfterSec > 0 || kind === 'set');
-  return joinDetails([formatSetDetails(exercise), isRestShown && formatRest(restAfterSec), note]);
+  return joinDetails([formatSetDetails(exercise), isRestShown && formatRest(restAfterSec)]);
 }

@@ -5,7 +5,14 @@ export const useStyles = defineStyles(() => ({
   startButton: { flexGrow: 3 },
 
   overview: { gap: SPACE.gap, marginBottom: SPACE.gap },
-  titleRow: { flexDirection: 'row', alignItems: 'flex-start', gap: 8 },
+  fullWidth: { minWidth: '100%' },
+  titleRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+    alignItems: 'flex-start',
+    gap: 8,
+  },
   nameButton: {
     flex: 1,
     flexDirection: 'row',

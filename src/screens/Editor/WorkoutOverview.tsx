@@ -22,6 +22,7 @@ import { formatExceededLimit, formatVolume, joinDetails } from '@/i18n/formatWor
 import { useStyles } from './EditorScreen.styles';
 
 const LONG_NAME_LENGTH = 14;
+const FULL_WIDTH_NAME_LENGTH = 36;
 
 interface WorkoutOverviewProps {
   draft: Workout;
@@ -61,6 +62,7 @@ export function WorkoutOverview({ draft, onChange }: WorkoutOverviewProps): Reac
           <ThemedText variant="detail" color="textMuted" style={styles.volume}>
             {joinDetails([
               totals.exerciseCount > 0 &&
+                totals.roundCount === 0 &&
                 t('workout.exerciseCount', { count: totals.exerciseCount }),
               formatVolume(totals),
             ])}
@@ -103,7 +105,7 @@ function NameField({
         aria-label={name}
         accessibilityHint={t('editor.renameHint')}
         onPress={() => setText(name)}
-        style={styles.nameButton}
+        style={[styles.nameButton, name.length > FULL_WIDTH_NAME_LENGTH && styles.fullWidth]}
       >
         <ThemedText
           variant="title"

@@ -19,6 +19,7 @@ const REST_BUTTONS_WIDTH = 190;
 /** The mean advance width of Barlow Condensed Bold with a margin for wide letters, in em. */
 const CHARACTER_WIDTH = 0.46;
 const LINE_HEIGHT = 1.2;
+const MIN_LABEL_SIZE = 15;
 
 interface SegmentCaptionProps {
   runState: RunState;
@@ -123,8 +124,8 @@ function FittedLabel({
       variant="title"
       isCentered
       allowFontScaling={false}
-      numberOfLines={2}
-      style={{ fontSize: Math.max(oneLineSize, twoLineSize, 16) }}
+      numberOfLines={3}
+      style={{ fontSize: Math.max(oneLineSize, twoLineSize, MIN_LABEL_SIZE) }}
     >
       {text}
     </ThemedText>

@@ -2,8 +2,7 @@ import { useWindowDimensions } from 'react-native';
 
 import type { StepContent } from '@/core/workout/step';
 import { SPACE } from '@/theme/tokens';
-
-const COMPACT_WINDOW_HEIGHT = 700;
+import { useIsCompactWindow } from '@/theme/useIsCompactWindow';
 
 const REGULAR_SIZES = {
   gap: 12,
@@ -30,8 +29,8 @@ export interface RunLayout {
 
 /** Reserves the most space that any of `steps` needs, so the ring never moves between segments. */
 export function useRunLayout(steps: StepContent[]): RunLayout {
-  const { width, height } = useWindowDimensions();
-  const { doneHeight, ...sizes } = height < COMPACT_WINDOW_HEIGHT ? COMPACT_SIZES : REGULAR_SIZES;
+  const { width } = useWindowDimensions();
+  const { doneHeight, ...sizes } = useIsCompactWindow() ? COMPACT_SIZES : REGULAR_SIZES;
   const hasLoadLine = steps.some((step) => step.load !== undefined || step.isPerSide);
   const hasNote = steps.some((step) => step.note !== undefined);
   const hasRepSets = steps.some((step) => step.durationSec === null);

@@ -5,7 +5,7 @@ import { SPACE } from '@/theme/tokens';
 
 export const useStyles = defineStyles(() => ({
   tabs: { paddingHorizontal: SPACE.screen, paddingBottom: SPACE.screen },
-  dialArea: { flexGrow: 1, justifyContent: 'center' },
+  dialArea: { flexGrow: 1, alignItems: 'center', justifyContent: 'center' },
   lapList: { flex: 1, marginTop: SPACE.screen },
   lapListContent: { paddingHorizontal: SPACE.screen },
   lapRow: { paddingHorizontal: SPACE.card },

@@ -15,15 +15,15 @@ import { formatDuration } from '@/core/duration';
 import { MAX_TIMER_MINUTES, timerSchema } from '@/core/timers/timer';
 import { t } from '@/i18n';
 import { useAppStore } from '@/state/AppModelContext';
+import { useIsCompactWindow } from '@/theme/useIsCompactWindow';
 
 import { useDialSize, useStyles } from './TimerScreen.styles';
 
 const QUICK_CHOICES_SEC = [30, 60, 90, 180, 300, 600];
-/** A smaller ring means a short screen, where the space goes to the inputs instead. */
-const MIN_DIAL_SIZE = 200;
 
 export function TimerSetup(): ReactNode {
   const styles = useStyles();
+  const isCompact = useIsCompactWindow();
   const dialSize = useDialSize(0.31);
   const { timer, startTimer } = useAppStore('timer', (state) => state);
   const [durationSec, setDurationSec] = useState(timer.durationSec);
@@ -31,6 +31,7 @@ export function TimerSetup(): ReactNode {
   const minutes = Math.floor(durationSec / 60);
   const seconds = durationSec % 60;
   const isInRange = timerSchema.shape.durationSec.safeParse(durationSec).success;
+  const digits = <DialDigits dialSize={dialSize} text={formatDuration(durationSec)} />;
 
   function chooseDuration(chosenSec: number): void {
     Keyboard.dismiss();
@@ -40,16 +41,18 @@ export function TimerSetup(): ReactNode {
   return (
     <>
       <ScrollBody hasActionBar>
-        {dialSize >= MIN_DIAL_SIZE && (
-          <View style={styles.dialArea}>
+        <View style={styles.dialArea}>
+          {isCompact ? (
+            digits
+          ) : (
             <Dial
               size={dialSize}
               ring={<CountRing size={dialSize} color="accent" currentIndex={0} count={1} />}
             >
-              <DialDigits dialSize={dialSize} text={formatDuration(durationSec)} />
+              {digits}
             </Dial>
-          </View>
-        )}
+          )}
+        </View>
         <ChoiceGroup
           variant="segments"
           label={t('timer.quickChoices')}

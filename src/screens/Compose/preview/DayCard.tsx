@@ -15,6 +15,7 @@ import { t } from '@/i18n';
 import {
   formatExceededLimit,
   formatLabel,
+  formatNotes,
   formatScheme,
   formatVolume,
   joinDetails,
@@ -75,6 +76,7 @@ function ExerciseRow({ row, onPress }: { row: PreviewRow; onPress: () => void })
         title={formatLabel(exercise[0])}
         detail={detail}
         value={formatScheme(exercise)}
+        note={formatNotes(exercise)}
       />
       <PyramidSets steps={exercise} />
       {warnings.length > 0 && (

@@ -41,7 +41,6 @@ export function listPreviewRows(day: SetListDay, steps: StepContent[]): PreviewR
           groupLetter && formatGroupName(block),
           formatSetDetails(exercise),
           formatPreviewRest(restSec, isDefaultRest, nextTag),
-          ...new Set(exercise.map((step) => step.note)),
         ]),
         warnings: [...new Set(entries.flatMap((entry) => entry.warnings.map(formatWarning)))],
         lineNumber: entries[0]?.lineNumber ?? 1,
