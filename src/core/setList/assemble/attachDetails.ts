@@ -1,5 +1,6 @@
 import { hasAnySets, hasCompleteSets, type Item, type ItemOf, type NamedItem } from './item';
 import { WORKOUT_LIMITS } from '../../workout/limits';
+import { MIN_WORKOUT_SEC } from '../line/parsePrefixed';
 import { createDetails, type Details, type NameKind, type Statement } from '../line/statement';
 import { hasSets, isComplete } from '../terms/scheme';
 import { BOLD_LEVEL, countWords, isNestedUnder } from '../text/sourceLine';
@@ -20,6 +21,7 @@ export function attachDetails(statements: readonly Statement[]): Item[] {
     const { lineNumber } = statement.line;
     const details = owner && getOwnedDetails(statement, owner, statements[index + 1]);
     if (owner && details) {
+      if (hasRowNumber(owner) && details.schemes.some(isComplete)) owner.details.schemes = [];
       owner.parts.push({ details, lineNumber });
     } else if (statement.kind === 'named') {
       const isProse = statement.name.kind === 'sentence' && !statement.isExplicit;
@@ -89,6 +91,8 @@ function ownsDetails(
     next?.kind === 'named' && next.name.kind === 'exercise' && isNestedUnder(next.line, owner.line);
   if (line.text.endsWith(':') || (!hasAnySets(owner) && precedesNames)) return false;
   if (details.schemes.some(isComplete) || !details.schemes.some(hasSets)) return true;
+  const isWorkoutLength = (details.schemes[0]?.targets?.[0]?.durationSec ?? 0) >= MIN_WORKOUT_SEC;
+  if (isWorkoutLength && owner.name.kind === 'muscle') return false;
   // A lone count or time continues a log of sets, but adds nothing to "Row 3x10".
   const ownSchemes = owner.details.schemes.filter(hasSets);
   if (ownSchemes.length > 0 && MULTIPLIER_LINE.test(line.text)) return false;
@@ -152,6 +156,11 @@ function isCue({ name, details, line, isExplicit }: NamedLine, owner: NamedItem)
   if (!isKnownName) return true;
   const sharesScheme = owner.name.kind !== 'exercise' && owner.parts.length === 1;
   return !sharesScheme && !(hasCount && name.isCertain);
+}
+
+/** The number of "1 Deadlift" is a row number if the sets follow on the next line. */
+function hasRowNumber({ isBareNumber, isNameLast }: NamedItem): boolean {
+  return isBareNumber === true && isNameLast === true;
 }
 
 function awaitsSets(owner: NamedItem): boolean {

@@ -44,17 +44,20 @@ function chooseForHeadingWord(item: NamedItem, { previous, next }: Neighbors): R
     const isMuscle = item.name.wordClass === 'muscle' && item.name.kind !== 'focusDay';
     return isListItem && isMuscle && !isStyledAsHeading(item.line) ? 'unparsed' : 'heading';
   }
-  if (isTimedLine(item)) {
-    const isBlockLength =
-      hasBracketedTime(item) && isListContent(next) && item.line.marker === 'none';
-    const hasSubheading =
-      next !== undefined && next.line.level > item.line.level && next.line.level < BOLD_LEVEL;
-    return item.name.kind === 'focusDay' || isBlockLength || hasSubheading ? 'heading' : 'exercise';
-  }
+  if (isTimedLine(item)) return isTimedHeading(item, { previous, next }) ? 'heading' : 'exercise';
   // "Upper (3x10)" above a list of names
   const sharesScheme =
     next?.kind === 'named' && next.name.kind === 'exercise' && !hasCompleteSets(next);
   return sharesScheme && !isInList ? 'heading' : 'exercise';
+}
+
+/** Tells "Warm-up (5 min)" above its drills, or the title "10 min abs", from a timed set. */
+function isTimedHeading(item: NamedItem, { previous, next }: Neighbors): boolean {
+  const { name, line } = item;
+  const nextLevel = next?.line.level ?? 0;
+  if (name.kind === 'focusDay' || (nextLevel > line.level && nextLevel < BOLD_LEVEL)) return true;
+  const isTitle = previous === undefined && name.wordClass === 'muscle';
+  return (isTitle || hasBracketedTime(item)) && isListContent(next) && line.marker === 'none';
 }
 
 function chooseForKnownName(item: NamedItem, { next }: Neighbors): Role {

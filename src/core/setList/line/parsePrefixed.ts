@@ -22,7 +22,7 @@ import {
 } from '../terms/term';
 
 /** A "Duration:" from this value on is that of the workout, not of a set. */
-const MIN_WORKOUT_SEC = 1_500;
+export const MIN_WORKOUT_SEC = 1_500;
 
 /**
  * Parses a line whose first clause introduces the rest, such as "Day 1: Squat 3x5". Returns null

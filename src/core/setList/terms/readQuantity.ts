@@ -45,6 +45,7 @@ const UNIT_BY_CLASS: [WordClass, Unit][] = [
   ['pound', 'lb'],
   ['distance', 'distance'],
   ['otherUnit', 'other'],
+  ['movement', 'other'],
 ];
 
 const UNIT_BY_KEY = new Map<string, Unit>([
