@@ -1,6 +1,6 @@
 import { createStore, type StoreApi } from 'zustand';
 
-import type { ReadProblem } from '@/storage/recordStore';
+import { NewerFormatError, type ReadProblem } from '@/storage/recordStore';
 import type { Repository } from '@/storage/repositories';
 
 interface Write {
@@ -25,13 +25,21 @@ export interface PersistenceState {
 export function createPersistenceStore(): StoreApi<PersistenceState> {
   return createStore<PersistenceState>((set, get) => {
     async function attemptWrite(write: Write): Promise<boolean> {
-      const isWritten = await write.execute().then(
-        () => true,
-        () => false,
-      );
-      const otherWrites = get().failedWrites.filter(({ key }) => key !== write.key);
-      set({ failedWrites: isWritten ? otherWrites : [...otherWrites, write] });
-      return isWritten;
+      const listOtherWrites = (): Write[] =>
+        get().failedWrites.filter(({ key }) => key !== write.key);
+      try {
+        await write.execute();
+        set({ failedWrites: listOtherWrites() });
+        return true;
+      } catch (error) {
+        if (!(error instanceof NewerFormatError)) {
+          set({ failedWrites: [...listOtherWrites(), write] });
+        } else if (!get().readProblems.includes('newerFormat')) {
+          // No retry can succeed; only an update of the app helps.
+          get().addReadProblem('newerFormat');
+        }
+        return false;
+      }
     }
 
     return {

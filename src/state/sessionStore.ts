@@ -24,42 +24,63 @@ export function createSessionStore({
   saveRecord,
   removeRecord,
 }: StoreDependencies): StoreApi<SessionState> {
-  return createStore<SessionState>((set, get) => ({
-    sessions: [],
+  return createStore<SessionState>((set, get) => {
+    const deletedIds = new Set<string>();
 
-    loadSessions: async (range) => {
+    /** Applies the changes in memory, which storage lacks while a write is pending or has failed. */
+    async function readSessions(range: TimeRange): Promise<Session[]> {
       const storedSessions = await repositories.sessions.readRange(range);
-      set({ sessions: mergeSessions(storedSessions, get().sessions) });
-    },
+      const loadedSessionsById = new Map(get().sessions.map((session) => [session.id, session]));
+      return storedSessions
+        .filter(({ id }) => !deletedIds.has(id))
+        .map((session) => loadedSessionsById.get(session.id) ?? session);
+    }
 
-    hasSessionsBefore: (timeMs) => repositories.sessions.hasAnyInRange({ fromMs: 0, toMs: timeMs }),
-
-    saveSession: (session) => {
+    function saveSession(session: Session): Promise<boolean> {
+      deletedIds.delete(session.id);
       set({ sessions: mergeSessions(get().sessions, [session]) });
       return saveRecord(repositories.sessions, session);
-    },
+    }
 
-    deleteSession: (session) => {
-      set({ sessions: get().sessions.filter(({ id }) => id !== session.id) });
-      void removeRecord(repositories.sessions, session);
-    },
+    return {
+      sessions: [],
+      saveSession,
 
-    detachSessions: async (workout) => {
-      const listDetached = (sessions: Session[]): Session[] =>
-        sessions
-          .filter((session) => session.workoutId === workout.id)
-          .map((session) => ({ ...session, workoutId: null }));
-      set({ sessions: mergeSessions(get().sessions, listDetached(get().sessions)) });
+      loadSessions: async (range) => {
+        const sessions = await readSessions(range);
+        set({ sessions: mergeSessions(sessions, get().sessions) });
+      },
 
-      // One month at a time, so that years of history never block the JavaScript thread.
-      let range = getMonthRange(Date.parse(workout.createdAt));
-      while (range.fromMs <= services.system.getNowMs()) {
-        const sessions = listDetached(await repositories.sessions.readRange(range));
-        await Promise.all(sessions.map((session) => saveRecord(repositories.sessions, session)));
-        range = getMonthRange(range.toMs);
-      }
-    },
-  }));
+      hasSessionsBefore: (timeMs) =>
+        repositories.sessions.hasAnyInRange({ fromMs: 0, toMs: timeMs }),
+
+      deleteSession: (session) => {
+        deletedIds.add(session.id);
+        set({ sessions: get().sessions.filter(({ id }) => id !== session.id) });
+        void removeRecord(repositories.sessions, session);
+      },
+
+      detachSessions: async (workout) => {
+        const listDetached = (sessions: Session[]): Session[] =>
+          sessions
+            .filter((session) => session.workoutId === workout.id)
+            .map((session) => ({ ...session, workoutId: null }));
+        const writeSessions = (sessions: Session[]): Promise<boolean[]> =>
+          Promise.all(sessions.map((session) => saveRecord(repositories.sessions, session)));
+
+        const loadedSessions = listDetached(get().sessions);
+        set({ sessions: mergeSessions(get().sessions, loadedSessions) });
+        await writeSessions(loadedSessions);
+
+        // One month at a time, so that years of history never block the JavaScript thread.
+        let range = getMonthRange(Date.parse(workout.createdAt));
+        while (range.fromMs <= services.system.getNowMs()) {
+          await writeSessions(listDetached(await readSessions(range)));
+          range = getMonthRange(range.toMs);
+        }
+      },
+    };
+  });
 }
 
 /** Returns both lists as one, newest first. For an id in both, `preferredSessions` wins. */

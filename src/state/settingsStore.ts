@@ -4,6 +4,13 @@ import { DEFAULT_SETTINGS, type Settings } from '@/core/settings';
 
 import type { StoreDependencies } from './storeDependencies';
 
+/** Applies while the stored settings are not loaded or unreadable: they may hold an opt-out. */
+const FALLBACK_SETTINGS: Settings = {
+  ...DEFAULT_SETTINGS,
+  analyticsOn: false,
+  crashReportsOn: false,
+};
+
 export interface SettingsState {
   settings: Settings;
   loadSettings: () => Promise<void>;
@@ -15,12 +22,12 @@ export function createSettingsStore({
   saveRecord,
 }: StoreDependencies): StoreApi<SettingsState> {
   return createStore<SettingsState>((set, get) => ({
-    // Nothing is reported until the stored choices are known.
-    settings: { ...DEFAULT_SETTINGS, analyticsOn: false, crashReportsOn: false },
+    settings: FALLBACK_SETTINGS,
 
     loadSettings: async () => {
-      const [settings = DEFAULT_SETTINGS] = await repositories.settings.readAll();
-      set({ settings });
+      const [settings = FALLBACK_SETTINGS] = await repositories.settings.readAll();
+      const isStored = await repositories.settings.hasAny();
+      set({ settings: isStored ? settings : DEFAULT_SETTINGS });
     },
 
     updateSettings: (changes) => {

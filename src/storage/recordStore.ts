@@ -9,12 +9,15 @@ const envelopeSchema = z.object({ version: z.int(), data: z.unknown() });
 /** Why a stored record could not be read. */
 export type ReadProblem = 'corrupt' | 'newerFormat';
 
+/** A write was refused because the stored record has a newer format version. */
+export class NewerFormatError extends Error {}
+
 export interface RecordStore {
   /** Reads the records with `fromKey <= key < toKey`, skipping and reporting unreadable ones. */
   readRange<Data>(schema: z.ZodType<Data>, fromKey: string, toKey: string): Promise<Data[]>;
   listKeys(fromKey: string, toKey: string): Promise<string[]>;
   write<Data>(schema: z.ZodType<Data>, key: string, data: Data): Promise<void>;
-  remove(key: string): Promise<void>;
+  remove(keys: string[]): Promise<void>;
   removeAll(): Promise<void>;
 }
 
@@ -57,7 +60,7 @@ export function createRecordStore(
       const json = JSON.stringify({ version: FORMAT_VERSION, data: schema.parse(data) });
       const unreadable = unreadableRecords.get(key);
       if (unreadable?.problem === 'newerFormat') {
-        throw new Error(`Record "${key}" has a format version above ${FORMAT_VERSION}`);
+        throw new NewerFormatError(`Record "${key}" has a format version above ${FORMAT_VERSION}`);
       }
       if (unreadable) {
         await keyValueStore.setItem(`corrupt:${key}`, unreadable.json);
@@ -67,9 +70,9 @@ export function createRecordStore(
       cachedKeys?.add(key);
     },
 
-    async remove(key) {
-      await keyValueStore.multiRemove([key]);
-      cachedKeys?.delete(key);
+    async remove(keys) {
+      await keyValueStore.multiRemove(keys);
+      for (const key of keys) cachedKeys?.delete(key);
     },
 
     async removeAll() {

@@ -11,9 +11,13 @@ import { workoutSchema, type Workout } from '@/core/workout/workout';
 
 import type { RecordStore } from './recordStore';
 
+type KeyRange = [fromKey: string, toKey: string];
+
 export interface Repository<Data> {
   getKey: (data: Data) => string;
   readAll: () => Promise<Data[]>;
+  /** Counts unreadable records too. */
+  hasAny: () => Promise<boolean>;
   save: (data: Data) => Promise<void>;
   remove: (data: Data) => Promise<void>;
 }
@@ -35,28 +39,41 @@ export interface Repositories {
 }
 
 export function createRepositories(recordStore: RecordStore): Repositories {
+  async function hasKeyInRange(keyRange: KeyRange): Promise<boolean> {
+    return (await recordStore.listKeys(...keyRange)).length > 0;
+  }
+
   function createRepository<Data>(
     typeName: string,
     schema: z.ZodType<Data>,
     getId: (data: Data) => string = () => 'current',
   ): Repository<Data> {
     const getKey = (data: Data): string => `${typeName}:${getId(data)}`;
+    // ";" is the character after ":", so this range is every key with the prefix.
+    const keyRange: KeyRange = [`${typeName}:`, `${typeName};`];
     return {
       getKey,
-      // ";" is the character after ":", so this range is every key with the prefix.
-      readAll: () => recordStore.readRange(schema, `${typeName}:`, `${typeName};`),
+      readAll: () => recordStore.readRange(schema, ...keyRange),
+      hasAny: () => hasKeyInRange(keyRange),
       save: (data) => recordStore.write(schema, getKey(data), data),
-      remove: (data) => recordStore.remove(getKey(data)),
+      remove: (data) => recordStore.remove([getKey(data)]),
     };
   }
+
+  const sessions = createRepository(
+    'session',
+    sessionSchema,
+    ({ startedAt, id }) => `${startedAt}:${id}`,
+  );
 
   return {
     workouts: createRepository('workout', workoutSchema, (workout) => workout.id),
     sessions: {
-      ...createRepository('session', sessionSchema, ({ startedAt, id }) => `${startedAt}:${id}`),
+      ...sessions,
+      // A checkpoint that outlived a failed write would restore the session at the next launch.
+      remove: (session) => recordStore.remove([sessions.getKey(session), `run:${session.id}`]),
       readRange: (range) => recordStore.readRange(sessionSchema, ...getSessionKeyRange(range)),
-      hasAnyInRange: async (range) =>
-        (await recordStore.listKeys(...getSessionKeyRange(range))).length > 0,
+      hasAnyInRange: (range) => hasKeyInRange(getSessionKeyRange(range)),
     },
     combos: createRepository('combo', customComboSchema, (combo) => combo.id),
     checkpoints: createRepository('run', runCheckpointSchema, (run) => run.sessionId),
@@ -67,6 +84,6 @@ export function createRepositories(recordStore: RecordStore): Repositories {
 }
 
 /** Session keys start with the UTC start time, so they sort by time. */
-function getSessionKeyRange({ fromMs, toMs }: TimeRange): [string, string] {
+function getSessionKeyRange({ fromMs, toMs }: TimeRange): KeyRange {
   return [`session:${new Date(fromMs).toISOString()}`, `session:${new Date(toMs).toISOString()}`];
 }
