@@ -34,26 +34,23 @@ export const BUILT_IN_COMBOS: Combo[] = [
   { moves: ['bodyHook', 'hook', 'cross'] },
 ];
 
-export interface ComboCall {
-  offsetMs: number;
-  combo: Combo;
-}
-
-/** Plans one round's calls, 8–15 s apart, with no combo twice in a row. */
-export function planComboCalls(
-  roundDurationMs: number,
-  combos: Combo[],
-  previousCombo: Combo | null,
-  getRandom: () => number,
-): ComboCall[] {
+/** Returns the offsets of one round's calls, 8–15 s apart. */
+export function planComboOffsetsMs(roundDurationMs: number, getRandom: () => number): number[] {
   const getGapMs = (): number => MIN_GAP_MS + getRandom() * (MAX_GAP_MS - MIN_GAP_MS);
   const lastOffsetMs = roundDurationMs - END_MARGIN_MS;
-  const calls: ComboCall[] = [];
+  const offsetsMs: number[] = [];
   for (let offsetMs = getGapMs(); offsetMs <= lastOffsetMs; offsetMs += getGapMs()) {
-    const lastCombo = calls.at(-1)?.combo ?? previousCombo;
-    const candidates = combos.filter((combo) => combo !== lastCombo);
-    const combo = candidates[Math.floor(getRandom() * candidates.length)];
-    if (combo) calls.push({ offsetMs, combo });
+    offsetsMs.push(offsetMs);
   }
-  return calls;
+  return offsetsMs;
+}
+
+/** Returns a random combo other than `previousCombo`. */
+export function pickCombo(
+  combos: Combo[],
+  previousCombo: Combo | undefined,
+  getRandom: () => number,
+): Combo | undefined {
+  const candidates = combos.filter((combo) => combo !== previousCombo);
+  return candidates[Math.floor(getRandom() * candidates.length)];
 }

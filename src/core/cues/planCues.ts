@@ -34,10 +34,11 @@ export function planCues(runState: RunState): Cue[] {
   if (!segment) return [{ offsetMs: 0, sound: 'beep', phrase: { type: 'getReady' } }, ...beeps];
 
   const { kind, side } = segment;
+  const previousSegment = runState.segments[runState.segmentIndex - 1];
   const nextSegment = getNextSegment(runState);
   const phrase: Phrase =
     side === 'second' ? { type: 'switchSides' } : { type: 'segmentStart', segment };
-  const cues: Cue[] = [{ offsetMs: 0, sound: getStartSound(segment), phrase }];
+  const cues: Cue[] = [{ offsetMs: 0, sound: getStartSound(segment, previousSegment), phrase }];
 
   if (isRestKind(kind) && nextSegment?.label && durationMs >= MIN_UP_NEXT_DURATION_MS) {
     cues.push({ offsetMs: 0, phrase: { type: 'upNext', segment: nextSegment } });
@@ -51,7 +52,7 @@ export function planCues(runState: RunState): Cue[] {
   return [...cues, ...beeps];
 }
 
-function getStartSound({ kind }: Segment): SoundName {
-  if (kind === 'round' || kind === 'corner') return 'bell';
+function getStartSound({ kind }: Segment, previousSegment: Segment | undefined): SoundName {
+  if (kind === 'round' || kind === 'corner' || previousSegment?.kind === 'round') return 'bell';
   return kind === 'rest' || kind === 'cooldown' ? 'rest' : 'work';
 }

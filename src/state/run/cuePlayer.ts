@@ -1,4 +1,4 @@
-import { planComboCalls, type Combo } from '@/core/cues/combos';
+import { pickCombo, planComboOffsetsMs, type Combo } from '@/core/cues/combos';
 import { resolveCueLanguage } from '@/core/cues/cueLanguage';
 import { planCues, type Cue, type Phrase } from '@/core/cues/planCues';
 import { VOICES } from '@/core/cues/voices';
@@ -35,25 +35,20 @@ export function createCuePlayer(
 ): (runState: RunState, nowMs: number) => void {
   let entryCount: number | undefined;
   let playedUntilMs = -1;
-  let comboCues: Cue[] = [];
-  let lastCombo: Combo | null = null;
+  let comboOffsetsMs: number[] = [];
+  let lastCombo: Combo | undefined;
 
-  function planComboCues(runState: RunState): Cue[] {
-    if (!runState.plan.combosEnabled || getCurrentSegment(runState)?.kind !== 'round') return [];
-    const durationMs = getSegmentDurationMs(runState) ?? 0;
-    return planComboCalls(durationMs, combos, lastCombo, Math.random).map(
-      ({ offsetMs, combo }) => ({ offsetMs, phrase: { type: 'combo', combo } }),
-    );
+  function callCombo(runState: RunState): void {
+    lastCombo = pickCombo(combos, lastCombo, Math.random);
+    if (!lastCombo) return;
+    onComboCall(lastCombo);
+    playCue({ phrase: { type: 'combo', combo: lastCombo } }, runState);
   }
 
-  function playCue({ sound, phrase }: Cue, runState: RunState): void {
+  function playCue({ sound, phrase }: Omit<Cue, 'offsetMs'>, runState: RunState): void {
     const settings = getSettings();
     if (sound && settings.beepsOn) services.audio.playSound(sound);
     if (sound && settings.haptics !== 'off') services.haptics.pulse(settings.haptics);
-    if (phrase?.type === 'combo') {
-      lastCombo = phrase.combo;
-      onComboCall(phrase.combo);
-    }
     if (!phrase || !settings.voiceOn) return;
 
     const language = resolveCueLanguage(
@@ -72,22 +67,27 @@ export function createCuePlayer(
 
   return (runState, nowMs) => {
     const { outcome } = runState;
+    const isRound = getCurrentSegment(runState)?.kind === 'round';
     if (outcome?.status === 'completed' && nowMs - outcome.endedAtMs <= MAX_CUE_DELAY_MS) {
-      const sound = getCurrentSegment(runState)?.kind === 'round' ? 'bell' : 'finish';
-      playCue({ offsetMs: 0, sound, phrase: { type: 'complete' } }, runState);
+      playCue({ sound: isRound ? 'bell' : 'finish', phrase: { type: 'complete' } }, runState);
     }
     if (outcome !== null || runState.pausedAtMs !== null) return;
 
     if (runState.entryCount !== entryCount) {
       entryCount = runState.entryCount;
       playedUntilMs = -1;
-      comboCues = planComboCues(runState);
+      comboOffsetsMs =
+        isRound && runState.plan.combosEnabled
+          ? planComboOffsetsMs(getSegmentDurationMs(runState) ?? 0, Math.random)
+          : [];
     }
     const elapsedMs = getSegmentElapsedMs(runState, nowMs);
     const dueAfterMs = Math.max(playedUntilMs, elapsedMs - MAX_CUE_DELAY_MS);
+    const isDue = (offsetMs: number): boolean => offsetMs > dueAfterMs && offsetMs <= elapsedMs;
     playedUntilMs = elapsedMs;
-    for (const cue of [...planCues(runState), ...comboCues]) {
-      if (cue.offsetMs > dueAfterMs && cue.offsetMs <= elapsedMs) playCue(cue, runState);
+    for (const cue of planCues(runState)) {
+      if (isDue(cue.offsetMs)) playCue(cue, runState);
     }
+    if (comboOffsetsMs.some(isDue)) callCombo(runState);
   };
 }

@@ -1,6 +1,6 @@
 import type { RunCommand } from '@/core/run/reduceRun';
 import type { RunState } from '@/core/run/runState';
-import { getActiveDeadlineMs } from '@/core/run/selectors';
+import { getActiveDeadlineMs, getRunStatus, getSegmentElapsedMs } from '@/core/run/selectors';
 import { hasBackgroundCues } from '@/core/settings';
 import { formatRunPosition } from '@/i18n/formatWorkout';
 
@@ -8,10 +8,12 @@ import type { StoreDependencies } from '../storeDependencies';
 import { listRunNotifications } from './runNotifications';
 
 const TICK_INTERVAL_MS = 50;
+/** The loop runs this far into a rep set, or a locked phone could suspend its announcement. */
+const SET_ANNOUNCEMENT_MS = 10_000;
 
 export interface RunDriver {
   /** Brings the audio session and the pending notifications in line with `runState`. */
-  syncDevice: (runState: RunState) => void;
+  syncDevice: (runState: RunState, nowMs: number) => void;
   stop: () => void;
 }
 
@@ -36,16 +38,19 @@ export function startRunDriver(
     onResumeRequest: () => dispatch({ type: 'resume' }),
   });
 
+  let syncedState: RunState | undefined;
+
   return {
-    syncDevice: (runState) => {
+    syncDevice: (runState, nowMs) => {
       const settings = getSettings();
+      audioSession.setLooping(hasBackgroundCues(settings) && hasPendingCues(runState, nowMs));
+      if (runState === syncedState) return;
+      syncedState = runState;
+
       audioSession.setNowPlaying({
         title: runState.plan.workoutName,
         subtitle: formatRunPosition(runState),
       });
-      audioSession.setLooping(
-        hasBackgroundCues(settings) && getActiveDeadlineMs(runState) !== null,
-      );
       if (runState.pausedAtMs !== null || runState.outcome?.status === 'ended_early') speech.stop();
 
       // A run that completes in the background still owes the athlete its finish notification.
@@ -59,4 +64,10 @@ export function startRunDriver(
       audioSession.close();
     },
   };
+}
+
+function hasPendingCues(runState: RunState, nowMs: number): boolean {
+  return getRunStatus(runState) === 'awaiting_reps'
+    ? getSegmentElapsedMs(runState, nowMs) < SET_ANNOUNCEMENT_MS
+    : getActiveDeadlineMs(runState) !== null;
 }

@@ -53,6 +53,7 @@ export function createRunStore(
     function disconnectFromDevice(): void {
       driver?.stop();
       driver = undefined;
+      playDueCues = undefined;
     }
 
     function dispatch(command: RunCommand): void {
@@ -66,8 +67,8 @@ export function createRunStore(
         const isSameSegment = runState.entryCount === previousState.entryCount;
         const currentCombo = isSameSegment ? get().currentCombo : null;
         set({ runState, isInterrupted: false, currentCombo });
-        driver?.syncDevice(runState);
       }
+      driver?.syncDevice(runState, nowMs);
       playDueCues?.(runState, nowMs);
 
       // Ticks need no checkpoint: replaying the clock from the last one gives the same state.
@@ -106,17 +107,20 @@ export function createRunStore(
         const runState = createRunState(plan, createId(), getNowMs());
         set({ runState, isInterrupted: false, result: null, currentCombo: null });
         connectToDevice();
-        driver?.syncDevice(runState);
+        driver?.syncDevice(runState, runState.startedAtMs);
         playDueCues?.(runState, runState.startedAtMs);
         void saveRecord(repositories.checkpoints, runState);
         trackEvent({ name: 'workout_started', type: plan.workoutType });
       },
 
       recoverRun: async () => {
-        // A driver exists here only when the screens restart after a crash in the middle of a run.
         disconnectFromDevice();
         services.notifications.replaceScheduled('run', []);
-        for (const checkpoint of await repositories.checkpoints.readAll()) {
+        // When the screens restart after a crash, the run in memory may never have been written.
+        const activeRun = get().runState;
+        const checkpoints =
+          activeRun?.outcome === null ? [activeRun] : await repositories.checkpoints.readAll();
+        for (const checkpoint of checkpoints) {
           const runState = reduceRun(restoreRunState(checkpoint), {
             type: 'pause',
             nowMs: getNowMs(),
