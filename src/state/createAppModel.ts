@@ -95,7 +95,6 @@ export function createAppModel(services: Services): AppModel {
 
   async function deleteAllData(): Promise<void> {
     await recordStore.removeAll();
-    services.notifications.replaceScheduled('timer', []);
     const memoryStores: StoreApi<object>[] = [stores.compose, stores.run, persistence, sessions];
     for (const store of memoryStores) store.setState(store.getInitialState());
     await loadStoredData();

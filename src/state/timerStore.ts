@@ -63,8 +63,14 @@ export function createTimerStore({
       const timer = { ...get().timer, ...changes };
       applyTimer(timer);
       void saveRecord(repositories.timer, timer);
+      syncNotification();
+    }
+
+    function syncNotification(): void {
+      const { timer } = get();
+      const nowMs = getNowMs();
       const notification = {
-        fireAtMs: getNowMs() + getTimerRemainingMs(timer, getNowMs()),
+        fireAtMs: nowMs + getTimerRemainingMs(timer, nowMs),
         title: t('timer.finished'),
         body: t('timer.notification', { duration: formatDuration(timer.durationSec) }),
         hasSound: true,
@@ -78,6 +84,8 @@ export function createTimerStore({
       loadTimer: async () => {
         const [timer = DEFAULT_TIMER] = await repositories.timer.readAll();
         applyTimer(timer);
+        // A force stop on Android cancels the notification that the earlier process scheduled.
+        syncNotification();
       },
       startTimer: async (durationSec) => {
         await notifications.requestPermission();
