@@ -51,7 +51,9 @@ export function createNumberedName(
 ): string {
   for (let number = 2; ; number++) {
     const suffix = ` ${number}`;
-    const candidate = name.slice(0, maxLength - suffix.length) + suffix;
+    // The cut must not leave the first half of a surrogate pair.
+    const prefix = name.slice(0, maxLength - suffix.length).replace(/[\ud800-\udbff]$/, '');
+    const candidate = prefix + suffix;
     if (!existingNames.includes(candidate)) return candidate;
   }
 }

@@ -55,8 +55,21 @@ export function replaceStep(steps: Step[], editedStep: Step): Step[] {
     : editedSteps;
 }
 
+/** The last step of a superset or pyramid holds its rests, so the set before it inherits them. */
 export function deleteSteps(steps: Step[], deletedSteps: Step[]): Step[] {
-  const remainingSteps = steps.filter((step) => !deletedSteps.some(({ id }) => id === step.id));
+  const isKept = (step: Step): boolean => !deletedSteps.some(({ id }) => id === step.id);
+  let remainingSteps = steps.filter(isKept);
+  for (const block of groupIntoBlocks(steps)) {
+    const lastStep = getLast(getLast(block));
+    const newLastMember = groupIntoExercises(block.flat().filter(isKept)).at(-1);
+    if (isKept(lastStep) || newLastMember?.[0].kind !== 'set') continue;
+    const newLastStep = getLast(newLastMember);
+    const { restAfterSec, restBeforeNextSec = newLastStep.restBeforeNextSec } = lastStep;
+    remainingSteps = patchSteps(remainingSteps, listSetsWithoutRest(newLastMember), {
+      restAfterSec,
+    });
+    remainingSteps = patchSteps(remainingSteps, [newLastStep], { restBeforeNextSec });
+  }
   const ungroupedSteps = groupIntoBlocks(remainingSteps).filter((block) => block.length === 1);
   return patchSteps(remainingSteps, ungroupedSteps.flat(2), { groupId: undefined });
 }
@@ -80,7 +93,8 @@ export function duplicateExercise(
 export function addPyramidSet(steps: Step[], exercise: Exercise<Step>, id: string): Step[] {
   const lastStep = getLast(exercise);
   const extendedSteps = insertAfter(steps, exercise, [{ ...lastStep, id, repeat: 1 }]);
-  return patchSteps(extendedSteps, [lastStep], { restBeforeNextSec: lastStep.restAfterSec });
+  const restBeforeNextSec = lastStep.restAfterSec || lastStep.restBeforeNextSec;
+  return patchSteps(extendedSteps, [lastStep], { restBeforeNextSec });
 }
 
 /** Joins `block` and the block after it into one superset or circuit. */
@@ -97,20 +111,26 @@ export function groupWithNextBlock(steps: Step[], block: Block<Step>, groupId: s
     const repeat = Math.min(countPasses(block), WORKOUT_LIMITS.repeat);
     return patchSteps(stepsWithoutInnerRest, nextMember, { repeat });
   }
-  // A superset has no rest between its members; a timed circuit keeps it.
-  return lastMember[0].kind === 'set' ? stepsWithoutInnerRest : groupedSteps;
+  // A timed circuit keeps the rest between its members; a superset rests only after each round.
+  if (lastMember[0].kind !== 'set') return groupedSteps;
+  return patchSteps(stepsWithoutInnerRest, listSetsWithoutRest(getLast(nextBlock)), {
+    restAfterSec: getLast(lastMember).restAfterSec,
+  });
 }
 
 /** Splits a group. Sets that had no rest of their own take the rest between its rounds. */
 export function ungroupBlock(steps: Step[], block: Block<Step>): Step[] {
   const { restAfterSec } = getLast(getLast(block));
-  const setsWithoutRest = block
-    .flat()
-    .filter((step) => step.kind === 'set' && step.restAfterSec === 0);
-  return patchSteps(patchSteps(steps, block.flat(), { groupId: undefined }), setsWithoutRest, {
+  const ungroupedSteps = patchSteps(steps, block.flat(), { groupId: undefined });
+  if (restAfterSec === 0) return ungroupedSteps;
+  return patchSteps(ungroupedSteps, listSetsWithoutRest(block.flat()), {
     restAfterSec,
     restBeforeNextSec: restAfterSec,
   });
+}
+
+function listSetsWithoutRest(steps: Step[]): Step[] {
+  return steps.filter((step) => step.kind === 'set' && step.restAfterSec === 0);
 }
 
 function patchSteps(steps: Step[], targets: Step[], fields: Partial<Step>): Step[] {
