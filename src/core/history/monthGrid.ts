@@ -1,6 +1,7 @@
 import type { Day } from 'date-fns';
 import { getDaysInMonth } from 'date-fns/getDaysInMonth';
 import { setDate } from 'date-fns/setDate';
+import { startOfDay } from 'date-fns/startOfDay';
 import { startOfMonth } from 'date-fns/startOfMonth';
 
 import type { Session } from './session';
@@ -25,7 +26,8 @@ export function buildMonthGrid(
   const monthStart = startOfMonth(timeMs);
   const days = Array.from({ length: getDaysInMonth(monthStart) }, (_, index): CalendarDay => {
     const dayOfMonth = index + 1;
-    return { dayOfMonth, startMs: setDate(monthStart, dayOfMonth).getTime(), sessions: [] };
+    const startMs = startOfDay(setDate(monthStart, dayOfMonth)).getTime();
+    return { dayOfMonth, startMs, sessions: [] };
   });
   for (const session of monthSessions) {
     days[new Date(session.startedAt).getDate() - 1]?.sessions.push(session);

@@ -13,12 +13,16 @@ export interface TimeRange {
 
 /** Returns the last 90 local days, today included. */
 export function getRecentRange(nowMs: number): TimeRange {
-  const tomorrow = addDays(startOfDay(nowMs), 1);
-  return { fromMs: addDays(tomorrow, -RECENT_DAY_COUNT).getTime(), toMs: tomorrow.getTime() };
+  return {
+    fromMs: startOfDay(addDays(nowMs, 1 - RECENT_DAY_COUNT)).getTime(),
+    toMs: startOfDay(addDays(nowMs, 1)).getTime(),
+  };
 }
 
 /** Returns the local month that contains `timeMs`. */
 export function getMonthRange(timeMs: number): TimeRange {
-  const monthStart = startOfMonth(timeMs);
-  return { fromMs: monthStart.getTime(), toMs: addMonths(monthStart, 1).getTime() };
+  return {
+    fromMs: startOfMonth(timeMs).getTime(),
+    toMs: startOfMonth(addMonths(timeMs, 1)).getTime(),
+  };
 }
