@@ -68,8 +68,9 @@ function formatScheme(step: StepContent): string {
   const sets = repeat > MAX_USUAL_SET_COUNT ? `${repeat} sets x ` : `${repeat}x`;
   const unit = createName(readTerms(label)).wordClass === 'hold' ? ' reps' : '';
   if (durationSec !== null) return `${sets}${formatTime(durationSec)}${side}`;
-  if (reps === null)
+  if (reps === null) {
     return isAmrap ? `${sets}AMRAP${side}` : `${repeat} ${repeat === 1 ? 'set' : 'sets'}${side}`;
+  }
   const range = repsMax === undefined ? `${reps}` : `${reps}-${repsMax}`;
   if (isAmrap && repeat === 1) return `${sets}${range}+${unit}${side}`;
   return `${sets}${range}${unit}${side}${isAmrap ? ', all sets AMRAP' : ''}`;

@@ -32,8 +32,9 @@ function parseTextBlock(
       const { details } = value;
       const { load, note = details.note } = fields;
       details.note = note;
-      if (load !== undefined)
+      if (load !== undefined) {
         details.schemes = details.schemes.map((scheme) => ({ ...scheme, loads: [load] }));
+      }
     }
     return Object.assign(value, { line });
   });

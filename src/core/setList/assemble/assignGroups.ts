@@ -5,7 +5,7 @@ import { BOLD_LEVEL, isSibling } from '../text/sourceLine';
 
 type GroupItem = ItemOf<'group'>;
 
-/** Numbers the supersets and circuits of one day, and gives them the rounds and rests of their headings. */
+/** Numbers the groups of one day, and gives them the rounds and rests of their headings. */
 export function assignGroups(items: readonly Item[]): void {
   const headingByMember = new Map<NamedItem, GroupItem>();
   items.forEach((item, index) => {
@@ -26,10 +26,9 @@ export function assignGroups(items: readonly Item[]): void {
   });
   groups
     .filter((members) =>
-      members.some(
-        ({ name, isVerbatim }) =>
-          name.label !== members[0].name.label || (isVerbatim && members.length > 1),
-      ),
+      members
+        .slice(1)
+        .some(({ name }) => name.label === '' || name.label !== members[0].name.label),
     )
     .forEach((members, index) => {
       for (const member of members) {
@@ -56,14 +55,11 @@ function mentions(item: NamedItem, other: NamedItem): boolean {
 function findMembers(items: readonly Item[], index: number, group: GroupItem): NamedItem[] {
   const next = items[index + 1];
   const following = listMembersBelow(items, index, group);
-  const introducesList = group.line.text.endsWith(':') || next?.line.startsParagraph === false;
-  if (
-    following.length > 0 &&
-    (introducesList || group.line.startsParagraph) &&
-    !(group.isRepeat && following.every(hasSetCount))
-  ) {
-    return following;
-  }
+  const { line, isRepeat } = group;
+  const endsParagraph =
+    !line.startsParagraph && !line.text.endsWith(':') && next?.line.startsParagraph === true;
+  const refersBack = endsParagraph || (isRepeat && following.every(hasSetCount));
+  if (following.length > 0 && !refersBack) return following;
   const preceding =
     group.details.schemes[0]?.setCount === undefined ? [] : listMembersAbove(items, index);
   return preceding.length > 0 ? preceding : following;
@@ -114,8 +110,9 @@ function listMembersAbove(items: readonly Item[], index: number): NamedItem[] {
       item.line.startsParagraph &&
       item.line.marker !== 'number' &&
       items[itemIndex - 1]?.line !== item.line
-    )
+    ) {
       break;
+    }
   }
   return members.reverse();
 }

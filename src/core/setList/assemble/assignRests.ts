@@ -92,8 +92,9 @@ function assignRest(day: DayContext, index: number): SharedRest | null {
   ) {
     return { part, exercises };
   }
-  if (hasScope(item.details, ['sets']))
+  if (hasScope(item.details, ['sets'])) {
     return { part, exercises: listExercisesAbove(items, index) };
+  }
   exerciseAbove.parts.push(part);
   return null;
 }
@@ -143,8 +144,9 @@ function listSection(items: readonly Item[], index: number): NamedItem[] {
     endIndex < items.length &&
     !isHeading(items[endIndex]) &&
     items[endIndex]?.kind !== 'details'
-  )
+  ) {
     endIndex++;
+  }
   return items.slice(index, endIndex).filter(isExercise);
 }
 

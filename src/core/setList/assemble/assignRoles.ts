@@ -26,8 +26,9 @@ export function assignRoles(items: readonly Item[]): void {
       adviceHeading = startsAdvice(item, hasExercises) ? item : undefined;
       hasExercises ||= isExercise(item);
     }
-    if (isHeading(item) || ['details', 'group', 'date'].includes(item.kind))
+    if (isHeading(item) || ['details', 'group', 'date'].includes(item.kind)) {
       shared = getSharedScheme(item);
+    }
     if (shared && item.kind === 'details') applyToNamesAbove(items, index, shared);
   });
 }
@@ -55,8 +56,9 @@ function getSharedScheme(item: Item): SharedScheme | undefined {
   if (scheme === undefined || !hasSets(scheme)) return undefined;
   const { lineNumber } = item.line;
   // A round count applies to the members of the group only, which a later pass finds.
-  if (item.kind === 'group')
+  if (item.kind === 'group') {
     return scheme.targets && { scheme: { targets: scheme.targets }, lineNumber };
+  }
   return item.kind === 'details' || isComplete(scheme) ? { scheme, lineNumber } : undefined;
 }
 

@@ -72,8 +72,9 @@ function getOwnedDetails(
     case 'note':
       return statement.line.startsParagraph ? undefined : createNote(statement.text);
     case 'named':
-      if (isContinuation(statement, owner))
+      if (isContinuation(statement, owner)) {
         return { ...statement.details, note: statement.name.label };
+      }
       return isCue(statement, owner) ? createNote(statement.line.text) : undefined;
     default:
       return undefined;
@@ -112,8 +113,9 @@ function ownsRest(
 /** Detects further sets with a comment, such as "6@205 slow" or "Warm-up: 40 kg x 10". */
 function isContinuation(statement: NamedLine, owner: NamedItem): boolean {
   const { name, details, line } = statement;
-  if (statement.isExplicit || name.kind === 'exercise' || !details.schemes.some(hasSets))
+  if (statement.isExplicit || name.kind === 'exercise' || !details.schemes.some(hasSets)) {
     return false;
+  }
   const isNested = isNestedUnder(line, owner.line);
   const isListedName = isNested && owner.line.marker === 'number' && owner.name.kind === 'unknown';
   const hasSetLines =
@@ -151,8 +153,9 @@ function isCue({ name, details, line, isExplicit }: NamedLine, owner: NamedItem)
       (!hasCount || (awaitsSets(owner) && owner.name.wordClass === 'exercise'))
     );
   }
-  if (line.startsParagraph)
+  if (line.startsParagraph) {
     return owner.line.level < BOLD_LEVEL && name.kind === 'unknown' && !hasCount;
+  }
   if (!isKnownName) return true;
   const sharesScheme = owner.name.kind !== 'exercise' && owner.parts.length === 1;
   return !sharesScheme && !(hasCount && name.isCertain);

@@ -97,8 +97,9 @@ function chooseForUnknownText(item: NamedItem, { previous, next }: Neighbors): R
   const wordCount = countWords(name.label);
   if (isStyledAsHeading(line)) return 'heading';
   const isUnknownField = !name.wordClass && /^\S+ ?[:=] /.test(line.text);
-  if (wordCount > MAX_TITLE_WORD_COUNT || isUnknownField || line.text.endsWith('?'))
+  if (wordCount > MAX_TITLE_WORD_COUNT || isUnknownField || line.text.endsWith('?')) {
     return 'ignored';
+  }
   const isInList = continuesList(item, previous);
   if (line.marker !== 'none') {
     if (hasChildren(item, next)) return 'heading';

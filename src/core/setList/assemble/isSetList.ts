@@ -18,8 +18,9 @@ export function isSetList(items: readonly Item[], text: string): boolean {
   if (withSets.some((item) => item.name.isCertain === true || isBareLift(item))) return true;
   const known = candidates.filter((item) => isKnown(item) && hasCleanTarget(item));
   const knownShare = exercises.filter(({ name }) => name.wordClass).length / exercises.length;
-  if (known.some((item) => hasCompleteSets(item) && !hasNote(item)) && knownShare > 0.25)
+  if (known.some((item) => hasCompleteSets(item) && !hasNote(item)) && knownShare > 0.25) {
     return true;
+  }
   // Counts without sets, such as "20 squats", need more evidence than one everyday word.
   const isConfirmed =
     known.some(({ name }) => name.isCertain) || known.filter((item) => !hasNote(item)).length > 1;
@@ -81,8 +82,9 @@ function hasTrainingContext(
 function isStrengthWork(item: NamedItem): boolean {
   const { wordClass } = item.name;
   if (wordClass === 'cardio') return false;
-  if (isTimed(item))
+  if (isTimed(item)) {
     return wordClass === 'hold' || (wordClass !== undefined && hasSetStructure(item));
+  }
   return (
     wordClass === 'exercise' ||
     listTargets(item).every(({ reps = 0 }) => reps <= MAX_PLAUSIBLE_REPS)

@@ -8,8 +8,9 @@ export function linkExercises(items: readonly Item[]): void {
       !isExercise(item) ||
       previous === undefined ||
       (previous.line === item.line && previous.kind !== 'link')
-    )
+    ) {
       return;
+    }
     // A plus sign on every line of a list is a bullet.
     const isAdded =
       item.line.marker === 'plus' &&

@@ -31,8 +31,9 @@ export function listUsedLineNumbers(
   for (const { heading, items } of days) {
     items.forEach((item) => {
       if (isExercise(item)) item.parts.forEach((part) => lineNumbers.push(part.lineNumber));
-      else if (item === heading || item.kind === 'date' || item.kind === 'link')
+      else if (item === heading || item.kind === 'date' || item.kind === 'link') {
         lineNumbers.push(item.line.lineNumber);
+      }
     });
   }
   return lineNumbers;

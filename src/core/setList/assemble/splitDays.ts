@@ -1,5 +1,5 @@
 import { isExercise, isHeading, type Item, type NamedItem } from './item';
-import type { NameKind } from '../line/statement';
+import { isDayKind, type NameKind } from '../line/statement';
 import { BOLD_LEVEL, PLAIN_LEVEL, type SourceLine } from '../text/sourceLine';
 
 export interface DayItems {
@@ -65,57 +65,57 @@ function createDay(): OpenDay {
 /** Decides between two headings with no exercise between them. */
 function replacesHeading(item: NamedItem, heading: NamedItem | undefined): boolean {
   if (heading === undefined) return true;
-  const styleDifference = getStyleRank(item.line) - getStyleRank(heading.line);
-  // Of two sibling headings, the first had no sets, like a rest day.
-  if (styleDifference <= 0 && item.line.level < BOLD_LEVEL && item.name.kind !== 'program')
-    return true;
-  if (item.name.kind === 'muscle' && heading.title.toLowerCase().includes(item.title.toLowerCase()))
-    return false;
+  const { kind } = item.name;
+  const { level, startsParagraph } = item.line;
+  const isLessProminent = getStyleRank(item.line) > getStyleRank(heading.line);
+  // Of two Markdown siblings, the first had no sets, like a rest day.
+  if (!isLessProminent && level < BOLD_LEVEL && kind !== 'program') return true;
+
+  // "Chest" is a section of "Chest & triceps", but "Push" is a day of "Push pull legs".
+  const isMentioned = heading.title
+    .toLowerCase()
+    .includes(item.title.toLowerCase().replace(/ .*/, ''));
+  if (kind === 'muscle' && isMentioned) return false;
+  if (kind === 'focusDay' && heading.name.kind === 'focusDay') {
+    return isMentioned || (!isLessProminent && startsParagraph);
+  }
+
   const isSubtitle =
-    item.name.kind === 'unknown' &&
-    item.line.level === PLAIN_LEVEL &&
-    (styleDifference > 0 || heading.name.kind !== 'unknown');
-  if (isSubtitle || (item.name.kind === 'topic' && styleDifference > 0)) return false;
-  const nameDifference = getNameRank(item) - getNameRank(heading);
-  if (nameDifference !== 0) return nameDifference < 0;
-  return (
-    item.line.level < PLAIN_LEVEL ||
-    (styleDifference <= 0 && (item.line.startsParagraph || item.name.kind === 'numberedDay'))
-  );
+    kind === 'unknown' &&
+    level === PLAIN_LEVEL &&
+    (isLessProminent || heading.name.kind !== 'unknown');
+  if (isSubtitle || (kind === 'topic' && isLessProminent)) return false;
+  if (getNameRank(item) !== getNameRank(heading)) return getNameRank(item) < getNameRank(heading);
+  return level < PLAIN_LEVEL || (!isLessProminent && (startsParagraph || kind === 'numberedDay'));
 }
 
 /** Decides whether a heading after some exercises is the next day or a section of this one. */
 function startsNextDay(item: NamedItem, { heading, sectionRanks, hasDate }: OpenDay): boolean {
   const { kind } = item.name;
+  const { level, startsParagraph } = item.line;
   if (kind === 'numberedDay' || kind === 'program') return true;
-  if (heading === undefined)
-    return kind === 'focusDay' || (kind !== 'topic' && hasDate && item.line.startsParagraph);
+  if (heading === undefined) {
+    return kind === 'focusDay' || (kind !== 'topic' && hasDate && startsParagraph);
+  }
+
   const styleRank = getStyleRank(item.line);
-  const styleDifference = styleRank - getStyleRank(heading.line);
-  if (styleDifference !== 0)
-    return (
-      styleDifference < 0 || (kind === 'focusDay' && getNameRank(heading) > getNameRank(item) + 1)
-    );
-  if (kind === 'topic')
-    return (
-      item.line.level < PLAIN_LEVEL &&
-      !sectionRanks.has(styleRank) &&
-      heading.name.kind !== 'numberedDay'
-    );
+  if (styleRank < getStyleRank(heading.line)) return true;
+  if (styleRank > getStyleRank(heading.line)) {
+    return kind === 'focusDay' && !isDayKind(heading.name.kind) && heading.name.kind !== 'muscle';
+  }
+  // The styles are equal, so the words and the earlier sections decide.
+  const isLikeSection = sectionRanks.has(styleRank);
+  const isInNumberedDay = heading.name.kind === 'numberedDay';
+  if (kind === 'topic') return level < PLAIN_LEVEL && !isLikeSection && !isInNumberedDay;
   if (getNameRank(item) <= getNameRank(heading)) return true;
-  if (sectionRanks.has(styleRank) && kind !== 'focusDay') return false;
-  return (
-    heading.name.kind !== 'numberedDay' ||
-    item.line.level < BOLD_LEVEL ||
-    (kind === 'focusDay' && !sectionRanks.has(styleRank))
-  );
+  return !isLikeSection && (!isInNumberedDay || level < BOLD_LEVEL || kind === 'focusDay');
 }
 
 function getNameRank(item: NamedItem): number {
   return NAME_RANKS[item.name.kind] ?? Infinity;
 }
 
-/** Lower ranks are more prominent. */
+/** Lower ranks are more prominent. Below Markdown headings: indentation, then marker, then bold. */
 function getStyleRank({ level, indent, marker }: SourceLine): number {
   if (level < BOLD_LEVEL) return level;
   return level + (indent > 1 ? 4 : 0) + (marker === 'none' ? 0 : 2);

@@ -63,8 +63,13 @@ export function classifyName(terms: readonly Term[]): NameKind {
     (term, index) => term.isBracketed || isSeparator(terms, index),
   );
   const head = headLength > 0 ? terms.slice(0, headLength) : terms;
-  if (head[1]?.token.kind === 'number' && DAY_CODE.test(joinTerms(head)) && !hasExerciseWord(terms))
+  if (
+    head[1]?.token.kind === 'number' &&
+    DAY_CODE.test(joinTerms(head)) &&
+    !hasExerciseWord(terms)
+  ) {
     return 'numberedDay';
+  }
   const headKind = classifyClause(head);
   if (head === terms || headKind === 'numberedDay' || headKind === 'advice') return headKind;
   const kind = classifyClause(terms.filter((term) => !term.isBracketed));
@@ -93,8 +98,9 @@ function classifyClause(terms: readonly Term[]): NameKind {
 
   if (classes.includes('app') || isSentence(terms)) return 'sentence';
   // "Monday warm-up" is a part of that day.
-  if (classes.includes('weekday') && classes.includes('section') && classes.includes('setType'))
+  if (classes.includes('weekday') && classes.includes('section') && classes.includes('setType')) {
     return 'section';
+  }
   if (terms.some((_, index) => isDayNumber(terms, index))) return 'numberedDay';
 
   const isExercise =
@@ -108,13 +114,17 @@ function classifyClause(terms: readonly Term[]): NameKind {
     isWordOf(words[0], ['metadata']) && !isWordOf(words[0], ['remark']) && !hasTitleWord;
   if (classes.includes('note') || isListOfFacts) return 'advice';
   if (classes.includes('program')) return 'program';
+  // "Minimal rest" is a remark.
+  if (classes.includes('rest') && !hasTitleWord) return 'sentence';
   if (classes.includes('day')) return 'focusDay';
   if (classes.includes('section')) return 'section';
-  if (classes.includes('split') && (isHeading || hasTitleWord || startsWithSplit(words)))
+  if (classes.includes('split') && (isHeading || hasTitleWord || startsWithSplit(words))) {
     return 'focusDay';
+  }
   if (!isHeading) return hasTitleWord ? 'session' : 'unknown';
-  if (words.some((word) => isWordOf(word, ['muscle']) && !isWordOf(word, ['topic'])))
+  if (words.some((word) => isWordOf(word, ['muscle']) && !isWordOf(word, ['topic']))) {
     return 'muscle';
+  }
   if (classes.includes('topic')) return 'topic';
   if (hasWordOf(words, ['movement', 'setType'])) return 'section';
   return hasTitleWord ? 'session' : 'unknown';
@@ -139,8 +149,9 @@ function isDayNumber(terms: readonly Term[], index: number): boolean {
   }
   if (!isWordOf(term, ['day', 'session'])) return false;
   if (/\d/.test(term.text)) return true;
-  if (next === undefined || next.kind === 'scheme' || terms[index + 2]?.token.key === "'")
+  if (next === undefined || next.kind === 'scheme' || terms[index + 2]?.token.key === "'") {
     return false;
+  }
   const { key } = next.token;
   return /^(?:[a-f#]|i{1,3})$/.test(key) || getNumberWordValue(key) !== undefined;
 }

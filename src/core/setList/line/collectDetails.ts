@@ -39,7 +39,8 @@ export function collectDetails(terms: readonly Term[]): Details {
   const comments: string[] = [];
   const clauses = splitTerms(
     terms,
-    (index) => isSeparator(terms, index) || isSymbol(terms[index], '()'),
+    (index) =>
+      isSeparator(terms, index) || isSymbol(terms[index], '()') || isWordOf(terms[index], ['or']),
   );
   let index = 0;
   let isInAside = false;
@@ -74,13 +75,13 @@ export function collectDetails(terms: readonly Term[]): Details {
   return details;
 }
 
-/** Detects advice such as "+2.5 kg each session", and a restatement such as "(10 per leg)". */
+/** Detects advice ("+2.5 kg each session"), an alternative, or a restatement ("(10 per leg)"). */
 function isCommentClause(clause: readonly Term[]): boolean {
   const isRestatement =
     isSymbol(clause[0], '(') &&
     clause.some(givesSets) &&
     clause.some(({ kind }) => kind === 'perSide');
-  return isRestatement || hasWordOf(clause, ['condition', 'session', 'program']);
+  return isRestatement || hasWordOf(clause, ['or', 'condition', 'session', 'program']);
 }
 
 function getContext(details: Details, terms: readonly Term[], index: number): TermContext {

@@ -1,7 +1,7 @@
 import { classifyName } from './classifyName';
 import { collectDetails } from './collectDetails';
+import { isNameWord } from './nameWords';
 import { MAX_SHARED_DURATION_SEC, parseGroup } from './parseGroup';
-import { isNameWord } from './splitName';
 import { createDetails, isDayKind, type StatementValue } from './statement';
 import { isComplete, isLoneDuration } from '../terms/scheme';
 import { givesSets, hasExerciseWord, hasWordOf, isFullScheme, type Term } from '../terms/term';
@@ -42,8 +42,9 @@ function parseRest(terms: readonly Term[], namesExercise: boolean): StatementVal
   if (hasOwnSets && !mentionsSets) return null;
 
   const { rests, warnings } = collectDetails(restTerms);
-  for (const term of terms.filter(givesSets))
+  for (const term of terms.filter(givesSets)) {
     warnings.push({ code: 'unusedNumber', text: term.text.trim() });
+  }
   return {
     kind: 'rest',
     details: createDetails({ rests, warnings }),

@@ -1,28 +1,21 @@
-import { classifyName, createName, isSentence } from './classifyName';
+import { createName } from './classifyName';
+import { cleanName } from './cleanName';
 import { collectDetails } from './collectDetails';
+import { dropIntroduction, getKindInLine } from './prose';
 import { isDumbbellPair } from './resolveTerm';
 import { splitExercises, splitMembers } from './splitExercises';
-import { cleanName, isNameWord, splitName, type NameSplit } from './splitName';
+import { splitName, type NameSplit } from './splitName';
+import type { Details, NamedStatement, StatementValue } from './statement';
+import { hasSets } from '../terms/scheme';
 import {
-  isDayKind,
-  type Details,
-  type NamedStatement,
-  type NameKind,
-  type StatementValue,
-} from './statement';
-import { hasSets, isComplete } from '../terms/scheme';
-import {
-  givesSets,
   hasExerciseWord,
   hasWordOf,
-  isSeparator,
   isSymbol,
   isWordOf,
   joinTerms,
   trimTerms,
   type Term,
 } from '../terms/term';
-import { countWords } from '../text/sourceLine';
 
 /** Parses the names and sets in `terms`. `isSuperset` is true after a prefix such as "Superset:". */
 export function parseExercises(terms: readonly Term[], isSuperset = false): StatementValue[] {
@@ -37,7 +30,8 @@ export function parseNamedFields(
   fieldTerms: readonly Term[],
 ): StatementValue[] {
   const nameTerms = cleanName(cellTerms);
-  const otherTerms = [...fieldTerms, ...cellTerms.filter((term) => !nameTerms.includes(term))];
+  const nameSet = new Set(nameTerms);
+  const otherTerms = [...fieldTerms, ...cellTerms.filter((term) => !nameSet.has(term))];
   return parseExercise(cellTerms, { nameTerms, otherTerms, isNameLast: false }, false);
 }
 
@@ -90,65 +84,12 @@ function parseExercise(
   }));
 }
 
-/** Corrects the kind of a name by the words around it. */
-function getKindInLine(
-  { name, details, isNameLast, isBareNumber }: NamedStatement,
-  terms: readonly Term[],
-): NameKind {
-  const { schemes, note } = details;
-  if (schemes.some(isComplete)) {
-    // Two words before a scheme are a name even if they are also a greeting.
-    const isShortName =
-      !isNameLast && !note && countWords(name.label) === 2 && !hasWordOf(terms, ['condition']);
-    return name.kind === 'sentence' && isShortName ? 'unknown' : name.kind;
-  }
-  if (name.kind !== 'exercise' && (isBareNumber || !schemes.some(hasSets)))
-    return classifyName(terms);
-  const isSettled =
-    isDayKind(name.kind) || (name.isCertain && !isNameLast && schemes.some(hasSets));
-  return !isSettled && isAdvice(terms) ? 'sentence' : name.kind;
-}
-
-/** Detects a sentence around a number, such as "Running 10 min late". A comment clause is allowed. */
-function isAdvice(terms: readonly Term[]): boolean {
-  const valueIndex = Math.max(0, terms.findIndex(givesSets));
-  const endIndex = terms.findIndex((_, index) => index > valueIndex && isSeparator(terms, index));
-  const clause = endIndex < 0 ? terms : terms.slice(0, endIndex);
-  const separatorIndex = clause.findIndex((_, index) => isSeparator(clause, index));
-  if (separatorIndex >= 0)
-    return (
-      !hasExerciseWord(clause.slice(0, separatorIndex)) &&
-      clause.some(givesSets) &&
-      isSentence(clause)
-    );
-  return (
-    isSentence(clause) || isWordOf(clause[0], ['prose', 'condition']) || isSymbol(terms.at(-1), '?')
-  );
-}
-
-/** Drops the start of "Hey Sam, today we do squats 4x8", which is not part of the name. */
-function dropIntroduction(terms: readonly Term[]): readonly Term[] {
-  const schemeIndex = terms.findIndex((term) => term.kind === 'scheme' && isComplete(term.scheme));
-  const before = terms.slice(0, Math.max(0, schemeIndex));
-  const words = before.filter((term) => !term.isBracketed);
-  if (!hasWordOf(words, ['prose', 'leadIn']) || hasWordOf(words, ['condition'])) return terms;
-
-  const exerciseIndex = terms.findIndex((term) => isNameWord(term) && hasExerciseWord([term]));
-  const lastIndex = before.findLastIndex(
-    (term, index) =>
-      index < exerciseIndex && (isWordOf(term, ['prose', 'leadIn']) || isSeparator(terms, index)),
-  );
-  const introduction = terms.slice(0, lastIndex + 1);
-  const isPartOfName =
-    !isSentence(before) && !hasWordOf(introduction, ['leadIn']) && !isWordOf(terms[0], ['prose']);
-  return isPartOfName ? terms : terms.slice(lastIndex + 1);
-}
-
 /** Reads the "2x24kg" of "2x24kg 3x10" as a load. */
 function convertLeadingPair(terms: readonly Term[]): readonly Term[] {
   const [first, second] = terms.filter((term) => term.kind === 'scheme');
-  if (!first || !isDumbbellPair(first.scheme, first) || second?.scheme.setCount === undefined)
+  if (!first || !isDumbbellPair(first.scheme, first) || second?.scheme.setCount === undefined) {
     return terms;
+  }
   return terms.map((term) =>
     term === first ? { ...first, scheme: { loads: first.scheme.loads } } : term,
   );

@@ -1,6 +1,6 @@
 import { classifyName } from './classifyName';
 import { collectDetails } from './collectDetails';
-import { isNameWord } from './splitName';
+import { isNameWord } from './nameWords';
 import { createDetails, type StatementValue } from './statement';
 import { givesSets, hasWordOf, isFullScheme, isSymbol, isWordOf, type Term } from '../terms/term';
 
@@ -21,8 +21,9 @@ export function parseGroup(terms: readonly Term[]): StatementValue | null {
     !isSuperset &&
     hasWordOf(terms, ['muscle']) &&
     terms.some((term) => isFullScheme(term) && !term.isBracketed)
-  )
+  ) {
     return null;
+  }
   if (isSuperset && endsWithConnector(terms)) return { kind: 'link' };
 
   const { schemes, rests } = collectDetails(

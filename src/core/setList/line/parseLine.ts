@@ -25,8 +25,9 @@ const COLUMN_CLASSES: WordClass[] = [
 
 /** Parses a line that is not part of a table, without regard to the lines around it. */
 export function parseLine(line: SourceLine): StatementValue[] {
-  if (line.isComment)
+  if (line.isComment) {
     return [{ kind: 'note', text: line.text.replace(/^(?:\/\/ *|"|@.*)|"$/g, '') }];
+  }
   const tokens = tokenize(line.text);
   const undatedText = removeDate(
     line.text,
@@ -45,8 +46,9 @@ export function parseLine(line: SourceLine): StatementValue[] {
     if (first.name.kind === 'sentence' && line.level < BOLD_LEVEL) first.name.kind = 'unknown';
   }
   // A heading of keywords only, such as "Working sets", starts a section.
-  if (first?.kind === 'note' && isStyledAsHeading(line) && !/:./.test(text))
+  if (first?.kind === 'note' && isStyledAsHeading(line) && !/:./.test(text)) {
     return [createHeading(text, 'section')];
+  }
   // A date in a sentence starts no day.
   const isContent =
     first?.kind === 'named' ? first.name.kind !== 'sentence' : first?.kind === 'details';
@@ -61,8 +63,9 @@ function parseTerms(terms: readonly Term[]): StatementValue[] {
   // "Total sets: 5"
   if (isWordOf(first, ['total']) && second?.kind !== 'word') return [{ kind: 'prose' }];
   // "or dumbbell press 3x8" is an alternative to the exercise above.
-  if (isWordOf(first, ['or']) && !second?.token.isAttached)
+  if (isWordOf(first, ['or']) && !second?.token.isAttached) {
     return [{ kind: 'note', text: joinTerms(terms) }];
+  }
   if (isColumnHeader(terms)) return [{ kind: 'layout' }];
   return parsePrefixed(terms, ':') ?? parsePrefixed(terms, '-→|') ?? parseUnprefixed(terms);
 }

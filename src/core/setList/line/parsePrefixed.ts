@@ -81,8 +81,9 @@ function parseIntroducedList(
   const statements = isSuperset ? parseExercises(tail, true) : parseTail(tail);
   const [first, ...others] = statements.filter(isExercise);
   if (first === undefined) return null;
-  if (introduction?.kind === 'group' || introduction?.kind === 'link')
+  if (introduction?.kind === 'group' || introduction?.kind === 'link') {
     return [...prefix, ...statements];
+  }
   if (introduction?.kind !== 'named' || introduction.details.schemes.some(isComplete)) return null;
 
   if (others.length === 0 && !isDayKind(headKind) && isDescription(first, headKind)) return null;

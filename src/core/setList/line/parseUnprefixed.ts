@@ -1,8 +1,8 @@
 import { classifyName } from './classifyName';
+import { isNameWord } from './nameWords';
 import { parseDirective } from './parseDirective';
 import { formatTitle, parseExercises } from './parseExercises';
 import { parseGroup } from './parseGroup';
-import { isNameWord } from './splitName';
 import { createDetails, createHeading, isDayKind, type StatementValue } from './statement';
 import { hasWordOf, isWordOf, type Term } from '../terms/term';
 
@@ -45,8 +45,9 @@ function splitOffSharedRest(statements: StatementValue[]): StatementValue[] {
   const firstWithRest = statements.find(
     (each) => each.kind === 'named' && each.details.rests.length > 0,
   );
-  if (statements.length < 2 || last?.kind !== 'named' || last.link || firstWithRest !== last)
+  if (statements.length < 2 || last?.kind !== 'named' || last.link || firstWithRest !== last) {
     return statements;
+  }
   const details = createDetails({ rests: last.details.rests.splice(0) });
   return [...statements, { kind: 'rest', details, isGlobal: false }];
 }

@@ -41,8 +41,9 @@ export function resolveTerm(term: Term, context: TermContext): Scheme | null {
 function resolveScheme(scheme: Scheme, term: Term, { current, next }: TermContext): Scheme | null {
   if (!hasSets(scheme)) return term.isBracketed && current.loads ? null : scheme;
   if (current.targets === undefined) return scheme;
-  if (current.setCount !== undefined && isDumbbellPair(scheme, term))
+  if (current.setCount !== undefined && isDumbbellPair(scheme, term)) {
     return { loads: scheme.loads };
+  }
   if (scheme.targets === undefined && current.setCount === undefined) return scheme;
   if (term.isBracketed) return null;
   if (scheme.targets === undefined) return next?.kind === 'scheme' ? scheme : null;

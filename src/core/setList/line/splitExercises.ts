@@ -1,5 +1,5 @@
 import { isSentence } from './classifyName';
-import { isNameWord } from './splitName';
+import { isNameWord } from './nameWords';
 import {
   givesSets,
   hasExerciseWord,
@@ -52,8 +52,9 @@ export function splitMembers(nameTerms: readonly Term[], isSuperset: boolean): T
 function isJoint(terms: readonly Term[], index: number): boolean {
   const term = terms[index];
   if (term === undefined || term.isBracketed) return false;
-  if (term.kind === 'symbol')
+  if (term.kind === 'symbol') {
     return isSymbol(term, '&') || (!isSymbol(term, ':=') && isSeparator(terms, index));
+  }
   const previous = terms[index - 1];
   const continuesJoint =
     previous?.kind === 'symbol' ? !isSymbol(previous, ')') : isWordOf(previous, ['and', 'leadIn']);
@@ -95,8 +96,9 @@ function startsExercise(
     nameWords.length === 0 ||
     isSentence(clause) ||
     isWordOf(firstWord, ['or', 'note', 'condition'])
-  )
+  ) {
     return false;
+  }
   const isKnown = hasExerciseWord(nameWords);
   const values = clause.filter(
     (term) => givesSets(term) && (!term.isBracketed || isFullScheme(term)),
@@ -111,8 +113,9 @@ function startsExercise(
   }
   const isSameOrder = isNameFirst(clause) === isNameFirst(segment);
   // In "3 sets, 30 s hold" the exercise word is a comment.
-  if (isKnown)
+  if (isKnown) {
     return isSameOrder || !hasWordOf(nameWords, ['everyday']) || values.some(isFullScheme);
+  }
   if (values.some(isFullScheme)) return isSameOrder && !hasWordOf(clause, ['set', 'setType']);
   // In a list of counts such as "10 burpees, 15 tuck-ups" any name will do.
   return values[0]?.kind === 'number' && segment.find(givesSets)?.kind === 'number';

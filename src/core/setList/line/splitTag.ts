@@ -28,8 +28,9 @@ export function splitTag(text: string): TaggedText {
   for (const pattern of GROUP_TAGS) {
     const match = pattern.exec(text);
     const ending = match && TAG_END.exec(text.slice(match[0].length));
-    if (match && ending)
+    if (match && ending) {
       return splitAt(text, match[0].length + ending[0].length, match[1]?.toUpperCase());
+    }
   }
   for (const pattern of OTHER_TAGS) {
     const match = pattern.exec(text);

@@ -24,7 +24,8 @@ export function addSchemeToRow(
     const index = [setsIndex, repsIndex, roles.indexOf('exercise')].find((each) => each >= 0) ?? 0;
     cells[index] = `${cells[index] ?? ''} ${setCount}x${reps}`.trim();
   }
-  if (delimiter === '|')
+  if (delimiter === '|') {
     return row.trimStart().startsWith('|') ? `| ${cells.join(' | ')} |` : cells.join(' | ');
+  }
   return delimiter === '  ' ? cells.join(delimiter) : Papa.unparse([cells], { delimiter });
 }

@@ -16,15 +16,17 @@ export function refineColumns(headerColumns: readonly Column[], rows: Rows): Col
   columns.forEach((column, index) => {
     const cells = rows.map((row) => row[index] ?? '');
     if (hasUnitRow) column.unit ||= UNIT.exec(cells[0] ?? '')?.[1] ?? '';
-    if (column.role === 'unit' && !cells.some((cell) => /^(?:kg|lb)s?$/i.test(cell)))
+    if (column.role === 'unit' && !cells.some((cell) => /^(?:kg|lb)s?$/i.test(cell))) {
       column.role = 'day';
+    }
     if (column.role === 'effort' && cells.some((cell) => cell.includes('%'))) column.role = 'load';
     if (column.role !== 'other' && column.role !== 'day') return;
     if (!findColumn(columns, 'exercise') && hasMostlyExercises(cells)) column.role = 'exercise';
-    else if (!findColumn(columns, 'sets') && cells.some((cell) => SCHEME.test(cell)))
+    else if (!findColumn(columns, 'sets') && cells.some((cell) => SCHEME.test(cell))) {
       column.role = 'sets';
-    else if (column.role === 'other' && cells.some((cell) => GROUP_TAG.test(cell)))
+    } else if (column.role === 'other' && cells.some((cell) => GROUP_TAG.test(cell))) {
       column.role = 'group';
+    }
   });
   const setsColumn = findColumn(columns, 'sets');
   if (setsColumn && numbersSets(columns, rows)) setsColumn.role = 'setNumber';
@@ -37,8 +39,15 @@ export function inferColumns(cells: readonly string[]): Column[] | null {
     (cell, index) => index > 0 && /^\d/.test(cell) && !/\p{L}{4}/u.test(cell),
   );
   const [name = '', sets = '', reps = '', next = ''] = cells.slice(Math.max(0, setsIndex - 1));
-  if (setsIndex < 1 || setsIndex > 2 || !SET_COUNT.test(sets) || reps === '' || /\d$|:/.test(name))
+  if (
+    setsIndex < 1 ||
+    setsIndex > 2 ||
+    !SET_COUNT.test(sets) ||
+    reps === '' ||
+    /\d$|:/.test(name)
+  ) {
     return null;
+  }
   const isRepList = Number(sets) >= Number(reps) && next !== '' && Number(reps) >= Number(next);
   if (isRepList) return null;
   const roles: ColumnRole[] = ['exercise', 'sets'];

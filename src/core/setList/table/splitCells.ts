@@ -21,11 +21,12 @@ export function hasOpenQuote(row: string, delimiter: Delimiter): boolean {
 }
 
 export function splitRawCells(row: string, delimiter: Delimiter): string[] {
-  if (delimiter === '|')
+  if (delimiter === '|') {
     return row
       .trim()
       .replace(/^\||\|$/g, '')
       .split('|');
+  }
   if (delimiter === '  ') return row.trim().split(/ {2,}/);
   return Papa.parse<string[]>(row, { delimiter, newline: '\n' }).data[0] ?? [];
 }

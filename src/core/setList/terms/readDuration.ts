@@ -1,6 +1,7 @@
 import {
   hasAnyClass,
   hasClass,
+  hasNumberNext,
   isAttachedKey,
   skipWord,
   type Match,
@@ -27,6 +28,12 @@ export function readDuration(tokens: readonly Token[], index: number): Match<num
     (unit?.key === 'm' && number.value < MIN_METRES);
   if (!isMinutes) return null;
   const seconds = readTrailingSeconds(tokens, skipWord(tokens, unitIndex));
+  // "3 x 1 min 30s rest" is a target and a rest.
+  const isOwnRest =
+    tokens[index - 1]?.key === 'x' &&
+    hasAnyClass(tokens[seconds.nextIndex], ['rest', 'pause']) &&
+    !hasNumberNext(tokens, seconds.nextIndex);
+  if (isOwnRest) return { value: convertMinutes(number), nextIndex: skipWord(tokens, unitIndex) };
   return { value: convertMinutes(number) + seconds.value, nextIndex: seconds.nextIndex };
 }
 

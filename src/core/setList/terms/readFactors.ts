@@ -44,8 +44,9 @@ export function readFactor(
     if (
       !hasListUnit(tokens, items, item) ||
       (isAfterSign && isLoadUnit(item.unit) && first.unit === 'none')
-    )
+    ) {
       break;
+    }
     items.push(item);
     if (first.unit === 'none' && item.unit !== 'none' && item.unit !== 'amrap') {
       for (const listItem of items) listItem.unit = item.unit;

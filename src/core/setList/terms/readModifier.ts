@@ -62,8 +62,9 @@ export function readRemark(tokens: readonly Token[], index: number): Match<TermV
 
 /** Reads a label that only numbers a line, such as "Set 2:" or "Exercise 1:". */
 export function readNumbering(tokens: readonly Token[], index: number): Match<TermValue> | null {
-  if (!hasAnyClass(tokens[index], ['set', 'movement', 'round']) || tokens[index]?.key === 'sets')
+  if (!hasAnyClass(tokens[index], ['set', 'movement', 'round']) || tokens[index]?.key === 'sets') {
     return null;
+  }
   const numberIndex = tokens[index + 1]?.key === '#' ? index + 2 : index + 1;
   const [number, next, afterNext] = tokens.slice(numberIndex, numberIndex + 3);
   if (number?.kind !== 'number') return null;
@@ -86,7 +87,8 @@ export function readNumberedHeading(
 /** Returns the index of the value after the field name at `index`, as in "Reps: 8". */
 export function getValueIndex(tokens: readonly Token[], index: number): number {
   let valueIndex = skipWord(tokens, index);
-  if (':=|-'.includes(tokens[valueIndex]?.key ?? ' ')) valueIndex++;
+  const key = tokens[valueIndex]?.key ?? ' ';
+  if (':=|'.includes(key) || (key === '-' && !tokens[valueIndex + 1]?.isAttached)) valueIndex++;
   return tokens[valueIndex]?.key === '~' ? valueIndex + 1 : valueIndex;
 }
 

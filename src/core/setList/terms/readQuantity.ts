@@ -93,8 +93,9 @@ export function readQuantity(tokens: readonly Token[], index: number): Quantity 
 
 function readNumber(tokens: readonly Token[], index: number): Quantity {
   const duration = readDuration(tokens, index);
-  if (duration !== null)
+  if (duration !== null) {
     return { value: duration.value, unit: 'seconds', nextIndex: duration.nextIndex };
+  }
 
   const value = tokens[index]?.value ?? 0;
   const afterPlus = tokens[index + 2];
@@ -113,7 +114,7 @@ function readNumber(tokens: readonly Token[], index: number): Quantity {
 }
 
 function getUnit(token: Token | undefined): Unit {
-  if (token === undefined) return 'none';
+  if (token === undefined || (token.key === '#' && !token.isAttached)) return 'none';
   if (token.classes.length === 0) return UNIT_BY_KEY.get(token.key) ?? 'none';
   return UNIT_BY_CLASS.find((pair) => token.classes.includes(pair[0]))?.[1] ?? 'none';
 }
@@ -123,7 +124,8 @@ function readRange(tokens: readonly Token[], index: number, lower: Quantity): Qu
   const connector = tokens[lower.nextIndex];
   const upperToken = tokens[lower.nextIndex + 1];
   const isWorded = hasClass(connector, hasClass(tokens[index - 1], 'between') ? 'and' : 'to');
-  if (connector?.key !== '-' && !isWorded) return lower;
+  const isSymbol = connector?.key === '-' || isAttachedKey(connector, '~');
+  if (!isSymbol && !isWorded && !hasClass(connector, 'or')) return lower;
   if (upperToken?.kind !== 'number') return lower;
 
   const upper = readNumber(tokens, lower.nextIndex + 1);
@@ -165,10 +167,12 @@ function isSeparateField(
     previous?.isAttached === true &&
     tokens[index - 2]?.kind === 'number' &&
     tokens[index]?.isAttached === true;
-  if (next?.key === 'x' || hasAnyClass(previous, NUMBERED_CLASSES) || (endsList && !isTarget))
+  if (next?.key === 'x' || hasAnyClass(previous, NUMBERED_CLASSES) || (endsList && !isTarget)) {
     return true;
-  if (isLoadUnit(upper.unit))
+  }
+  if (isLoadUnit(upper.unit)) {
     return lower.unit === 'none' && previous?.key !== '@' && (isTarget || ratio > 1.5);
+  }
   const isRest =
     upper.unit === 'seconds' &&
     hasAnyClass(next, ['rest', 'pause']) &&

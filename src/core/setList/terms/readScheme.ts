@@ -33,8 +33,9 @@ export function readProduct(
     if (tokens[nextIndex]?.key === 'x') {
       return { value: { kind: 'multiplier', factor }, nextIndex: nextIndex + 1 };
     }
-    if (isPartOfWord(tokens, index, nextIndex))
+    if (isPartOfWord(tokens, index, nextIndex)) {
       return { value: { kind: 'word' }, nextIndex: index + 1 };
+    }
   }
   return { value: convertFactors(factors), nextIndex };
 }
@@ -56,8 +57,9 @@ export function readMultiplier(tokens: readonly Token[], index: number): Match<T
 export function readAtSign(tokens: readonly Token[], index: number): Match<TermValue> | null {
   if (tokens[index]?.key !== '@') return null;
   const factor = readFactor(tokens, getValueIndex(tokens, index));
-  if (factor === null || (factor[0].value === 2 && tokens[getNextIndex(factor)]?.key === 'x'))
+  if (factor === null || (factor[0].value === 2 && tokens[getNextIndex(factor)]?.key === 'x')) {
     return null;
+  }
   const { unit, value } = factor[0];
   const nextIndex = getNextIndex(factor);
   if (unit === 'none' && value <= MAX_RPE) return { value: { kind: 'remark' }, nextIndex };
@@ -70,8 +72,9 @@ export function readField(tokens: readonly Token[], index: number): Match<TermVa
   const unit = UNIT_BY_FIELD.find((pair) => hasClass(tokens[index], pair[0]))?.[1];
   const factors = unit && readFactors(tokens, getValueIndex(tokens, index));
   // The number after "top set" counts reps.
-  if (!factors || (unit === 'sets' && hasAnyClass(tokens[index - 1], ['setType', 'last'])))
+  if (!factors || (unit === 'sets' && hasAnyClass(tokens[index - 1], ['setType', 'last']))) {
     return null;
+  }
   const factor = factors[0];
   let nextIndex = getNextIndex(getLast(factors));
   // In "Sets: 4 Reps: 8" the word after the value names the next field.

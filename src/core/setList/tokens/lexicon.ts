@@ -39,8 +39,9 @@ export function matchPhrase(
     if (isAttachedKey(tokens[index], '-')) index++;
     node = node.children.get(tokens[index]?.key ?? '');
   }
-  if (match !== null || firstKey.length < MIN_COMPOUND_LENGTH || !compoundPattern.test(firstKey))
+  if (match !== null || firstKey.length < MIN_COMPOUND_LENGTH || !compoundPattern.test(firstKey)) {
     return match;
+  }
   return { value: compoundClasses, nextIndex: startIndex + 1 };
 }
 

@@ -67,7 +67,7 @@ export const de: Vocabulary = {
   circuitWords: splitList('Zirkel, Zirkeltraining'),
   repeatWords: splitList('wiederholen, wiederhole'),
   intervalWords: splitList('Intervall, Intervalle, jede Minute'),
-  dayWords: splitList('Tag, Trainingstag, Beintag, Ruhetag'),
+  dayWords: splitList('Tag, Trainingstag, Beintag'),
   sessionWords: splitList('Einheit, Trainingseinheit'),
   splitWords: splitList(`
     Beine, Oberkörper, Unterkörper, Ganzkörper, Ganzkörpertraining, Beintraining, GK
@@ -76,7 +76,7 @@ export const de: Vocabulary = {
     Aufwärmen, Erwärmung, Abwärmen, Hauptteil, Hauptübungen, Grundübungen, Zusatzübungen,
     Assistenz, Abschluss, Dehnen, Teil
   `),
-  programWords: splitList('Woche, Trainingsplan, Programm, Zyklus, KW'),
+  programWords: splitList('Woche, Trainingsplan, Programm, Zyklus, KW, Ruhetag'),
   noteWords: splitList(`
     Notiz, Notizen, Hinweis, Hinweise, Tipp, Tipps, Bemerkung, Anmerkung, Kommentar, Ausführung,
     Ernährung, wichtig

@@ -109,7 +109,7 @@ export const en: Vocabulary = {
   intervalWords: splitList(`
     emom, tabata, hiit, interval, intervals, every minute, on the minute
   `),
-  dayWords: splitList('day, rest day'),
+  dayWords: splitList('day'),
   sessionWords: splitList('workout, session, training, gym'),
   splitWords: splitList(`
     push, pull, legs, leg, upper, lower, full body, fullbody, total body, upper body, lower body
@@ -121,7 +121,7 @@ export const en: Vocabulary = {
   `),
   programWords: splitList(`
     week, program, programme, plan, routine, split, phase, cycle, mesocycle, schedule, log,
-    template, ppl
+    template, ppl, rest day, day off
   `),
   noteWords: splitList(`
     note, notes, tip, tips, cue, cues, comment, comments, progression, alternative, alternatives,

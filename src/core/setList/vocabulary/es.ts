@@ -70,7 +70,7 @@ export const es: Vocabulary = {
     calentamiento, enfriamiento, vuelta a la calma, principal, accesorios, estiramientos, bloque,
     parte, entrada en calor, aproximación
   `),
-  programWords: splitList('semana, rutina, programa, fase'),
+  programWords: splitList('semana, rutina, programa, fase, día de descanso'),
   noteWords: splitList(`
     nota, notas, consejo, consejos, observaciones, comentarios, progresión, alternativa,
     recomendaciones, técnica, reglas, indicaciones

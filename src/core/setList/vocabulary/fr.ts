@@ -62,7 +62,7 @@ export const fr: Vocabulary = {
   sectionWords: splitList(`
     échauffement, retour au calme, corps de séance, accessoires, étirements, bloc, partie, finition
   `),
-  programWords: splitList('semaine, programme'),
+  programWords: splitList('semaine, programme, jour de repos'),
   noteWords: splitList(`
     remarque, remarques, conseil, conseils, consigne, consignes, commentaire, commentaires,
     variante

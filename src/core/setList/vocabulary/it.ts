@@ -66,7 +66,7 @@ export const it: Vocabulary = {
   sectionWords: splitList(`
     riscaldamento, defaticamento, principale, complementari, accessori, fondamentali, blocco
   `),
-  programWords: splitList('settimana, programma'),
+  programWords: splitList('settimana, programma, giorno di riposo'),
   noteWords: splitList('nota, note, consiglio, consigli, progressione, esecuzione, suggerimenti'),
   metadataWords: splitList('obiettivo, frequenza, attrezzatura'),
   dateWords: splitList('data'),

@@ -70,7 +70,7 @@ export const pl: Vocabulary = {
   sectionWords: splitList(`
     rozgrzewka, schłodzenie, rozciąganie, część, główna, główne, akcesoria, dodatkowe, blok
   `),
-  programWords: splitList('tydzień, rozpiska, cykl'),
+  programWords: splitList('tydzień, rozpiska, cykl, dzień wolny'),
   noteWords: splitList(`
     uwaga, uwagi, notatka, notatki, wskazówki, komentarz, progresja, technika
   `),

@@ -58,7 +58,7 @@ export const WORD_CLASSES = [
   'split', // a day's focus: "push", "upper"
   'section', // a part of a day: "warm-up"
   'topic', // a part of a day that can also be a whole day: "core"
-  'program', // a title above the days: "week"
+  'program', // a title above or between the days: "week", "rest day"
   'note', // introduces advice: "tips"
   'metadata', // introduces a figure that is no exercise: "goal"
   'total',

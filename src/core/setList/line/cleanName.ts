@@ -1,0 +1,110 @@
+import { isSentence } from './classifyName';
+import { isAdjective, isNameWord } from './nameWords';
+import {
+  hasExerciseWord,
+  hasWordOf,
+  isSeparator,
+  isSymbol,
+  isWordOf,
+  splitTerms,
+  type Term,
+} from '../terms/term';
+import { isAttachedKey } from '../tokens/token';
+import type { WordClass } from '../vocabulary/vocabulary';
+
+const LEADING_CLASSES: WordClass[] = ['of', 'with', 'and', 'leadIn', 'superset'];
+const TRAILING_CLASSES: WordClass[] = ['of', 'to', 'with', 'and', 'leadIn', 'set', 'superset'];
+const VARIATION_CLASSES: WordClass[] = ['exercise', 'equipment', 'muscle'];
+const COMMENT_CLASSES: WordClass[] = [
+  'prose',
+  'condition',
+  'remark',
+  'or',
+  'superset',
+  'setType',
+  'section',
+  'set',
+  'rep',
+  'note',
+];
+const MAX_VARIATION_WORD_COUNT = 4;
+
+/** Removes loads, comments and connecting words from the span of a name. */
+export function cleanName(span: readonly Term[]): Term[] {
+  const parts = splitTerms(
+    span,
+    (index) => isSymbol(span[index], '(') || isSymbol(span[index - 1], ')'),
+  );
+  const terms = cutComment(
+    parts.flatMap((part) => {
+      if (!part[0]?.isBracketed) {
+        return part.filter((term) => !isLoad(term) && term.kind !== 'filler');
+      }
+      return isBracketedVariation(part) ? part : [];
+    }),
+  );
+  const startIndex = terms.findIndex(
+    (term, index) => term.kind !== 'symbol' && !term.isBracketed && !isLeadingWord(terms, index),
+  );
+  const lastIndex = terms.findLastIndex((term) =>
+    term.kind === 'symbol'
+      ? isSymbol(term, ')')
+      : !isWordOf(term, TRAILING_CLASSES) || /^ [A-Z]$/.test(term.text),
+  );
+  return startIndex < 0 ? [] : terms.slice(startIndex, lastIndex + 1);
+}
+
+/** Detects a connector or a row number before a name, unlike the start of "Z press" or "1 arm row". */
+function isLeadingWord(terms: readonly Term[], index: number): boolean {
+  const term = terms[index];
+  const next = terms[index + 1];
+  if (term?.kind === 'number') {
+    return /^ ?1?\d$/.test(term.text) && next?.kind === 'word' && !isWordOf(next, ['side', 'hand']);
+  }
+  if (!isWordOf(term, LEADING_CLASSES) || isAttachedKey(next?.token, '-')) return false;
+  return term?.text.trim().length !== 1 || isWordOf(next, LEADING_CLASSES);
+}
+
+function isLoad(term: Term): boolean {
+  return term.kind === 'scheme' && term.scheme.loads !== undefined && /\d/.test(term.text);
+}
+
+/** Tells "(Barbell)" or "(wide grip)" from a comment or a list of target muscles. */
+function isBracketedVariation(part: readonly Term[]): boolean {
+  const content = part.filter((term) => term.kind !== 'symbol');
+  const isChoiceOfEquipment =
+    isWordOf(content[0], ['equipment']) && isWordOf(content.at(-1), ['equipment']);
+  return (
+    !content.every((term) => isWordOf(term, ['muscle', 'and'])) &&
+    content.length <= MAX_VARIATION_WORD_COUNT &&
+    content.every(
+      (term) => (term.kind === 'word' || isAdjective(term)) && !/^\d+$/.test(term.text),
+    ) &&
+    (isChoiceOfEquipment || !hasWordOf(content, COMMENT_CLASSES))
+  );
+}
+
+/** Keeps the first clause with a name, and the clauses after it that name a variation. */
+function cutComment(terms: readonly Term[]): Term[] {
+  const clauses = splitTerms(
+    terms,
+    (index) => !terms[index]?.isBracketed && isSeparator(terms, index),
+  );
+  const startIndex = Math.max(
+    0,
+    clauses.findIndex((clause) => clause.some(isNameWord)),
+  );
+  const endIndex = clauses.findIndex((clause, index) => {
+    if (index <= startIndex) return false;
+    if (isSymbol(clause[0], '+/') && clause.some(isNameWord)) return false;
+    const isField =
+      !isSymbol(clause[0], ',-.') && !(isSymbol(clause[0], ':') && hasWordOf(clause, ['exercise']));
+    if (isField && hasExerciseWord(clauses[startIndex] ?? [])) return true;
+    return (
+      !hasWordOf(clause, VARIATION_CLASSES) ||
+      hasWordOf(clause, COMMENT_CLASSES) ||
+      isSentence(clause)
+    );
+  });
+  return clauses.slice(startIndex, endIndex < 0 ? clauses.length : endIndex).flat();
+}
