@@ -17,6 +17,10 @@ export function parseEntries(text) {
   return parseSetList(text).days.flatMap((day) => day.entries);
 }
 
+export function parseDayNames(text) {
+  return parseSetList(text).days.map((day) => day.name);
+}
+
 /** Returns the entry lines of the outline of `text`. */
 export function parseRows(text) {
   return parseEntries(text).map(formatEntry);

@@ -41,7 +41,9 @@ function chooseForHeadingWord(item: NamedItem, { previous, next }: Neighbors): R
   const isInList = continuesList(item, previous);
   if (!hasAnySets(item) || isNumberedHeading(item)) {
     const isListItem = isInList && (item.line.marker !== 'none' || !isListContent(next));
-    const isMuscle = item.name.wordClass === 'muscle' && item.name.kind !== 'focusDay';
+    const isMuscle =
+      item.name.kind === 'muscle' ||
+      (item.name.kind === 'topic' && item.name.wordClass === 'muscle');
     return isListItem && isMuscle && !isStyledAsHeading(item.line) ? 'unparsed' : 'heading';
   }
   if (isTimedLine(item)) return isTimedHeading(item, { previous, next }) ? 'heading' : 'exercise';

@@ -3,6 +3,7 @@ import {
   hasExerciseWord,
   hasWordOf,
   isSeparator,
+  isSymbol,
   isWordOf,
   joinTerms,
   type Term,
@@ -72,6 +73,9 @@ export function classifyName(terms: readonly Term[]): NameKind {
   }
   const headKind = classifyClause(head);
   if (head === terms || headKind === 'numberedDay' || headKind === 'advice') return headKind;
+  // "Morning! Legs today" is a message.
+  if (isSymbol(terms[headLength], '!?') && terms[headLength + 1]?.kind === 'word')
+    return 'sentence';
   const kind = classifyClause(terms.filter((term) => !term.isBracketed));
   if (kind === 'sentence' || kind === 'numberedDay') return kind;
   if (headKind !== 'unknown' && headKind !== 'program') return headKind;

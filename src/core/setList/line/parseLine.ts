@@ -66,6 +66,9 @@ function parseTerms(terms: readonly Term[]): StatementValue[] {
   if (isWordOf(first, ['or']) && !second?.token.isAttached) {
     return [{ kind: 'note', text: joinTerms(terms) }];
   }
+  if (terms.length <= 2 && /^[a-d]:?$/i.test(joinTerms(terms))) {
+    return [createHeading(joinTerms(terms.slice(0, 1)), 'focusDay')];
+  }
   if (isColumnHeader(terms)) return [{ kind: 'layout' }];
   return parsePrefixed(terms, ':') ?? parsePrefixed(terms, '-→|') ?? parseUnprefixed(terms);
 }

@@ -86,7 +86,10 @@ function isRow(cells: readonly string[], { columns, delimiter }: Table): boolean
   const filledCells = cells.filter((cell) => cell !== '');
   const isDayCell = columns[cells.indexOf(filledCells[0] ?? '')]?.role === 'day';
   const isSentence =
-    delimiter === ',' && filledCells.length === cells.length && !/\d/.test(cells.join());
+    delimiter === ',' &&
+    !cells.includes('') &&
+    /^\D*$/.test(cells.join()) &&
+    cells.some((cell) => cell.includes(' '));
   return cells.length >= minCellCount && !isSentence && (filledCells.length > 1 || isDayCell);
 }
 

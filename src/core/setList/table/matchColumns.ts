@@ -22,6 +22,8 @@ export type ColumnRole =
   | 'day'
   /** A date or week, whose change starts a day without naming it. */
   | 'date'
+  /** "Week 1": the schemes of that week, or the names of its days. */
+  | 'week'
   | 'group'
   | 'other';
 
@@ -61,7 +63,7 @@ const UNIT_BY_CLASS: [WordClass, string][] = [
   ['minute', 'min'],
 ];
 
-const VALUE_ROLES: ColumnRole[] = ['sets', 'singleSet', 'reps', 'duration', 'load', 'rest'];
+const VALUE_ROLES: ColumnRole[] = ['sets', 'week', 'singleSet', 'reps', 'duration', 'load', 'rest'];
 
 /** Matches each cell to a role by its words. Returns null when the cells are not a header. */
 export function matchColumns(cells: readonly string[]): Column[] | null {
@@ -95,7 +97,7 @@ function getRole(tokens: readonly Token[]): ColumnRole {
   const role = ROLE_BY_CLASSES.find(([classes]) => hasToken(tokens, classes))?.[1] ?? 'other';
   const hasNumber = tokens.some((token) => token.kind === 'number');
   const isIndex = hasToken(tokens, ['index']) || tokens.at(-1)?.key === '#';
-  if (hasNumber && hasToken(tokens, ['program'])) return 'sets';
+  if (hasNumber && hasToken(tokens, ['program'])) return 'week';
   if (hasNumber) {
     const isSingleSet =
       (role === 'sets' || tokens[0]?.key === 's') &&

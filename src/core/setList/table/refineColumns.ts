@@ -1,6 +1,8 @@
 import { findColumn, type Column, type ColumnRole } from './matchColumns';
+import { classifyName } from '../line/classifyName';
+import { isDayKind } from '../line/statement';
 import { readTerms } from '../terms/readTerms';
-import { hasExerciseWord } from '../terms/term';
+import { hasExerciseWord, hasWordOf } from '../terms/term';
 
 type Rows = readonly (readonly string[])[];
 
@@ -16,17 +18,7 @@ export function refineColumns(headerColumns: readonly Column[], rows: Rows): Col
   columns.forEach((column, index) => {
     const cells = rows.map((row) => row[index] ?? '');
     if (hasUnitRow) column.unit ||= UNIT.exec(cells[0] ?? '')?.[1] ?? '';
-    if (column.role === 'unit' && !cells.some((cell) => /^(?:kg|lb)s?$/i.test(cell))) {
-      column.role = 'day';
-    }
-    if (column.role === 'effort' && cells.some((cell) => cell.includes('%'))) column.role = 'load';
-    if (column.role !== 'other' && column.role !== 'day') return;
-    if (!findColumn(columns, 'exercise') && hasMostlyExercises(cells)) column.role = 'exercise';
-    else if (!findColumn(columns, 'sets') && cells.some((cell) => SCHEME.test(cell))) {
-      column.role = 'sets';
-    } else if (column.role === 'other' && cells.some((cell) => GROUP_TAG.test(cell))) {
-      column.role = 'group';
-    }
+    column.role = refineRole(column, cells, columns);
   });
   const setsColumn = findColumn(columns, 'sets');
   if (setsColumn && numbersSets(columns, rows)) setsColumn.role = 'setNumber';
@@ -58,6 +50,28 @@ export function inferColumns(cells: readonly string[]): Column[] | null {
 /** Detects a row below the header that only gives the units of the columns. */
 export function isUnitRow(cells: readonly string[]): boolean {
   return !cells.some((cell) => /\d/.test(cell)) && cells.some((cell) => UNIT.test(cell));
+}
+
+function refineRole(
+  { role, header }: Column,
+  cells: readonly string[],
+  columns: readonly Column[],
+): ColumnRole {
+  const hasCell = (pattern: RegExp): boolean => cells.some((cell) => pattern.test(cell));
+  // The German word for a unit also means a session.
+  if (role === 'unit')
+    return hasCell(UNIT) || !hasWordOf(readTerms(header), ['session']) ? 'unit' : 'day';
+  if (role === 'effort') return hasCell(/%/) ? 'load' : 'effort';
+  if (role === 'week') return hasDayName(cells) ? 'day' : 'sets';
+  if (role !== 'other' && role !== 'day') return role;
+  if (!findColumn(columns, 'exercise') && hasMostlyExercises(cells)) return 'exercise';
+  if (!findColumn(columns, 'sets') && hasCell(SCHEME)) return 'sets';
+  if (role === 'other' && hasCell(GROUP_TAG)) return 'group';
+  return header === '' && hasDayName(cells) ? 'day' : role;
+}
+
+function hasDayName(cells: readonly string[]): boolean {
+  return cells.some((cell) => isDayKind(classifyName(readTerms(cell))));
 }
 
 function hasMostlyExercises(cells: readonly string[]): boolean {

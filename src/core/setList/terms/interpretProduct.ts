@@ -47,7 +47,9 @@ function assignRoles(factors: readonly Factor[]): Role[] {
 
   const hasOneOpenRole = roles.indexOf(null) === roles.lastIndexOf(null);
   const order: Role[] =
-    hasOneOpenRole || roles[0] === 'load' ? ['target', 'sets'] : ['sets', 'target'];
+    hasOneOpenRole || roles[0] === 'load' || startsWithRepRange(factors)
+      ? ['target', 'sets']
+      : ['sets', 'target'];
   const openRoles = order.filter((role) => !roles.includes(role));
   return roles.map((role) => role ?? openRoles.shift() ?? 'load');
 }
@@ -60,6 +62,14 @@ function findUnitlessLoadIndex(factors: readonly Factor[], roles: (Role | null)[
   const index = roles.indexOf(null);
   const factor = factors[index];
   return factor === undefined || roles.includes('sets') || isCount(factor) ? -1 : index;
+}
+
+/** Detects "8-12 x 3", unlike the set range of "3-4 x 10". */
+function startsWithRepRange(factors: readonly Factor[]): boolean {
+  const first = factors[0]?.[0];
+  return (
+    (first?.max ?? 0) >= MAX_USUAL_SET_COUNT && (factors[1]?.[0].value ?? 0) < (first?.value ?? 0)
+  );
 }
 
 function isCount([{ value }]: Factor): boolean {

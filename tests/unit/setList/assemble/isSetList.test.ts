@@ -1,0 +1,23 @@
+import { parseOutline } from '../outline';
+
+it.each([
+  'Bench 3x8',
+  'Zottmans 3 sets of 10',
+  'Zottmans 3x10 rest 60s',
+  'Arms\nZottmans 3x10',
+  'Squats\nLunges',
+])('accepts %j', (text) => {
+  expect(parseOutline(text)).not.toEqual([]);
+});
+
+it.each([
+  'Zottmans 3x10',
+  'Press 1 for sales\nPress 2 for support',
+  'Jeep 4x4 for sale, 2 sets of tires',
+  'Clean the bathroom\nBuy milk',
+  '20 minute HIIT with squats and push-ups',
+  '10 rounds of 40 seconds burpees and 20 seconds rest',
+  'AMRAP 20 min: 5 pull-ups, 10 push-ups',
+])('rejects %j', (text) => {
+  expect(parseOutline(text)).toEqual([]);
+});

@@ -1,0 +1,25 @@
+import { parseOutline } from '../outline';
+
+it('reads a day before its exercises', () => {
+  const text = 'Mon - Squat 3x5, Dips 3x8';
+
+  expect(parseOutline(text)).toEqual(['# Mon', 'Squat | 3x5', 'Dips | 3x8']);
+});
+
+it('drops a tag before one exercise', () => {
+  const text = 'Chest: Bench press 3x5';
+
+  expect(parseOutline(text)).toEqual(['# -', 'Bench press | 3x5']);
+});
+
+it('takes the prefix of a description as the name', () => {
+  const text = 'Warm-up: 5 min bike\nSquat 3x5';
+
+  expect(parseOutline(text)).toEqual(['# -', 'Warm-up | 1x300s', 'Squat | 3x5']);
+});
+
+it('ignores a figure about the workout', () => {
+  const text = 'Squat 3x5\nBodyweight: 80 kg';
+
+  expect(parseOutline(text)).toEqual(['# -', 'Squat | 3x5']);
+});

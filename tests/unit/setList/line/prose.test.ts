@@ -1,0 +1,19 @@
+import { parseRows } from '../outline';
+
+it('drops the introduction of an exercise', () => {
+  const text = 'ok so today do front squats 4x6';
+
+  expect(parseRows(text)).toEqual(['front squats | 4x6']);
+});
+
+it('ignores a scheme in advice', () => {
+  const text = "Squat 3x5\nIf you can't do pull-ups, do 3x10 pulldowns";
+
+  expect(parseRows(text)).toEqual(['Squat | 3x5']);
+});
+
+it('keeps a name with one prose word', () => {
+  const text = 'Dead stop row 3x8';
+
+  expect(parseRows(text)).toEqual(['Dead stop row | 3x8']);
+});

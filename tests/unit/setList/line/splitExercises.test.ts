@@ -1,0 +1,31 @@
+import { parseRows } from '../outline';
+
+it('splits exercises at punctuation', () => {
+  const text = 'Squat 3x5; Zottmans 2x12';
+
+  expect(parseRows(text)).toEqual(['Squat | 3x5', 'Zottmans | 2x12']);
+});
+
+it('splits exercises without punctuation', () => {
+  const text = 'squat 3x5 bench 3x8';
+
+  expect(parseRows(text)).toEqual(['squat | 3x5', 'bench | 3x8']);
+});
+
+it('keeps back-off sets with their exercise', () => {
+  const text = 'Squat 1x3, back-off 2x8';
+
+  expect(parseRows(text)).toEqual(['Squat | 1x3', 'Squat | 2x8']);
+});
+
+it('keeps a name with a conjunction whole', () => {
+  const text = 'Clean and jerk 5x2';
+
+  expect(parseRows(text)).toEqual(['Clean and jerk | 5x2']);
+});
+
+it('gives each member of a superset its own reps', () => {
+  const text = 'Curl + Dips 3x10+15';
+
+  expect(parseRows(text)).toEqual(['Curl | 3x10 g1', 'Dips | 3x15 g1']);
+});

@@ -1,0 +1,49 @@
+import { parseOutline } from '../outline';
+
+it('continues a day through its empty cells', () => {
+  const text = 'Day,Exercise,Sets,Reps\nPush,Dips,3,8\n,Fly,2,15';
+
+  expect(parseOutline(text)).toEqual(['# Push', 'Dips | 3x8', 'Fly | 2x15']);
+});
+
+it('compares days without letter case', () => {
+  const text = 'Day,Exercise,Sets,Reps\nPush,Dips,3,8\nPUSH,Fly,2,15';
+
+  expect(parseOutline(text)).toEqual(['# Push', 'Dips | 3x8', 'Fly | 2x15']);
+});
+
+it('reads a Set column that counts up as one row per set', () => {
+  const text = 'Exercise,Set,Reps\nSquat,1,5\nSquat,2,5';
+
+  expect(parseOutline(text)).toEqual(['# -', 'Squat | 2x5']);
+});
+
+it('reads one column per set', () => {
+  const text = 'Exercise,Set 1,Set 2\nDips,12,10';
+
+  expect(parseOutline(text)).toEqual(['# -', 'Dips | 1x12', 'Dips | 1x10']);
+});
+
+it('applies a row of units', () => {
+  const text = 'Exercise,Sets,Reps,Weight\ntext,n,n,lb\nSquat,3,5,225';
+
+  expect(parseOutline(text)).toEqual(['# -', 'Squat | 3x5 @225 lb']);
+});
+
+it('reads a quoted cell across lines', () => {
+  const text = 'Exercise,Notes,Sets,Reps\nSquat,"brace\nhard",3,5';
+
+  expect(parseOutline(text)).toEqual(['# -', 'Squat | 3x5']);
+});
+
+it('skips a row of totals', () => {
+  const text = 'Exercise,Sets,Reps\nSquat,3,5\nTotal,3,15';
+
+  expect(parseOutline(text)).toEqual(['# -', 'Squat | 3x5']);
+});
+
+it('flags a row without sets', () => {
+  const text = 'Exercise,Sets,Reps,Rest\nSquat,3,5,\nDips,,,60';
+
+  expect(parseOutline(text)).toEqual(['# -', 'Squat | 3x5', '? 3']);
+});
