@@ -1,0 +1,38 @@
+import { randomUUID } from 'node:crypto';
+
+import { createWorkout } from '@/core/workout/draft';
+
+import { START_TIME_MS } from './environment';
+import { buildSetStep, buildWorkStep } from '../../support/steps';
+
+export function buildWorkout(fields = {}, createdAtMs = START_TIME_MS) {
+  return createWorkout(
+    { name: 'Morning', type: 'custom', source: 'manual', steps: [buildWorkStep()], ...fields },
+    randomUUID,
+    createdAtMs,
+  );
+}
+
+/** Builds a completed 5:00 session of 3 sets. `localStartTime` is as in "2027-03-17T08:00". */
+export function buildSession(localStartTime, fields = {}) {
+  const startedAtMs = Date.parse(localStartTime);
+  return {
+    id: randomUUID(),
+    workoutId: null,
+    workoutName: 'Push day',
+    workoutType: 'strength',
+    combosEnabled: false,
+    steps: [buildSetStep({ repeat: 3, restAfterSec: 90 })],
+    startedAt: new Date(startedAtMs).toISOString(),
+    endedAt: new Date(startedAtMs + 300_000).toISOString(),
+    totalSec: 300,
+    workSec: 120,
+    restSec: 180,
+    roundsDone: 0,
+    setsDone: 3,
+    status: 'completed',
+    note: '',
+    completedCounts: [3],
+    ...fields,
+  };
+}
