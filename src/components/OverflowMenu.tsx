@@ -7,7 +7,7 @@ import { FONTS, RADIUS } from '@/theme/tokens';
 import { Icon, type IconName } from './Icon';
 import { RoundButton } from './RoundButton';
 
-export interface MenuAction {
+interface MenuAction {
   label: string;
   icon: IconName;
   onPress: () => void;
@@ -17,15 +17,12 @@ export interface MenuAction {
 
 interface OverflowMenuProps {
   label: string;
-  actions: MenuAction[];
+  listActions: () => MenuAction[];
 }
 
-export function OverflowMenu({ label, actions }: OverflowMenuProps): ReactNode {
+export function OverflowMenu({ label, listActions }: OverflowMenuProps): ReactNode {
   const styles = useStyles();
   const [isOpen, setIsOpen] = useState(false);
-  const visibleActions = actions.filter((action) => !action.isHidden);
-  if (visibleActions.length === 0) return null;
-
   const button = (
     <RoundButton
       icon="dots-vertical"
@@ -38,6 +35,7 @@ export function OverflowMenu({ label, actions }: OverflowMenuProps): ReactNode {
   // A list has one menu per row, so a closed menu mounts only its button.
   if (!isOpen) return button;
 
+  const visibleActions = listActions().filter((action) => !action.isHidden);
   return (
     <Menu
       visible

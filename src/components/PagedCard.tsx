@@ -6,7 +6,9 @@ import { t } from '@/i18n';
 import { Card } from './Card';
 import { ThemedText } from './ThemedText';
 import { Touchable } from './Touchable';
+import { useIsFirstFrame } from './useIsFirstFrame';
 
+const FIRST_FRAME_COUNT = 5;
 const SHOW_MORE_COUNT = 40;
 
 interface PagedCardProps<Item> {
@@ -26,10 +28,11 @@ export function PagedCard<Item>({
   style,
 }: PagedCardProps<Item>): ReactNode {
   const [visibleCount, setVisibleCount] = useState(pageSize);
+  const renderedCount = useIsFirstFrame() ? Math.min(FIRST_FRAME_COUNT, pageSize) : visibleCount;
   const hiddenCount = items.length - visibleCount;
   return (
     <Card hasRows tab={tab} style={style}>
-      {items.slice(0, visibleCount).map(renderItem)}
+      {items.slice(0, renderedCount).map(renderItem)}
       {hiddenCount > 0 && (
         <Touchable
           onPress={() => setVisibleCount(visibleCount + SHOW_MORE_COUNT)}

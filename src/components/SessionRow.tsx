@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { format } from 'date-fns/format';
-import { useState, type ReactNode } from 'react';
+import { memo, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import ReanimatedSwipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
 
@@ -18,7 +18,7 @@ import { ThemedText } from './ThemedText';
 import { Touchable } from './Touchable';
 
 /** A session in a list. A tap opens its Summary; a swipe deletes it, with Undo. */
-export function SessionRow({ session }: { session: Session }): ReactNode {
+export const SessionRow = memo(function SessionRow({ session }: { session: Session }): ReactNode {
   const styles = useStyles();
   const navigation = useNavigation();
   const { stores } = useAppModel();
@@ -91,7 +91,7 @@ export function SessionRow({ session }: { session: Session }): ReactNode {
       </Touchable>
     </ReanimatedSwipeable>
   );
-}
+});
 
 const useStyles = defineStyles((palette) => ({
   row: { paddingHorizontal: SPACE.card, paddingVertical: 3, backgroundColor: palette.surface },

@@ -67,8 +67,8 @@ export function formatRest(restSec: number): string {
 /** Returns "Bench press, set 3 of 4" for a set, and the label for any other segment. */
 export function formatSegmentPosition(segment: Segment): string {
   if (segment.kind !== 'set') return formatLabel(segment);
-  return t('workout.setPosition', {
-    label: formatLabel(segment),
+  return t(segment.label === '' ? 'workout.unlabeledSetPosition' : 'workout.setPosition', {
+    label: segment.label,
     number: segment.repetitionIndex + 1,
     total: segment.repetitionCount,
   });

@@ -19,6 +19,8 @@ export function createMessageStore(): StoreApi<MessageState> {
     isVisible: false,
     showMessage: (message) =>
       set({ message: { ...message, id: (get().message?.id ?? 0) + 1 }, isVisible: true }),
-    hideMessage: () => set({ isVisible: false }),
+    hideMessage: () => {
+      if (get().isVisible) set({ isVisible: false });
+    },
   }));
 }

@@ -6,7 +6,7 @@ import { startOfMonth } from 'date-fns/startOfMonth';
 
 import type { Session } from './session';
 
-export const DAYS_PER_WEEK = 7;
+const DAYS_PER_WEEK = 7;
 
 export interface CalendarDay {
   dayOfMonth: number;

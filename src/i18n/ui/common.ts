@@ -95,6 +95,7 @@ export const common = {
     setCount_one: '1 set',
     setCount_other: '{{count}} sets',
     setPosition: '{{label}}, set {{number}} of {{total}}',
+    unlabeledSetPosition: 'Set {{number}} of {{total}}',
     superset: 'Superset',
     circuit: 'Circuit',
     intervals: 'Intervals',

@@ -43,7 +43,7 @@ export function ExerciseMenu({
   return (
     <OverflowMenu
       label={t('editor.stepMenu', { label: formatLabel(firstStep) })}
-      actions={[
+      listActions={() => [
         {
           label: t('editor.moveUp'),
           icon: 'arrow-up',

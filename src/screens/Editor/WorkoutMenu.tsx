@@ -4,27 +4,37 @@ import { OverflowMenu } from '@/components/OverflowMenu';
 import { PromptDialog } from '@/components/PromptDialog';
 import { t } from '@/i18n';
 
-import type { WorkoutEditor } from './useWorkoutEditor';
+import type { DraftEditor } from './useDraftEditor';
+import type { WorkoutCommands } from './useWorkoutCommands';
 
-export function WorkoutMenu({ editor }: { editor: WorkoutEditor }): ReactNode {
-  const { draft, isValid, isStored } = editor;
+interface WorkoutMenuProps {
+  editor: DraftEditor;
+  commands: WorkoutCommands;
+}
+
+export function WorkoutMenu({ editor, commands }: WorkoutMenuProps): ReactNode {
+  const { draft, isValid } = editor;
+  const { isStored } = commands;
+  const canShare = isValid && draft.type === 'strength';
   const [isConfirmingDelete, setIsConfirmingDelete] = useState(false);
+  if (!canShare && !isStored) return null;
+
   return (
     <>
       <OverflowMenu
         label={t('editor.menu')}
-        actions={[
+        listActions={() => [
           {
             label: t('editor.share'),
             icon: 'share-variant-outline',
-            isHidden: !isValid || draft.type !== 'strength',
-            onPress: editor.shareWorkout,
+            isHidden: !canShare,
+            onPress: commands.shareWorkout,
           },
           {
             label: t('editor.duplicateWorkout'),
             icon: 'content-copy',
             isHidden: !isValid || !isStored,
-            onPress: editor.duplicateWorkout,
+            onPress: commands.duplicateWorkout,
           },
           {
             label: t('editor.deleteWorkout'),
@@ -42,7 +52,7 @@ export function WorkoutMenu({ editor }: { editor: WorkoutEditor }): ReactNode {
           cancelLabel={t('action.cancel')}
           confirmLabel={t('action.delete')}
           onCancel={() => setIsConfirmingDelete(false)}
-          onConfirm={editor.deleteWorkout}
+          onConfirm={commands.deleteWorkout}
         />
       )}
     </>

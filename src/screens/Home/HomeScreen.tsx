@@ -59,6 +59,7 @@ export function HomeScreen(): ReactNode {
         data={workouts}
         renderItem={({ item }) => <SavedWorkoutCard workout={item} />}
         initialNumToRender={5}
+        windowSize={5}
         contentContainerStyle={[contentPadding, styles.stack]}
         ListHeaderComponent={
           <View style={styles.stack}>

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { ScrollView } from 'react-native';
 
 import { ThemedText } from '@/components/ThemedText';
@@ -14,7 +14,7 @@ import { useStyles } from './HomeScreen.styles';
 
 const PRESET_NAMES = Object.keys(PRESETS) as (keyof typeof PRESETS)[];
 
-export function PresetList(): ReactNode {
+export const PresetList = memo(function PresetList(): ReactNode {
   const styles = useStyles();
   const { editNewWorkout } = useWorkoutNavigation();
   return (
@@ -47,4 +47,4 @@ export function PresetList(): ReactNode {
       })}
     </ScrollView>
   );
-}
+});

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { ListRow } from '@/components/ListRow';
@@ -15,7 +15,11 @@ import { useWorkoutNavigation } from '@/navigation/useWorkoutNavigation';
 
 import { useStyles } from './HomeScreen.styles';
 
-export function SavedWorkoutCard({ workout }: { workout: Workout }): ReactNode {
+export const SavedWorkoutCard = memo(function SavedWorkoutCard({
+  workout,
+}: {
+  workout: Workout;
+}): ReactNode {
   const styles = useStyles();
   const navigation = useNavigation();
   const { startRun } = useWorkoutNavigation();
@@ -43,4 +47,4 @@ export function SavedWorkoutCard({ workout }: { workout: Workout }): ReactNode {
       />
     </View>
   );
-}
+});

@@ -1,6 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { Keyboard, useWindowDimensions, View } from 'react-native';
 import { Modal, Portal } from 'react-native-paper';
+import Animated, { FadeInDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { ActionBar } from '@/components/ActionBar';
@@ -10,9 +11,11 @@ import { RoundButton } from '@/components/RoundButton';
 import { ScrollBody } from '@/components/ScrollBody';
 import { ThemedText } from '@/components/ThemedText';
 import { useInvalidInputs } from '@/components/useInvalidInputs';
+import { useIsFirstFrame } from '@/components/useIsFirstFrame';
 import { trimStepText } from '@/core/workout/editStep';
 import { stepSchema, type Step } from '@/core/workout/step';
 import { t } from '@/i18n';
+import { MOTION_MS } from '@/theme/tokens';
 
 import { StepFields } from './StepFields';
 import { useStyles } from './StepSheet.styles';
@@ -51,6 +54,7 @@ function StepSheetContent({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const windowHeight = useWindowDimensions().height;
+  const isFirstFrame = useIsFirstFrame();
   const [step, setStep] = useState(initialStep);
   const [isSubmitted, setIsSubmitted] = useState(false);
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
@@ -78,7 +82,8 @@ function StepSheetContent({
       onDismiss={() => (step === initialStep ? onClose() : setIsConfirmingDiscard(true))}
       style={styles.modal}
     >
-      <View
+      <Animated.View
+        entering={FadeInDown.duration(MOTION_MS)}
         role="dialog"
         style={[
           styles.sheet,
@@ -100,12 +105,14 @@ function StepSheetContent({
           )}
         </View>
         <ScrollBody hasActionBar>
-          <StepFields
-            step={step}
-            hasRestBeforeNext={hasRestBeforeNext}
-            onChange={setStep}
-            registerInvalidInput={registerInvalidInput}
-          />
+          {!isFirstFrame && (
+            <StepFields
+              step={step}
+              hasRestBeforeNext={hasRestBeforeNext}
+              onChange={setStep}
+              registerInvalidInput={registerInvalidInput}
+            />
+          )}
         </ScrollBody>
         <ActionBar background="surface">
           {isSubmitted && !isValid && (
@@ -120,7 +127,7 @@ function StepSheetContent({
             onPress={submitStep}
           />
         </ActionBar>
-      </View>
+      </Animated.View>
       {isConfirmingDiscard && (
         <DiscardDialog onCancel={() => setIsConfirmingDiscard(false)} onConfirm={onClose} />
       )}

@@ -4,18 +4,16 @@ import { useRef, useState } from 'react';
 import { createRunPlan } from '@/core/run/runState';
 import { formatSetList } from '@/core/setList/formatSetList';
 import { createNumberedName, createWorkout } from '@/core/workout/draft';
-import { workoutSchema, type Workout } from '@/core/workout/workout';
 import { t } from '@/i18n';
 import { useWorkoutNavigation } from '@/navigation/useWorkoutNavigation';
 import { useAppModel, useAppStore } from '@/state/AppModelContext';
 
-export interface WorkoutEditor {
-  draft: Workout;
-  isValid: boolean;
+import type { DraftEditor } from './useDraftEditor';
+
+export interface WorkoutCommands {
   isStored: boolean;
   /** Set while a back action waits for the answer to "Discard changes?". */
   discardPrompt: { confirm: () => void; cancel: () => void } | null;
-  updateDraft: (changes: Partial<Workout>) => void;
   saveAndClose: () => Promise<void>;
   saveAndStart: () => Promise<void>;
   duplicateWorkout: () => void;
@@ -23,14 +21,14 @@ export interface WorkoutEditor {
   shareWorkout: () => void;
 }
 
-export function useWorkoutEditor(initialWorkout: Workout): WorkoutEditor {
+/** Returns the commands that take the draft out of the Editor, and guards unsaved changes. */
+export function useWorkoutCommands({ draft, updateDraft }: DraftEditor): WorkoutCommands {
   const navigation = useNavigation();
   const { services, stores } = useAppModel();
   const { startRun } = useWorkoutNavigation();
   const { workouts, saveWorkout, deleteWorkout } = useAppStore('workouts', (state) => state);
   const { showMessage, hideMessage } = stores.messages.getState();
-  const [original, setOriginal] = useState(initialWorkout);
-  const [draft, setDraft] = useState(initialWorkout);
+  const [original, setOriginal] = useState(draft);
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
   // A ref, because navigation follows a save before the next render.
   const isClosingRef = useRef(false);
@@ -52,8 +50,6 @@ export function useWorkoutEditor(initialWorkout: Workout): WorkoutEditor {
   }
 
   return {
-    draft,
-    isValid: workoutSchema.safeParse(draft).success,
     isStored: workouts.some((workout) => workout.id === draft.id),
     discardPrompt: blockedAction && {
       confirm: () => {
@@ -61,12 +57,6 @@ export function useWorkoutEditor(initialWorkout: Workout): WorkoutEditor {
         navigation.dispatch(blockedAction);
       },
       cancel: () => setBlockedAction(null),
-    },
-
-    updateDraft: (changes) => {
-      // An Undo that is still on screen would revert this change too.
-      hideMessage();
-      setDraft((currentDraft) => ({ ...currentDraft, ...changes }));
     },
 
     saveAndClose: async () => {
@@ -92,7 +82,7 @@ export function useWorkoutEditor(initialWorkout: Workout): WorkoutEditor {
       );
       void saveWorkout(copy);
       setOriginal(copy);
-      setDraft(copy);
+      updateDraft(copy);
       showMessage({ text: t('editor.duplicated') });
     },
 

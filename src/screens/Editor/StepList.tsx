@@ -1,0 +1,58 @@
+import { memo, type ReactNode } from 'react';
+import ReorderableList from 'react-native-reorderable-list';
+
+import { EmptyState } from '@/components/EmptyState';
+import { useContentPadding } from '@/components/ScrollBody';
+import { groupIntoBlocks } from '@/core/workout/blocks';
+import { moveBlock } from '@/core/workout/editStepList';
+import type { Step } from '@/core/workout/step';
+import { t } from '@/i18n';
+
+import { BlockCard } from './BlockCard';
+import type { StepListActions } from './ExerciseMenu';
+import type { DraftEditor } from './useDraftEditor';
+import { WorkoutOverview } from './WorkoutOverview';
+
+interface StepListProps {
+  editor: DraftEditor;
+  onEditStep: (step: Step) => void;
+}
+
+/** Memoized, so that opening the step sheet or a dialog does not render every card again. */
+export const StepList = memo(function StepList({ editor, onEditStep }: StepListProps): ReactNode {
+  const contentPadding = useContentPadding(true);
+  const { draft, updateDraft, createStep, deleteWithUndo } = editor;
+  const blocks = groupIntoBlocks(draft.steps);
+  const actions: StepListActions = {
+    steps: draft.steps,
+    setSteps: (steps) => updateDraft({ steps }),
+    editStep: onEditStep,
+    deleteWithUndo,
+  };
+
+  return (
+    <ReorderableList
+      data={blocks}
+      keyExtractor={(block) => block[0][0].id}
+      renderItem={({ item, index }) => (
+        <BlockCard block={item} nextBlock={blocks[index + 1]} actions={actions} />
+      )}
+      onReorder={({ from, to }) => actions.setSteps(moveBlock(draft.steps, from, to))}
+      initialNumToRender={5}
+      maxToRenderPerBatch={3}
+      windowSize={5}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={contentPadding}
+      ListHeaderComponent={<WorkoutOverview draft={draft} onChange={updateDraft} />}
+      ListEmptyComponent={
+        <EmptyState
+          icon="playlist-plus"
+          title={t('editor.empty')}
+          detail={t('editor.emptyDetail')}
+          actionLabel={t('editor.addFirstStep')}
+          onAction={() => onEditStep(createStep())}
+        />
+      }
+    />
+  );
+});
