@@ -4,7 +4,7 @@ import { test as baseTest, type Locator, type Page } from '@playwright/test';
 export const API_PORT = 18_787;
 
 /** Drives the browser preview as an athlete would. */
-export class Preview {
+class Preview {
   private readonly page: Page;
 
   constructor(page: Page) {
