@@ -107,7 +107,11 @@ function ownsRest(
 ): boolean {
   if (isGlobal || details.rests.some(({ scope }) => scope === 'rounds')) return false;
   if (awaitsSets(owner)) return next !== undefined && next.kind !== 'named';
-  return hasAnySets(owner) && !line.startsParagraph && isNestedUnder(line, owner.line);
+  // "Rest: 90 s" after "Sets: 3" and "Reps: 8" is one more field.
+  const isField = owner.parts
+    .slice(1, 4)
+    .some((part) => part.details.schemes.some(({ setCount, targets }) => setCount && !targets));
+  return hasAnySets(owner) && !line.startsParagraph && (isField || isNestedUnder(line, owner.line));
 }
 
 /** Detects further sets with a comment, such as "6@205 slow" or "Warm-up: 40 kg x 10". */

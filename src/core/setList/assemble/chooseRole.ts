@@ -135,6 +135,7 @@ function isProgramTitle(item: NamedItem, { previous, next }: Neighbors): boolean
 /** Tells an unknown name from a remark such as "elbows tucked, touch low". */
 function isNameLike({ name, details }: NamedItem): boolean {
   const wordCount = countWords(name.label);
+  if (name.label.includes(',')) return false;
   if (name.wordClass !== undefined) return wordCount <= MAX_UNKNOWN_NAME_WORD_COUNT;
   return (
     name.label.length > 2 && wordCount <= MAX_SHORT_NAME_WORD_COUNT && details.note === undefined

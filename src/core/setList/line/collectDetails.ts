@@ -117,8 +117,18 @@ function applyTerm(details: Details, term: Term, context: TermContext): boolean 
     return true;
   }
   const scheme = resolveTerm(term, context);
-  if (scheme !== null) mergeScheme(details.schemes, { ...scheme });
-  return scheme !== null;
+  if (scheme === null) return false;
+  if (term.token.key === '@' && endsWithBackOffSets(details.schemes))
+    context.current.loads = scheme.loads;
+  else mergeScheme(details.schemes, { ...scheme });
+  return true;
+}
+
+/** In "1x1, 4x5 @ 70%" the load is for the last scheme only, but in "2x5, 1x5+ @ 70%" for both. */
+function endsWithBackOffSets(schemes: readonly Scheme[]): boolean {
+  const last = schemes.at(-1);
+  if (last?.setCount === undefined || last.loads !== undefined) return false;
+  return schemes[0]?.targets?.[0]?.reps !== last.targets?.[0]?.reps;
 }
 
 /** A bare "each" means each side in "2x6 each", but not in "20 kg each" or "3 sets, 6 reps each". */

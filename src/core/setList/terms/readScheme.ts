@@ -34,7 +34,7 @@ export function readProduct(
       return { value: { kind: 'multiplier', factor }, nextIndex: nextIndex + 1 };
     }
     if (isPartOfWord(tokens, index, nextIndex)) {
-      return { value: { kind: 'word' }, nextIndex: index + 1 };
+      return { value: { kind: 'word' }, nextIndex };
     }
   }
   return { value: convertFactors(factors), nextIndex };
