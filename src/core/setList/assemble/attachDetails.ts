@@ -23,6 +23,8 @@ export function attachDetails(statements: readonly Statement[]): Item[] {
     if (owner && details) {
       if (hasRowNumber(owner) && details.schemes.some(isComplete)) owner.details.schemes = [];
       owner.parts.push({ details, lineNumber });
+      // No workout holds more, and the bound keeps the checks on an owner's parts linear.
+      if (owner.parts.length > WORKOUT_LIMITS.segmentCount) owner = undefined;
     } else if (statement.kind === 'named') {
       const isProse = statement.name.kind === 'sentence' && !statement.isExplicit;
       if (isProse || (owner && isCue(statement, owner))) return;

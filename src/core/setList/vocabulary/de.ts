@@ -36,7 +36,7 @@ export const de: Vocabulary = {
   otherUnitWords: splitList('Uhr, Std, Stunde, Stunden, Tage, Wochen, Grad, Stück, täglich'),
   loadWords: splitList('Gewicht, Zusatzgewicht'),
   durationWords: splitList('Zeit, Dauer, halten'),
-  restWords: splitList('Satzpause, Satzpausen, Pausen, Pausenzeit, Erholung, Ruhe'),
+  restWords: splitList('Satzpause, Satzpausen, Pausen, Pausenzeit, Erholung, Ruhe, pausieren'),
   pauseWords: splitList('Pause'),
   effortWords: splitList('Stufe, Kadenz, Intensität, Wiederholungen in Reserve'),
   movementWords: splitList('Übung, Übungen, Uebung'),
@@ -61,7 +61,8 @@ export const de: Vocabulary = {
   andWords: splitList('und'),
   orWords: splitList('oder'),
   leadInWords: splitList(`
-    dann, danach, zuerst, erst, anschließend, zum Schluss, zum Abschluss, noch, heute, mach
+    dann, danach, zuerst, erst, anschließend, zum Schluss, zum Abschluss, noch, heute, mach,
+    beginne mit, starte mit
   `),
   supersetWords: splitList('Supersatz, Supersätze, Supersätzen, im Supersatz, Trisatz'),
   circuitWords: splitList('Zirkel, Zirkeltraining'),

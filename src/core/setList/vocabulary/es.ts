@@ -55,7 +55,7 @@ export const es: Vocabulary = {
   orWords: splitList('o'),
   leadInWords: splitList(`
     luego, después, primero, haz, hacer, realiza, empieza con, termina con, para terminar, hoy,
-    toca
+    toca, empezar con, terminar con, acabar con, finalizar con
   `),
   supersetWords: splitList('superserie, superseries, en superserie, biserie, triserie'),
   circuitWords: splitList('circuito'),

@@ -50,7 +50,8 @@ export const fr: Vocabulary = {
   andWords: splitList('et'),
   orWords: splitList('ou'),
   leadInWords: splitList(`
-    puis, ensuite, enfin, d'abord, pour finir, faire, fais, commence par, termine par, aujourd'hui
+    puis, ensuite, enfin, d'abord, pour finir, faire, fais, commence par, termine par, aujourd'hui,
+    commencer par, terminer par, finir par
   `),
   supersetWords: splitList('supersérie, en superset, biset, enchaîné'),
   circuitWords: splitList('circuit'),

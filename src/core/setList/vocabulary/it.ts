@@ -54,7 +54,8 @@ export const it: Vocabulary = {
   andWords: splitList('e'),
   orWords: splitList('o, oppure'),
   leadInWords: splitList(`
-    poi, quindi, infine, prima, per finire, fai, esegui, inizia con, chiudi con, oggi
+    poi, quindi, infine, prima, per finire, fai, esegui, inizia con, chiudi con, oggi,
+    iniziare con, chiudere con, finire con
   `),
   supersetWords: splitList('superserie, super serie, in superserie, in superset'),
   circuitWords: splitList('circuito'),

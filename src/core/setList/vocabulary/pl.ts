@@ -59,7 +59,9 @@ export const pl: Vocabulary = {
   withWords: splitList('z, ze'),
   andWords: splitList('i, oraz'),
   orWords: splitList('lub, albo'),
-  leadInWords: splitList('potem, następnie, najpierw, na koniec, zrób, wykonaj, dziś, dzisiaj'),
+  leadInWords: splitList(`
+    potem, następnie, najpierw, na koniec, zrób, wykonaj, dziś, dzisiaj, zacznij od, zakończ
+  `),
   supersetWords: splitList('superseria, superserii, w superserii, seria łączona'),
   circuitWords: splitList('obwód, obwodowy'),
   repeatWords: splitList('powtórz, powtórzyć'),
