@@ -4,7 +4,7 @@ import { parseSetList } from '@/core/setList/parseSetList';
  * Formats a parse result with one line per day ("# name"), one per entry
  * ("label | 3x8-10+ /side @80 kg r90 g1") and one for the flagged lines ("? 3 5").
  */
-export function formatOutline({ days, unparsedLineNumbers }) {
+function formatOutline({ days, unparsedLineNumbers }) {
   const lines = days.flatMap((day) => [`# ${day.name ?? '-'}`, ...day.entries.map(formatEntry)]);
   return unparsedLineNumbers.length > 0 ? [...lines, `? ${unparsedLineNumbers.join(' ')}`] : lines;
 }

@@ -116,7 +116,7 @@ function assignGroupRest({ details, lineNumber }: Part, members: readonly NamedI
   }
 }
 
-/** The narrowest range wins. Rests for the same range combine, one for sets and one for exercises. */
+/** The narrowest range wins. A range takes one rest for sets and one for exercises. */
 function applySharedRests(sharedRests: SharedRest[]): void {
   const partsByRange = new Map<SharedRest['exercises'], Part[]>();
   sharedRests.sort((first, second) => first.exercises.length - second.exercises.length);

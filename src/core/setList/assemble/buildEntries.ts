@@ -1,7 +1,8 @@
 import { expandScheme } from './expandScheme';
 import { findLimitWarnings } from './findLimitWarnings';
-import type { NamedItem } from './item';
-import { listSchemes } from './listSchemes';
+import type { NamedItem, Part } from './item';
+import { listSchemes, type LocatedScheme } from './listSchemes';
+import { createDetails, type Details } from '../line/statement';
 import { omitUndefined } from '../omitUndefined';
 import type { Rest } from '../terms/readRest';
 import type { SetListEntry } from '../types';
@@ -49,19 +50,17 @@ function mergeEntry(entry: SetListEntry, next: SetListEntry): void {
 function listEntries(exercise: NamedItem): SetListEntry[] {
   const { name, parts, groupNumber } = exercise;
   const schemes = listSchemes(exercise);
-  const setParts = new Set(schemes.map(({ part }) => part));
-  const otherParts = parts.filter((part) => !setParts.has(part));
-  const commonNote = otherParts.map(({ details }) => details.note).reduce(joinNotes, undefined);
-  const rests = parts.flatMap(({ details }) => details.rests);
-  const setRest = rests.find(isBetweenSets);
-  const finalRest = rests.find((rest) => !isBetweenSets(rest));
-  const isPerSide = parts.some(({ details }) => details.isPerSide) || undefined;
+  const common = collectCommonDetails(parts, schemes);
+  const setRest = common.rests.find(isBetweenSets);
+  const finalRest = common.rests.find((rest) => !isBetweenSets(rest));
 
   const entries: SetListEntry[] = [];
-  let warnings = otherParts.flatMap(({ details }) => details.warnings);
+  let { warnings } = common;
   schemes.forEach((scheme, index) => {
     const { details, lineNumber } = scheme.part;
-    if (scheme.part !== schemes[index - 1]?.part) warnings = warnings.concat(details.warnings);
+    if (index === 0 || scheme.part !== schemes[index - 1]?.part) {
+      warnings = warnings.concat(details.warnings);
+    }
     if (scheme.assumption) warnings.unshift(scheme.assumption);
     expandScheme(scheme).forEach(({ setCount, target, load }) => {
       entries.push({
@@ -71,12 +70,12 @@ function listEntries(exercise: NamedItem): SetListEntry[] {
         repsMax: target.repsMax,
         durationSec: target.durationSec,
         isAmrap: target.isAmrap,
-        isPerSide: scheme.isPerSide ?? isPerSide,
+        isPerSide: scheme.isPerSide ?? common.isPerSide,
         load,
         restSec: (details.rests.find(isBetweenSets) ?? setRest ?? finalRest)?.restSec,
         restBeforeNextSec: setRest && finalRest?.restSec,
         groupNumber,
-        note: joinNotes(details.note, commonNote),
+        note: joinNotes(details.note, common.note),
         lineNumber,
         warnings,
       });
@@ -86,6 +85,20 @@ function listEntries(exercise: NamedItem): SetListEntry[] {
   // The rest between exercises does not separate the sets of a pyramid.
   for (const entry of finalRest ? entries.slice(0, -1) : []) entry.restBeforeNextSec = undefined;
   return entries;
+}
+
+/** Collects the rests and sides of all lines, and the remarks of the lines without sets. */
+function collectCommonDetails(parts: readonly Part[], schemes: readonly LocatedScheme[]): Details {
+  const common = createDetails();
+  parts.forEach((part) => {
+    const { rests, isPerSide, note, warnings } = part.details;
+    common.rests.push(...rests);
+    common.isPerSide ??= isPerSide;
+    if (schemes.some((scheme) => scheme.part === part)) return;
+    common.note = joinNotes(common.note, note);
+    common.warnings = common.warnings.concat(warnings);
+  });
+  return common;
 }
 
 function isBetweenSets({ scope }: Rest): boolean {

@@ -74,8 +74,9 @@ export function classifyName(terms: readonly Term[]): NameKind {
   const headKind = classifyClause(head);
   if (head === terms || headKind === 'numberedDay' || headKind === 'advice') return headKind;
   // "Morning! Legs today" is a message.
-  if (isSymbol(terms[headLength], '!?') && terms[headLength + 1]?.kind === 'word')
+  if (isSymbol(terms[headLength], '!?') && terms[headLength + 1]?.kind === 'word') {
     return 'sentence';
+  }
   const kind = classifyClause(terms.filter((term) => !term.isBracketed));
   if (kind === 'sentence' || kind === 'numberedDay') return kind;
   if (headKind !== 'unknown' && headKind !== 'program') return headKind;
@@ -101,18 +102,19 @@ function classifyClause(terms: readonly Term[]): NameKind {
   words.forEach(({ token }) => classes.push(...token.classes));
 
   if (classes.includes('app') || isSentence(terms)) return 'sentence';
+  const hasTitleWord = classes.includes('day') || classes.includes('session');
   // "Monday warm-up" is a part of that day.
   if (classes.includes('weekday') && classes.includes('section') && classes.includes('setType')) {
     return 'section';
   }
-  if (terms.some((_, index) => isDayNumber(terms, index))) return 'numberedDay';
+  const hasDayWord = hasTitleWord || classes.includes('weekday');
+  if (hasDayWord && terms.some((_, index) => isDayNumber(terms, index))) return 'numberedDay';
 
   const isExercise =
     classes.includes('exercise') || classes.includes('hold') || classes.includes('cardio');
   const isHeading = words.every(
     (word) => isWordOf(word, HEADING_CLASSES) || word.token.key.length < 3,
   );
-  const hasTitleWord = classes.includes('day') || classes.includes('session');
   if (isExercise && !isHeading && !hasTitleWord) return 'exercise';
   const isListOfFacts =
     isWordOf(words[0], ['metadata']) && !isWordOf(words[0], ['remark']) && !hasTitleWord;

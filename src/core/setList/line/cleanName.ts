@@ -54,7 +54,7 @@ export function cleanName(span: readonly Term[]): Term[] {
   return startIndex < 0 ? [] : terms.slice(startIndex, lastIndex + 1);
 }
 
-/** Detects a connector or a row number before a name, unlike the start of "Z press" or "1 arm row". */
+/** Detects a connector or a row number before a name, unlike "Z press" or "1 arm row". */
 function isLeadingWord(terms: readonly Term[], index: number): boolean {
   const term = terms[index];
   const next = terms[index + 1];

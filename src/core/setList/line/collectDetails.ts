@@ -36,7 +36,6 @@ const CONNECTOR_CLASSES: WordClass[] = [
 /** Collects the sets, loads and rests in `terms`. The terms that remain become the note. */
 export function collectDetails(terms: readonly Term[]): Details {
   const details = createDetails();
-  const comments: string[] = [];
   const clauses = splitTerms(
     terms,
     (index) =>
@@ -61,17 +60,11 @@ export function collectDetails(terms: readonly Term[]): Details {
         (isComment && term.kind !== 'rest') ||
         !applyTerm(details, term, getContext(details, terms, startIndex + offset)),
     );
-    if (applyAmrapRemark(details, unusedTerms)) continue;
-    for (const term of unusedTerms.filter(isUnusedNumber)) {
-      details.warnings.push({ code: 'unusedNumber', text: term.text.trim() });
+    if (unusedTerms.length > 0 && !applyAmrapRemark(details, unusedTerms)) {
+      addComment(details, unusedTerms);
     }
-    if (unusedTerms.some(isNoteworthy)) {
-      comments.push(joinTerms(trimTerms(unusedTerms, (term) => term.kind === 'symbol')));
-    }
-    for (const term of clause.filter(hasDistance)) comments.push(term.text.trim());
   }
-  if (comments.length > 0) details.note = comments.join(', ');
-  spreadLeadingLoad(details.schemes, terms);
+  if (details.schemes.length > 1) spreadLeadingLoad(details.schemes, terms);
   return details;
 }
 
@@ -85,17 +78,20 @@ function isCommentClause(clause: readonly Term[]): boolean {
 }
 
 function getContext(details: Details, terms: readonly Term[], index: number): TermContext {
+  const kind = terms[index]?.kind;
+  const isUnitless = kind === 'number' || kind === 'multiplier';
   return {
     current: details.schemes.at(-1) ?? {},
-    previous: terms[index - 1],
+    previous: index > 0 ? terms[index - 1] : undefined,
     next: terms[index + 1],
-    nextValue: terms
-      .slice(index + 1, index + 1 + LOOKAHEAD_LENGTH)
-      .find(
-        (term) =>
-          term.kind !== 'symbol' && term.kind !== 'perSide' && !isWordOf(term, CONNECTOR_CLASSES),
-      ),
+    nextValue: isUnitless
+      ? terms.slice(index + 1, index + 1 + LOOKAHEAD_LENGTH).find(isContent)
+      : undefined,
   };
+}
+
+function isContent(term: Term): boolean {
+  return term.kind !== 'perSide' && isNoteworthy(term);
 }
 
 /** Adds `term` to `details`. Returns false if no rule consumes it. */
@@ -118,9 +114,11 @@ function applyTerm(details: Details, term: Term, context: TermContext): boolean 
   }
   const scheme = resolveTerm(term, context);
   if (scheme === null) return false;
-  if (term.token.key === '@' && endsWithBackOffSets(details.schemes))
+  // A step has no field for a distance, so the note shows it.
+  if (scheme.targets?.[0]?.isDistance) addNote(details, term.text.trim());
+  if (term.token.key === '@' && endsWithBackOffSets(details.schemes)) {
     context.current.loads = scheme.loads;
-  else mergeScheme(details.schemes, { ...scheme });
+  } else mergeScheme(details.schemes, { ...scheme });
   return true;
 }
 
@@ -184,7 +182,15 @@ function isNoteworthy(term: Term): boolean {
   return term.kind !== 'symbol' && !isWordOf(term, CONNECTOR_CLASSES);
 }
 
-/** A step has no field for a distance, so the note shows it. */
-function hasDistance(term: Term): boolean {
-  return term.kind === 'scheme' && term.scheme.targets?.[0]?.isDistance === true;
+function addComment(details: Details, terms: readonly Term[]): void {
+  for (const term of terms.filter(isUnusedNumber)) {
+    details.warnings.push({ code: 'unusedNumber', text: term.text.trim() });
+  }
+  if (terms.some(isNoteworthy)) {
+    addNote(details, joinTerms(trimTerms(terms, ({ kind }) => kind === 'symbol')));
+  }
+}
+
+function addNote(details: Details, text: string): void {
+  details.note = details.note === undefined ? text : `${details.note}, ${text}`;
 }

@@ -4,7 +4,7 @@ import type { NamedStatement } from './statement';
 import { isSymbol, isWordOf, joinTerms, type Term } from '../terms/term';
 import type { WordClass } from '../vocabulary/vocabulary';
 
-const NAME_CLASSES: WordClass[] = ['exercise', 'equipment', 'muscle', 'side'];
+const NAME_CLASSES: WordClass[] = ['exercise', 'equipment', 'muscle', 'side', 'hold'];
 
 /**
  * The fast path for the most common line: a known exercise and its sets, with no other words, as
@@ -17,7 +17,7 @@ export function parsePlainExercise(terms: readonly Term[]): NamedStatement | nul
   if (sets?.kind !== 'scheme' || sets.scheme.setCount === undefined) return null;
   if (terms[nameLength - 1]?.kind !== 'word' || !fields.every(isField)) return null;
   const name = createName(terms.slice(0, nameLength));
-  if (name.kind !== 'exercise') return null;
+  if (name.kind !== 'exercise' || isWordOf(terms[0], ['duration'])) return null;
   return { kind: 'named', name, title: joinTerms(terms), details: collectDetails(fields) };
 }
 

@@ -33,7 +33,7 @@ export function getKindInLine(
   return !isSettled && isAdvice(terms) ? 'sentence' : name.kind;
 }
 
-/** Detects a sentence around a number, such as "Running 10 min late". A comment clause is allowed. */
+/** Detects a sentence around a number, such as "Running 10 min late". */
 function isAdvice(terms: readonly Term[]): boolean {
   const valueIndex = Math.max(0, terms.findIndex(givesSets));
   const endIndex = terms.findIndex((_, index) => index > valueIndex && isSeparator(terms, index));

@@ -15,7 +15,7 @@ export interface TermContext {
   current: Scheme;
   previous: Term | undefined;
   next: Term | undefined;
-  /** The next term that holds a number. */
+  /** After a unitless number, the next term that is not punctuation or a connector. */
   nextValue: Term | undefined;
 }
 

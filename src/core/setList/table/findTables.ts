@@ -30,7 +30,7 @@ const HAS_CONTENT = /[\p{L}\d]/u;
 const HAS_DELIMITER = /[|\t;,<]|\S {2}/;
 const MARKDOWN_RULER = /^[\s|:]*-[\s|:-]*$/;
 
-/** Splits normalized lines into tables and lines of text. Lines without letters or digits are dropped. */
+/** Splits normalized lines into tables and text, dropping lines without letters or digits. */
 export function findTables(lines: readonly string[]): Block[] {
   const blocks: Block[] = [];
   let table: Table | null = null;

@@ -79,7 +79,11 @@ export function matchColumns(cells: readonly string[]): Column[] | null {
 
   const valueCount = columns.filter(({ role }) => VALUE_ROLES.includes(role)).length;
   const hasKey = columns.some(({ role }) => role === 'exercise' || role === 'setNumber');
-  return valueCount >= (hasKey ? 1 : 2) ? columns : null;
+  // Without a key or sets, the row may only give the units of the header above it.
+  const hasSets = columns.some(
+    ({ role }) => role === 'sets' || role === 'reps' || role === 'singleSet',
+  );
+  return (hasKey ? valueCount >= 1 : hasSets && valueCount >= 2) ? columns : null;
 }
 
 export function findColumn(columns: readonly Column[], role: ColumnRole): Column | undefined {

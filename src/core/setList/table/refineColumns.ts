@@ -59,8 +59,9 @@ function refineRole(
 ): ColumnRole {
   const hasCell = (pattern: RegExp): boolean => cells.some((cell) => pattern.test(cell));
   // The German word for a unit also means a session.
-  if (role === 'unit')
+  if (role === 'unit') {
     return hasCell(UNIT) || !hasWordOf(readTerms(header), ['session']) ? 'unit' : 'day';
+  }
   if (role === 'effort') return hasCell(/%/) ? 'load' : 'effort';
   if (role === 'week') return hasDayName(cells) ? 'day' : 'sets';
   if (role !== 'other' && role !== 'day') return role;

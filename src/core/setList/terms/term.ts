@@ -34,10 +34,7 @@ export type Term = TermValue & {
 const EXERCISE_CLASSES: WordClass[] = ['exercise', 'hold', 'cardio'];
 
 export function joinTerms(terms: readonly Term[]): string {
-  return terms
-    .map((term) => term.text)
-    .join('')
-    .trim();
+  return terms.reduce((text, term) => text + term.text, '').trim();
 }
 
 export function isWordOf(term: Term | undefined, wordClasses: readonly WordClass[]): boolean {

@@ -32,7 +32,7 @@ const SYMBOL_KEYS = new Map([
 
 /** Splits `text` into numbers, single words and symbols, without word classes. */
 export function scanText(text: string): Token[] {
-  const isAscii = !/[^ -~]/.test(text);
+  const foldedAscii = /[^ -~]/.test(text) ? undefined : text.toLowerCase();
   let end = 0;
   return (text.match(LEXEME) ?? []).map((lexeme) => {
     const start = text.indexOf(lexeme, end);
@@ -42,7 +42,7 @@ export function scanText(text: string): Token[] {
       const value = Math.min(Number(lexeme), Number.MAX_SAFE_INTEGER);
       return { kind: 'number', key: lexeme, value, classes: NO_CLASSES, start, end, isAttached };
     }
-    const foldedText = isAscii ? lexeme.toLowerCase() : foldWord(lexeme);
+    const foldedText = foldedAscii?.slice(start, end) ?? foldWord(lexeme);
     const symbolKey = SYMBOL_KEYS.get(foldedText);
     const kind =
       symbolKey === undefined && (lexeme.length > 1 || LETTER.test(lexeme)) ? 'word' : 'symbol';

@@ -25,9 +25,9 @@ it('reads one column per set', () => {
 });
 
 it('applies a row of units', () => {
-  const text = 'Exercise,Sets,Reps,Weight\ntext,n,n,lb\nSquat,3,5,225';
+  const text = 'Exercise,Sets,Reps,Weight,Rest\n,,,lb,min\nSquat,3,5,225,6';
 
-  expect(parseOutline(text)).toEqual(['# -', 'Squat | 3x5 @225 lb']);
+  expect(parseOutline(text)).toEqual(['# -', 'Squat | 3x5 @225 lb r360']);
 });
 
 it('reads a quoted cell across lines', () => {
