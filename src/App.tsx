@@ -6,6 +6,7 @@ import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { MessageBar } from '@/components/MessageBar';
+import { ModalHost } from '@/components/ModalHost';
 import { t } from '@/i18n';
 import { RootNavigator } from '@/navigation/RootNavigator';
 import { CrashBoundary } from '@/screens/Failure/CrashBoundary';
@@ -67,9 +68,9 @@ function LoadedApp(): ReactNode {
     );
   }
   return (
-    <>
+    <ModalHost>
       <RootNavigator />
       <MessageBar />
-    </>
+    </ModalHost>
   );
 }

@@ -1,5 +1,5 @@
 import type { PropsWithChildren, ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -8,10 +8,15 @@ import { usePalette } from '@/theme/usePalette';
 
 interface ActionBarProps extends PropsWithChildren {
   background?: 'background' | 'surface';
+  style?: StyleProp<ViewStyle>;
 }
 
 /** The fixed row of buttons at the bottom. It moves up with the keyboard. */
-export function ActionBar({ background = 'background', children }: ActionBarProps): ReactNode {
+export function ActionBar({
+  background = 'background',
+  style,
+  children,
+}: ActionBarProps): ReactNode {
   const palette = usePalette();
   const insets = useSafeAreaInsets();
   return (
@@ -20,6 +25,7 @@ export function ActionBar({ background = 'background', children }: ActionBarProp
       style={[
         styles.bar,
         { backgroundColor: palette[background], paddingBottom: insets.bottom + SPACE.gap },
+        style,
       ]}
     >
       {children}

@@ -4,15 +4,17 @@ import { StyleSheet } from 'react-native';
 import { t } from '@/i18n';
 
 import { ThemedText } from './ThemedText';
+import { useAnnouncement } from './useAnnouncement';
 
 export function FieldError({ message }: { message: string | null }): ReactNode {
+  useAnnouncement(message);
   if (message === null) return null;
   return (
     <ThemedText
       variant="detail"
       color="danger"
       role="alert"
-      aria-live="polite"
+
       style={styles.error}
     >
       {message}

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { Snackbar } from 'react-native-paper';
 
 import { useAppStore } from '@/state/AppModelContext';
@@ -6,13 +7,16 @@ import { defineStyles } from '@/theme/defineStyles';
 import { RADIUS, SPACE, TEXT_VARIANTS } from '@/theme/tokens';
 
 import { ThemedText } from './ThemedText';
+import { useAnnouncement } from './useAnnouncement';
 
 const ACTION_BAR_HEIGHT = 72;
 
-/** Shows the message store's current message above the action bar. */
+/** Shows the message store's current message above the action bar and the keyboard. */
 export function MessageBar(): ReactNode {
   const styles = useStyles();
   const { message, isVisible, hideMessage } = useAppStore('messages', (state) => state);
+  const keyboardHeight = useKeyboardState((keyboard) => keyboard.height);
+  useAnnouncement(isVisible && message ? message.text : null);
   if (message === null) return null;
   return (
     <Snackbar
@@ -21,7 +25,7 @@ export function MessageBar(): ReactNode {
       onDismiss={hideMessage}
       duration={message.action ? Snackbar.DURATION_MEDIUM : Snackbar.DURATION_SHORT}
       action={message.action && { ...message.action, labelStyle: TEXT_VARIANTS.label }}
-      wrapperStyle={styles.wrapper}
+      wrapperStyle={{ bottom: ACTION_BAR_HEIGHT + keyboardHeight }}
       style={styles.bar}
     >
       <ThemedText>{message.text}</ThemedText>
@@ -30,7 +34,6 @@ export function MessageBar(): ReactNode {
 }
 
 const useStyles = defineStyles((palette) => ({
-  wrapper: { bottom: ACTION_BAR_HEIGHT },
   bar: {
     marginHorizontal: SPACE.screen,
     borderRadius: RADIUS.card,

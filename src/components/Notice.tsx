@@ -7,6 +7,7 @@ import { SPACE } from '@/theme/tokens';
 import { getCardSurface } from './Card';
 import { Icon, type IconName } from './Icon';
 import { ThemedText } from './ThemedText';
+import { useAnnouncement } from './useAnnouncement';
 
 interface NoticeProps extends PropsWithChildren {
   title: string;
@@ -24,9 +25,10 @@ export function Notice({
   children,
 }: NoticeProps): ReactNode {
   const styles = useStyles();
+  useAnnouncement(title);
   return (
     <View style={[styles.notice, styles[tone]]}>
-      <View accessible role="alert" aria-live="polite" style={styles.message}>
+      <View accessible role="alert" style={styles.message}>
         <Icon name={icon} color={tone} />
         <View style={styles.text}>
           <ThemedText variant="rowTitle">{title}</ThemedText>

@@ -1,4 +1,5 @@
-import { useState, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
+import { BackHandler, Keyboard } from 'react-native';
 import { Menu } from 'react-native-paper';
 
 import { defineStyles } from '@/theme/defineStyles';
@@ -23,13 +24,29 @@ interface OverflowMenuProps {
 export function OverflowMenu({ label, listActions }: OverflowMenuProps): ReactNode {
   const styles = useStyles();
   const [isOpen, setIsOpen] = useState(false);
+
+  // Paper closes its menu on Android Back, but lets the press go on to leave the screen.
+  useEffect(() => {
+    if (!isOpen) return;
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      setIsOpen(false);
+      return true;
+    });
+    return () => subscription.remove();
+  }, [isOpen]);
+
+  function openMenu(): void {
+    Keyboard.dismiss();
+    setIsOpen(true);
+  }
+
   const button = (
     <RoundButton
       icon="dots-vertical"
       label={label}
       fill={null}
       aria-expanded={isOpen}
-      onPress={() => setIsOpen(true)}
+      onPress={openMenu}
     />
   );
   // A list has one menu per row, so a closed menu mounts only its button.
@@ -41,6 +58,8 @@ export function OverflowMenu({ label, listActions }: OverflowMenuProps): ReactNo
       visible
       anchor={button}
       anchorPosition="bottom"
+      // Edge-to-edge window coordinates already include the status bar.
+      statusBarHeight={0}
       onDismiss={() => setIsOpen(false)}
       contentStyle={styles.menu}
     >

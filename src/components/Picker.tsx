@@ -1,9 +1,10 @@
 import { useRef, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { Keyboard, View } from 'react-native';
 import { Dropdown, type IDropdownRef } from 'react-native-element-dropdown';
 
 import { defineStyles } from '@/theme/defineStyles';
-import { MIN_TOUCH_SIZE, RADIUS, SPACE } from '@/theme/tokens';
+import { SCRIM_COLOR } from '@/theme/palettes';
+import { MIN_TOUCH_SIZE, RADIUS } from '@/theme/tokens';
 
 import type { ChoiceProps } from './ChoiceGroup';
 import { Icon } from './Icon';
@@ -48,9 +49,20 @@ export function Picker<Value extends string>({
     </View>
   );
 
+  const listTitle = (
+    <ThemedText variant="title" style={styles.listTitle}>
+      {label}
+    </ThemedText>
+  );
+
+  function openList(): void {
+    Keyboard.dismiss();
+    dropdownRef.current?.open();
+  }
+
   return (
     <View>
-      {/* Dropdown's own field has no role or pressed state, so it only positions the list. */}
+      {/* Dropdown's own field has no role or pressed state, so only its list is shown. */}
       <View style={styles.anchor}>
         <Dropdown
           ref={dropdownRef}
@@ -58,8 +70,11 @@ export function Picker<Value extends string>({
           value={value}
           labelField="label"
           valueField="value"
+          mode="modal"
+          dropdownPosition="bottom"
+          backgroundColor={SCRIM_COLOR}
           autoScroll={false}
-          maxHeight={400}
+          flatListProps={{ ListHeaderComponent: listTitle }}
           activeColor="transparent"
           onChange={(item: PickerItem<Value>) => onChange(item.value)}
           renderRightIcon={() => null}
@@ -87,7 +102,13 @@ export function Picker<Value extends string>({
         role="combobox"
         aria-label={label}
         aria-valuetext={formatOption(value)}
-        onPress={() => dropdownRef.current?.open()}
+        // VoiceOver cannot enter Dropdown's list, so each option is also an action.
+        accessibilityActions={options.map((option) => ({
+          name: option,
+          label: formatOption(option),
+        }))}
+        onAccessibilityAction={(event) => onChange(event.nativeEvent.actionName as Value)}
+        onPress={openList}
       >
         {isPill ? currentValue : <ListRow title={label} detail={detail} trailing={currentValue} />}
       </Touchable>
@@ -104,21 +125,25 @@ const useStyles = defineStyles((palette) => ({
     borderRadius: RADIUS.full,
     backgroundColor: palette.surfaceRaised,
   },
-  anchor: { position: 'absolute', right: 0, bottom: 0, width: 200 },
+  anchor: { position: 'absolute', right: 0, bottom: 0, width: 1 },
   field: { height: 1 },
   hidden: { display: 'none' },
   list: {
+    width: 280,
+    marginBottom: 20,
+    paddingBottom: 10,
     overflow: 'hidden',
-    borderRadius: RADIUS.card,
+    borderRadius: RADIUS.sheet,
     borderWidth: 1,
     borderColor: palette.outline,
-    backgroundColor: palette.surfaceRaised,
+    backgroundColor: palette.surface,
   },
+  listTitle: { padding: 20, paddingBottom: 6 },
   item: {
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'space-between',
-    minHeight: 46,
-    paddingHorizontal: SPACE.screen,
+    minHeight: 48,
+    paddingHorizontal: 20,
   },
 }));

@@ -1,10 +1,11 @@
-import { useEffect, type ReactNode } from 'react';
-import { Keyboard, ScrollView, View } from 'react-native';
-import { Dialog, Portal } from 'react-native-paper';
+import type { ReactNode } from 'react';
+import { ScrollView, View } from 'react-native';
+import { Dialog } from 'react-native-paper';
 
 import { defineStyles } from '@/theme/defineStyles';
 import { RADIUS } from '@/theme/tokens';
 
+import { ModalPortal } from './ModalHost';
 import { PillButton } from './PillButton';
 import { ThemedText } from './ThemedText';
 
@@ -32,9 +33,8 @@ export function PromptDialog({
   onConfirm,
 }: PromptDialogProps): ReactNode {
   const styles = useStyles();
-  useEffect(() => Keyboard.dismiss(), []);
   return (
-    <Portal>
+    <ModalPortal>
       <Dialog
         visible
         dismissable={isDismissible}
@@ -55,7 +55,7 @@ export function PromptDialog({
           </View>
         </View>
       </Dialog>
-    </Portal>
+    </ModalPortal>
   );
 }
 

@@ -21,7 +21,7 @@ import { Touchable } from './Touchable';
 export const SessionRow = memo(function SessionRow({ session }: { session: Session }): ReactNode {
   const styles = useStyles();
   const navigation = useNavigation();
-  const { stores } = useAppModel();
+  const { services, stores } = useAppModel();
   const [isSwiping, setIsSwiping] = useState(false);
   const startedAtMs = Date.parse(session.startedAt);
   const duration = formatDuration(session.totalSec);
@@ -59,7 +59,7 @@ export const SessionRow = memo(function SessionRow({ session }: { session: Sessi
   );
   const detail = (
     <>
-      {`${formatTimeOfDay(startedAtMs)} · `}
+      {`${formatTimeOfDay(startedAtMs, services.system.has24HourClock())} · `}
       <ThemedText variant="detail" color={session.status === 'completed' ? 'work' : 'prepare'}>
         {status}
       </ThemedText>

@@ -1,15 +1,16 @@
 import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
-import { TextInput, View } from 'react-native';
+import { View } from 'react-native';
 
 import { formatDuration, parseDuration } from '@/core/duration';
 import { t } from '@/i18n';
 import { defineStyles } from '@/theme/defineStyles';
 import { MIN_TOUCH_SIZE, TEXT_VARIANTS } from '@/theme/tokens';
-import { usePalette } from '@/theme/usePalette';
 
 import { FieldError } from './FieldError';
 import { ListRow } from './ListRow';
 import { RoundButton } from './RoundButton';
+import { ThemedInput } from './ThemedInput';
+import type { Register } from './useRegistrations';
 
 const HOLD_DELAY_MS = 350;
 const HOLD_INTERVAL_MS = 90;
@@ -26,8 +27,8 @@ interface StepperRowProps {
   isOptional?: boolean;
   /** Receives valid values only. */
   onChange: (value: number) => void;
-  /** From `useInvalidInputs`. */
-  registerInvalidInput?: () => () => void;
+  /** Tells a form that this field holds text that is not a valid value. */
+  registerInvalidInput?: Register;
 }
 
 /** A number that can be stepped, held to repeat, or typed. */
@@ -43,7 +44,6 @@ export function StepperRow({
   registerInvalidInput,
 }: StepperRowProps): ReactNode {
   const styles = useStyles();
-  const palette = usePalette();
   const [edit, setEdit] = useState<{ text: string; previousValue: number } | null>(null);
   const [isFocused, setIsFocused] = useState(false);
 
@@ -85,12 +85,10 @@ export function StepperRow({
         isDisabled={value <= min}
         onStep={() => stepValue(-1)}
       />
-      <TextInput
+      <ThemedInput
         aria-label={label}
         value={edit?.text ?? valueText}
         placeholder="–"
-        placeholderTextColor={palette.textMuted}
-        selectionColor={palette.accent}
         inputMode={isDuration ? 'decimal' : 'numeric'}
         returnKeyType="done"
         selectTextOnFocus

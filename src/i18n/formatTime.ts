@@ -12,8 +12,8 @@ export function formatDay(timeMs: number, nowMs: number): string {
   return format(timeMs, isSameYear(timeMs, nowMs) ? 'EEE d MMM' : 'EEE d MMM yyyy');
 }
 
-export function formatTimeOfDay(timeMs: number): string {
-  return format(timeMs, 'HH:mm');
+export function formatTimeOfDay(timeMs: number, has24HourClock: boolean): string {
+  return format(timeMs, has24HourClock ? 'HH:mm' : 'h:mm a');
 }
 
 /** Returns a sum of training time as "45 s", "54 min" or "14 h 20". */

@@ -21,6 +21,8 @@ export const systemService: SystemService = {
     return (firstWeekday - Weekday.SUNDAY) as WeekdayIndex;
   },
 
+  has24HourClock: () => getCalendars()[0].uses24hourClock ?? true,
+
   readClipboardText: () => getStringAsync().catch(() => ''),
 
   async shareText(text) {

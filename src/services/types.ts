@@ -150,6 +150,7 @@ export interface SystemService {
   getLanguageCode(): string | null;
   /** 0 is Sunday. */
   getFirstWeekday(): 0 | 1 | 2 | 3 | 4 | 5 | 6;
+  has24HourClock(): boolean;
   /** Resolves to "" when the clipboard is empty or access is denied. */
   readClipboardText(): Promise<string>;
   shareText(text: string): Promise<void>;

@@ -7,6 +7,7 @@ import {
   enterText,
   openDrawerItem,
   press,
+  runTimers,
   selectMenuItem,
   setLifecycleStatus,
   setOffline,
@@ -23,8 +24,10 @@ const PROMPT = '8 rounds of 30 seconds work and 15 seconds rest';
 async function completeTwoSessions() {
   const app = await startWorkout([buildWorkStep({ durationSec: 20 })]);
   await advanceClock(20);
+  await runTimers(1);
   await press('Repeat');
   await advanceClock(23);
+  await runTimers(1);
   await press('Done');
   return app;
 }
@@ -124,6 +127,7 @@ it('7. notifies with sound and records a workout that ends in the background', a
   ]);
 
   await setLifecycleStatus(device, 'active');
+  await runTimers(1);
   await press('Done');
   expect(getButton(/^Morning, .*1:00, Completed$/)).toBeOnTheScreen();
 });

@@ -1,4 +1,9 @@
-import { isHiddenFromAccessibility, screen, within } from '@testing-library/react-native';
+import {
+  isHiddenFromAccessibility,
+  fireEventAsync,
+  screen,
+  within,
+} from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 
 import { advanceClock, press } from './support/actions';
@@ -55,18 +60,18 @@ it.each([
   expect(pressables.filter(({ role, name }) => !role || !name)).toEqual([]);
 });
 
-it.failing('exposes each option of an open picker as its own element', async () => {
+it('selects an option of a picker through an accessibility action', async () => {
   await launchApp();
   await press('Settings');
+  const picker = screen.getByRole('combobox', { name: 'Cue language' });
+  const action = picker.props.accessibilityActions.find(({ label }) => label === 'Polish');
 
-  await press('Cue language', 'combobox');
+  await fireEventAsync(picker, 'accessibilityAction', { nativeEvent: { actionName: action.name } });
 
-  // VoiceOver cannot focus an element inside an accessible ancestor.
-  const accessibleAncestors = screen.queryAllByRole('none', { name: 'Polish' });
-  expect(accessibleAncestors.length).toBe(0);
+  expect(picker).toHaveAccessibilityValue({ text: 'Polish' });
 });
 
-it.failing('hides the screen behind a dialog from screen readers', async () => {
+it('hides the screen behind a dialog from screen readers', async () => {
   await startWorkout([buildWorkStep()]);
 
   await press('End');

@@ -49,7 +49,7 @@ it('reports nothing when crash reports are off', async () => {
   expect(services.api.sendCrashReport).not.toHaveBeenCalled();
 });
 
-it.failing('catches a crash inside a dialog', async () => {
+it('catches a crash inside a dialog', async () => {
   await launchApp();
   await press('Settings');
   // A dialog adds its Back listener while it mounts.

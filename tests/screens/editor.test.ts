@@ -143,7 +143,7 @@ describe('workout menu', () => {
     expect(listTexts(/^Morning/).sort()).toEqual(['Morning', 'Morning 2']);
   });
 
-  it.failing('does not ask about changes when an unedited duplicate is left', async () => {
+  it('does not ask about changes when an unedited duplicate is left', async () => {
     await editWorkout();
 
     await selectMenuItem('Workout options', 'Duplicate workout');
@@ -184,7 +184,7 @@ describe('workout menu', () => {
   });
 
   if (Platform.OS === 'android') {
-    it.failing('closes on system Back without leaving the Editor', async () => {
+    it('closes on system Back without leaving the Editor', async () => {
       await editWorkout();
       await press('Workout options');
 

@@ -89,7 +89,7 @@ it.each([
   expect(getHeading(expectedTitle)).toBeOnTheScreen();
 });
 
-it.failing('cancels on the close request that Android Back sends to the spinner', async () => {
+it('cancels on the close request that Android Back sends to the spinner', async () => {
   await composeWithPendingResponse();
   await press('Generate');
 
@@ -133,7 +133,7 @@ it('shows the Offline banner only while there is no connection', async () => {
   expect(screen.queryByText('Offline')).not.toBeOnTheScreen();
 });
 
-it.failing('removes the Offline banner of a refused Generate on reconnection', async () => {
+it('removes the Offline banner of a refused Generate on reconnection', async () => {
   const { device } = await composeText(PROMPT);
   await setOffline(device, true);
   await press('Generate');

@@ -107,7 +107,7 @@ describe('rep sets', () => {
     expect(screen.getByText('Set 2 / 3')).toBeOnTheScreen();
   });
 
-  it.failing('stay on Summary after a double tap on the last Done', async () => {
+  it('stay on Summary after a double tap on the last Done', async () => {
     await startWorkout([buildSetStep()]);
 
     await press('Done');

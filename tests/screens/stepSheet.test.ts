@@ -19,7 +19,7 @@ async function editStep(step = buildWorkStep()) {
   return app;
 }
 
-it.failing('dismisses the keyboard of the name field when it opens', async () => {
+it('dismisses the keyboard of the name field when it opens', async () => {
   await editWorkout();
   await press('Morning');
   const dismissKeyboard = jest.spyOn(Keyboard, 'dismiss').mockClear();

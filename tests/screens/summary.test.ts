@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { advanceClock, enterText, press, triggerSystemBack } from './support/actions';
+import { advanceClock, enterText, press, runTimers, triggerSystemBack } from './support/actions';
 import { launchApp, restartApp } from './support/app';
 import { startWorkout } from './support/flows';
 import { getAlert, getHeading } from './support/queries';
@@ -10,6 +10,7 @@ import { buildSetStep, buildWorkStep } from '../support/steps';
 async function finishWorkout() {
   const app = await startWorkout([buildWorkStep({ durationSec: 20, repeat: 3, restAfterSec: 10 })]);
   await advanceClock(80);
+  await runTimers(1);
   return app;
 }
 

@@ -56,7 +56,7 @@ it.each([
   expect(getButton('Start')).toBeDisabled();
 });
 
-it.failing('replaces invalid text with a quick choice', async () => {
+it('replaces invalid text with a quick choice', async () => {
   await enterDuration(1, 60);
 
   await press('0:30', 'radio');

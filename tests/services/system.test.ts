@@ -44,6 +44,12 @@ it.each([
   expect(systemService.getFirstWeekday()).toBe(expectedIndex);
 });
 
+it('reads the 12-hour clock preference', () => {
+  getCalendars.mockReturnValue([{ uses24hourClock: false }]);
+
+  expect(systemService.has24HourClock()).toBe(false);
+});
+
 it('reads the clipboard', async () => {
   getStringAsync.mockResolvedValue('Squat 5x5');
 

@@ -90,6 +90,7 @@ export function createFakeServices(keyValueStore = createMemoryStore()) {
       createId: () => `id-${++idCount}`,
       getLanguageCode: jest.fn(() => 'en'),
       getFirstWeekday: jest.fn(() => 1),
+      has24HourClock: () => true,
       readClipboardText: jest.fn(async () => ''),
       shareText: jest.fn(async () => {}),
       openSettings: jest.fn(),

@@ -33,9 +33,9 @@ export function createWorkout(
 ): Workout {
   const createdAt = new Date(nowMs).toISOString();
   return {
-    prompt: null,
-    combosEnabled: false,
     ...template,
+    prompt: template.prompt ?? null,
+    combosEnabled: template.combosEnabled ?? false,
     id: createId(),
     createdAt,
     updatedAt: createdAt,

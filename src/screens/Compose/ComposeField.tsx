@@ -1,11 +1,11 @@
 import { useImperativeHandle, useRef, useState, type ReactNode, type Ref } from 'react';
-import { TextInput, View } from 'react-native';
+import { View, type TextInput } from 'react-native';
 
 import { RoundButton } from '@/components/RoundButton';
+import { ThemedInput } from '@/components/ThemedInput';
 import { t } from '@/i18n';
 import { useAppStore } from '@/state/AppModelContext';
 import { useIsCompactWindow } from '@/theme/useIsCompactWindow';
-import { usePalette } from '@/theme/usePalette';
 
 import { useStyles } from './ComposeScreen.styles';
 import { getLineEndOffset } from './sourceLines';
@@ -32,7 +32,6 @@ export function ComposeField({
   onDictate,
 }: ComposeFieldProps): ReactNode {
   const styles = useStyles();
-  const palette = usePalette();
   const isCompact = useIsCompactWindow();
   const replaceText = useAppStore('compose', (state) => state.replaceText);
   const inputRef = useRef<TextInput>(null);
@@ -61,19 +60,16 @@ export function ComposeField({
   return (
     // On a short screen, the dictation panel needs this space for its Stop button.
     <View style={isCompact && !isEditable && styles.hidden}>
-      <TextInput
+      <ThemedInput
         ref={inputRef}
         aria-label={t('compose.field')}
         placeholder={t('compose.placeholder')}
-        placeholderTextColor={palette.textMuted}
-        selectionColor={palette.accent}
         value={text}
         selection={selection}
         multiline
         autoFocus={isAutoFocused}
         autoCorrect={false}
         readOnly={!isEditable}
-        maxFontSizeMultiplier={2}
         onChangeText={changeText}
         onSelectionChange={() => setSelection(undefined)}
         onFocus={() => setIsFocused(true)}

@@ -54,7 +54,7 @@ export function ComposeScreen({ route }: ScreenProps<'Compose'>): ReactNode {
   }, [initialInput]);
 
   function changeText(newText: string): void {
-    generation.cancelGeneration();
+    generation.clearFailure();
     setText(newText);
   }
 
@@ -67,7 +67,7 @@ export function ComposeScreen({ route }: ScreenProps<'Compose'>): ReactNode {
 
   function startDictation(): void {
     Keyboard.dismiss();
-    generation.cancelGeneration();
+    generation.clearFailure();
     void dictation.startDictation();
   }
 

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useEffect, useEffectEvent, type ReactNode } from 'react';
 import { ActivityIndicator, View } from 'react-native';
 import Spinner from 'react-native-loading-spinner-overlay';
 
@@ -14,7 +14,8 @@ export function GeneratingOverlay({ onCancel }: { onCancel: () => void }): React
   const styles = useStyles();
   const palette = usePalette();
   return (
-    <Spinner visible overlayColor={SCRIM_COLOR}>
+    <Spinner visible cancelable spinnerKey="generating" overlayColor={SCRIM_COLOR}>
+      <UnmountListener onUnmount={onCancel} />
       <View style={styles.overlay}>
         <View style={styles.overlayCard}>
           <ActivityIndicator size="large" color={palette.accent} style={styles.overlaySpinner} />
@@ -34,4 +35,11 @@ export function GeneratingOverlay({ onCancel }: { onCancel: () => void }): React
       </View>
     </Spinner>
   );
+}
+
+/** On Android Back, Spinner unmounts its children and offers no callback. */
+function UnmountListener({ onUnmount }: { onUnmount: () => void }): ReactNode {
+  const notifyUnmount = useEffectEvent(onUnmount);
+  useEffect(() => () => notifyUnmount(), []);
+  return null;
 }

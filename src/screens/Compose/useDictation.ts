@@ -27,6 +27,7 @@ export function useDictation(isOffline: boolean, onTranscript: (text: string) =>
   const [state, setState] = useState(IDLE_STATE);
   const attemptRef = useRef<AbortController | null>(null);
   useEffect(() => () => attemptRef.current?.abort(), []);
+  if (state.status === 'failed' && state.failure === 'offline' && !isOffline) setState(IDLE_STATE);
 
   async function startDictation(): Promise<void> {
     if (attemptRef.current !== null) return;

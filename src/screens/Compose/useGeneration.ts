@@ -10,8 +10,9 @@ interface Generation {
   isGenerating: boolean;
   failure: RequestFailure | null;
   generateWorkout: (prompt: string) => Promise<void>;
-  /** Abandons the request, if any, and clears the failure. */
+  /** Abandons the request. It does nothing once the request has ended. */
   cancelGeneration: () => void;
+  clearFailure: () => void;
 }
 
 export function useGeneration(
@@ -22,6 +23,7 @@ export function useGeneration(
   const [status, setStatus] = useState<'idle' | 'generating' | RequestFailure>('idle');
   const requestRef = useRef<AbortController | null>(null);
   useEffect(() => () => requestRef.current?.abort(), []);
+  if (status === 'offline' && !isOffline) setStatus('idle');
 
   async function generateWorkout(prompt: string): Promise<void> {
     if (requestRef.current !== null) return;
@@ -52,10 +54,12 @@ export function useGeneration(
     failure: status === 'idle' || status === 'generating' ? null : status,
     generateWorkout,
     cancelGeneration: () => {
-      requestRef.current?.abort();
+      if (requestRef.current === null) return;
+      requestRef.current.abort();
       requestRef.current = null;
       setStatus('idle');
     },
+    clearFailure: () => setStatus('idle'),
   };
 }
 

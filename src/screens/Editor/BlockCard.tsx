@@ -28,6 +28,9 @@ import { KIND_COLORS } from '@/theme/tokens';
 import { useStyles } from './EditorScreen.styles';
 import { ExerciseMenu, type StepListActions } from './ExerciseMenu';
 
+/** A drag that starts after a quick tap has already ended would leave the card lifted. */
+const DRAG_DELAY_MS = 120;
+
 interface BlockCardProps {
   block: Block<Step>;
   nextBlock: Block<Step> | undefined;
@@ -59,7 +62,8 @@ export function BlockCard({ block, nextBlock, actions }: BlockCardProps): ReactN
                 aria-hidden
                 tabIndex={-1}
                 testID="drag-handle"
-                onPressIn={startDrag}
+                delayLongPress={DRAG_DELAY_MS}
+                onLongPress={startDrag}
                 style={styles.rowControl}
               >
                 <Icon name="drag-vertical" size={26} color="textMuted" />

@@ -1,4 +1,5 @@
-import { memo, type ReactNode } from 'react';
+import { memo, useMemo, type ReactNode } from 'react';
+import { Gesture } from 'react-native-gesture-handler';
 import ReorderableList from 'react-native-reorderable-list';
 
 import { EmptyState } from '@/components/EmptyState';
@@ -21,6 +22,8 @@ interface StepListProps {
 /** Memoized, so that opening the step sheet or a dialog does not render every card again. */
 export const StepList = memo(function StepList({ editor, onEditStep }: StepListProps): ReactNode {
   const contentPadding = useContentPadding(true);
+  // Vertical only, so that a horizontal swipe still goes back on iOS.
+  const panGesture = useMemo(() => Gesture.Pan().activeOffsetY([-5, 5]), []);
   const { draft, updateDraft, createStep, deleteWithUndo } = editor;
   const blocks = groupIntoBlocks(draft.steps);
   const actions: StepListActions = {
@@ -38,6 +41,7 @@ export const StepList = memo(function StepList({ editor, onEditStep }: StepListP
         <BlockCard block={item} nextBlock={blocks[index + 1]} actions={actions} />
       )}
       onReorder={({ from, to }) => actions.setSteps(moveBlock(draft.steps, from, to))}
+      panGesture={panGesture}
       initialNumToRender={5}
       maxToRenderPerBatch={3}
       windowSize={5}

@@ -1,4 +1,4 @@
-import { useEffect, useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Icon, type IconName } from '@/components/Icon';
@@ -6,6 +6,7 @@ import { PillButton } from '@/components/PillButton';
 import { ThemedText } from '@/components/ThemedText';
 import { Touchable } from '@/components/Touchable';
 import { TransportControls } from '@/components/TransportControls';
+import { useDoubleTapGuard } from '@/components/useDoubleTapGuard';
 import type { RunState } from '@/core/run/runState';
 import { getRunStatus } from '@/core/run/selectors';
 import { t } from '@/i18n';
@@ -13,9 +14,6 @@ import { useAppStore } from '@/state/AppModelContext';
 
 import { getPhaseColor } from './runLabels';
 import { useStyles } from './RunScreen.styles';
-
-/** The second tap of a double tap on Done would otherwise hit the next Done, or Pause. */
-const DOUBLE_TAP_GUARD_MS = 400;
 
 interface Control {
   icon: IconName;
@@ -26,17 +24,11 @@ interface Control {
 export function RunControls({ runState }: { runState: RunState }): ReactNode {
   const styles = useStyles();
   const dispatch = useAppStore('run', (state) => state.dispatch);
-  const [isGuarded, setIsGuarded] = useState(false);
+  const { guardStyle, startGuard } = useDoubleTapGuard(false);
   const status = getRunStatus(runState);
 
-  useEffect(() => {
-    if (!isGuarded) return;
-    const timeoutId = setTimeout(() => setIsGuarded(false), DOUBLE_TAP_GUARD_MS);
-    return () => clearTimeout(timeoutId);
-  }, [isGuarded]);
-
   function completeSet(): void {
-    setIsGuarded(true);
+    startGuard();
     dispatch({ type: 'completeSet', segmentIndex: runState.segmentIndex });
   }
 
@@ -56,7 +48,7 @@ export function RunControls({ runState }: { runState: RunState }): ReactNode {
       : { icon: 'pause', label: t('action.pause'), onPress: () => dispatch({ type: 'pause' }) };
 
   return (
-    <View style={[styles.controls, isGuarded && styles.inert]}>
+    <View style={[styles.controls, guardStyle]}>
       {status === 'awaiting_reps' ? (
         <>
           <Touchable aria-label={t('action.done')} onPress={completeSet} style={styles.doneButton}>

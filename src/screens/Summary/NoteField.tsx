@@ -1,19 +1,18 @@
 import { useState, type ReactNode } from 'react';
-import { TextInput, View } from 'react-native';
+import { View } from 'react-native';
 
 import { FieldError, getLengthError } from '@/components/FieldError';
 import { Icon } from '@/components/Icon';
+import { ThemedInput } from '@/components/ThemedInput';
 import { MAX_SESSION_NOTE_LENGTH, type Session } from '@/core/history/session';
 import { t } from '@/i18n';
 import { useAppStore } from '@/state/AppModelContext';
-import { usePalette } from '@/theme/usePalette';
 
 import { useStyles } from './SummaryScreen.styles';
 
 /** Stores the note on every change, so that it needs no Save and survives a killed process. */
 export function NoteField({ session }: { session: Session }): ReactNode {
   const styles = useStyles();
-  const palette = usePalette();
   const saveSession = useAppStore('sessions', (state) => state.saveSession);
   const [text, setText] = useState(session.note);
 
@@ -24,14 +23,11 @@ export function NoteField({ session }: { session: Session }): ReactNode {
 
   return (
     <View>
-      <TextInput
+      <ThemedInput
         aria-label={t('summary.note')}
         placeholder={t('summary.notePlaceholder')}
-        placeholderTextColor={palette.textMuted}
-        selectionColor={palette.accent}
         value={text}
         multiline
-        maxFontSizeMultiplier={2}
         onChangeText={changeText}
         style={styles.noteInput}
       />

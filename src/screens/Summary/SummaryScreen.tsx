@@ -8,6 +8,7 @@ import { PillButton } from '@/components/PillButton';
 import { Screen, ScreenHeader } from '@/components/Screen';
 import { ScrollBody } from '@/components/ScrollBody';
 import { ThemedText } from '@/components/ThemedText';
+import { useDoubleTapGuard } from '@/components/useDoubleTapGuard';
 import { formatDuration } from '@/core/duration';
 import { runPlanSchema } from '@/core/run/runState';
 import { t } from '@/i18n';
@@ -15,7 +16,7 @@ import { formatDay, formatTimeOfDay } from '@/i18n/formatTime';
 import { joinDetails } from '@/i18n/formatWorkout';
 import type { ScreenProps } from '@/navigation/routes';
 import { useWorkoutNavigation } from '@/navigation/useWorkoutNavigation';
-import { useAppStore } from '@/state/AppModelContext';
+import { useAppStore, useServices } from '@/state/AppModelContext';
 import { useTodayMs } from '@/state/deviceHooks';
 import { MOTION_MS } from '@/theme/tokens';
 
@@ -26,9 +27,11 @@ import { useStyles } from './SummaryScreen.styles';
 
 export function SummaryScreen({ route, navigation }: ScreenProps<'Summary'>): ReactNode {
   const styles = useStyles();
+  const { system } = useServices();
   const todayMs = useTodayMs();
   const { startRun } = useWorkoutNavigation();
   const { sessionId, isJustFinished = false } = route.params;
+  const { guardStyle } = useDoubleTapGuard(isJustFinished);
   const session = useAppStore('sessions', (state) =>
     state.sessions.find(({ id }) => id === sessionId),
   );
@@ -36,6 +39,7 @@ export function SummaryScreen({ route, navigation }: ScreenProps<'Summary'>): Re
 
   const isCompleted = session.status === 'completed';
   const startedAtMs = Date.parse(session.startedAt);
+  const startTime = formatTimeOfDay(startedAtMs, system.has24HourClock());
 
   function closeSummary(): void {
     if (isJustFinished) navigation.popTo('Main', { screen: 'History' });
@@ -62,10 +66,7 @@ export function SummaryScreen({ route, navigation }: ScreenProps<'Summary'>): Re
             {t(`summary.${session.status}`)}
           </ThemedText>
           <ThemedText variant="detail" color="textMuted" isCentered>
-            {joinDetails([
-              session.workoutName,
-              `${formatDay(startedAtMs, todayMs)}, ${formatTimeOfDay(startedAtMs)}`,
-            ])}
+            {joinDetails([session.workoutName, `${formatDay(startedAtMs, todayMs)}, ${startTime}`])}
           </ThemedText>
           <ThemedText
             variant="numeral"
@@ -80,7 +81,7 @@ export function SummaryScreen({ route, navigation }: ScreenProps<'Summary'>): Re
         <NoteField session={session} />
         <ExerciseResults session={session} />
       </ScrollBody>
-      <ActionBar>
+      <ActionBar style={guardStyle}>
         <PillButton
           icon="repeat"
           label={t('summary.repeat')}

@@ -10,7 +10,7 @@ import { CountRing } from '@/components/Rings';
 import { ScrollBody } from '@/components/ScrollBody';
 import { StepperRow } from '@/components/StepperRow';
 import { TransportControls } from '@/components/TransportControls';
-import { useInvalidInputs } from '@/components/useInvalidInputs';
+import { useRegistrations } from '@/components/useRegistrations';
 import { formatDuration } from '@/core/duration';
 import { MAX_TIMER_MINUTES, timerSchema } from '@/core/timers/timer';
 import { t } from '@/i18n';
@@ -27,7 +27,9 @@ export function TimerSetup(): ReactNode {
   const dialSize = useDialSize(0.31);
   const { timer, startTimer } = useAppStore('timer', (state) => state);
   const [durationSec, setDurationSec] = useState(timer.durationSec);
-  const { hasInvalidInput, registerInvalidInput } = useInvalidInputs();
+  const [hasInvalidInput, registerInvalidInput] = useRegistrations();
+  // Part of the steppers' key, so that a quick choice also discards invalid typed text.
+  const [quickChoiceCount, setQuickChoiceCount] = useState(0);
   const minutes = Math.floor(durationSec / 60);
   const seconds = durationSec % 60;
   const isInRange = timerSchema.shape.durationSec.safeParse(durationSec).success;
@@ -36,6 +38,7 @@ export function TimerSetup(): ReactNode {
   function chooseDuration(chosenSec: number): void {
     Keyboard.dismiss();
     setDurationSec(chosenSec);
+    setQuickChoiceCount(quickChoiceCount + 1);
   }
 
   return (
@@ -61,7 +64,7 @@ export function TimerSetup(): ReactNode {
           formatOption={formatDuration}
           onChange={chooseDuration}
         />
-        <Card hasRows>
+        <Card key={quickChoiceCount} hasRows>
           <StepperRow
             label={t('timer.minutes')}
             value={minutes}

@@ -10,7 +10,11 @@ it.each([
 });
 
 it('formats the local time of day', () => {
-  expect(formatTimeOfDay(Date.parse('2027-01-03T00:55'))).toBe('00:55');
+  expect(formatTimeOfDay(Date.parse('2027-01-03T00:55'), true)).toBe('00:55');
+});
+
+it('formats a time of day on a 12-hour clock', () => {
+  expect(formatTimeOfDay(Date.parse('2027-01-03T00:55'), false)).toBe('12:55 AM');
 });
 
 it.each([

@@ -1,16 +1,17 @@
 import type { ReactNode } from 'react';
 
 import { StepperRow } from '@/components/StepperRow';
-import type { InvalidInputs } from '@/components/useInvalidInputs';
+import type { Register } from '@/components/useRegistrations';
 import { changeReps } from '@/core/workout/editStep';
 import { WORKOUT_LIMITS } from '@/core/workout/limits';
 import { isRestKind, isRoundKind, type Step } from '@/core/workout/step';
 import { t } from '@/i18n';
 
-export interface StepFieldsProps extends Pick<InvalidInputs, 'registerInvalidInput'> {
+export interface StepFieldsProps {
   step: Step;
   hasRestBeforeNext: boolean;
   onChange: (step: Step) => void;
+  registerInvalidInput: Register;
 }
 
 export function StepNumberFields({

@@ -1,17 +1,18 @@
 import { useState, type ReactNode } from 'react';
 import { Keyboard, useWindowDimensions, View } from 'react-native';
-import { Modal, Portal } from 'react-native-paper';
+import { Modal } from 'react-native-paper';
 import Animated, { FadeInDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { ActionBar } from '@/components/ActionBar';
 import { FieldError } from '@/components/FieldError';
+import { ModalPortal } from '@/components/ModalHost';
 import { PillButton } from '@/components/PillButton';
 import { RoundButton } from '@/components/RoundButton';
 import { ScrollBody } from '@/components/ScrollBody';
 import { ThemedText } from '@/components/ThemedText';
-import { useInvalidInputs } from '@/components/useInvalidInputs';
 import { useIsFirstFrame } from '@/components/useIsFirstFrame';
+import { useRegistrations } from '@/components/useRegistrations';
 import { trimStepText } from '@/core/workout/editStep';
 import { stepSchema, type Step } from '@/core/workout/step';
 import { t } from '@/i18n';
@@ -37,9 +38,9 @@ interface StepSheetProps {
 export function StepSheet(props: StepSheetProps): ReactNode {
   // State lives inside the portal: updates that cross it arrive late and move the text cursor.
   return (
-    <Portal>
+    <ModalPortal>
       <StepSheetContent {...props} />
-    </Portal>
+    </ModalPortal>
   );
 }
 
@@ -58,7 +59,7 @@ function StepSheetContent({
   const [step, setStep] = useState(initialStep);
   const [isSubmitted, setIsSubmitted] = useState(false);
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
-  const { hasInvalidInput, registerInvalidInput } = useInvalidInputs();
+  const [hasInvalidInput, registerInvalidInput] = useRegistrations();
   const trimmedStep = trimStepText(step);
   const isValid = !hasInvalidInput && stepSchema.safeParse(trimmedStep).success;
 
