@@ -1,4 +1,4 @@
-import { CommonActions, useNavigation } from '@react-navigation/native';
+import { StackActions, useNavigation } from '@react-navigation/native';
 import { Keyboard } from 'react-native';
 
 import type { RunPlan } from '@/core/run/runState';
@@ -36,13 +36,8 @@ export function useWorkoutNavigation(): WorkoutNavigation {
       stores.messages.getState().hideMessage();
       await stores.run.getState().startRun(plan);
       // Only the drawer stays beneath Run, so leaving it never returns to Compose or the Editor.
-      const stackNavigation = navigation.getParent() ?? navigation;
-      stackNavigation.dispatch((state) =>
-        CommonActions.reset({
-          index: 1,
-          routes: [{ name: 'Main', key: state.routes[0]?.key }, { name: 'Run' }],
-        }),
-      );
+      navigation.dispatch(StackActions.popTo('Main'));
+      navigation.navigate('Run');
     },
   };
 }

@@ -1,5 +1,5 @@
 import { WORKOUT_LIMITS } from './limits';
-import { createStepContent, type StepContent } from './step';
+import { createStepContent, isRoundKind, type StepContent } from './step';
 import type { Workout, WorkoutContent, WorkoutSource, WorkoutType } from './workout';
 
 const DEFAULT_STEP_FIELDS: Record<WorkoutType, Parameters<typeof createStepContent>[0]> = {
@@ -13,9 +13,14 @@ const DEFAULT_STEP_FIELDS: Record<WorkoutType, Parameters<typeof createStepConte
   sprint: { kind: 'work', durationSec: 30, repeat: 6, restAfterSec: 90, restBeforeNextSec: 90 },
 };
 
-/** Returns an unlabeled step with values that suit `type`. */
-export function createDefaultStep(type: WorkoutType): StepContent {
-  return createStepContent(DEFAULT_STEP_FIELDS[type]);
+/** Returns an unlabeled step that suits `type`, with as many rounds as a repeated `previousStep`. */
+export function createDefaultStep(type: WorkoutType, previousStep?: StepContent): StepContent {
+  const step = createStepContent(DEFAULT_STEP_FIELDS[type]);
+  const hasPreviousRounds =
+    previousStep && isRoundKind(previousStep.kind) && previousStep.repeat > 1;
+  return hasPreviousRounds && isRoundKind(step.kind)
+    ? { ...step, repeat: previousStep.repeat }
+    : step;
 }
 
 /** Everything that a new workout takes from a preset, a pasted list, a prompt or another workout. */

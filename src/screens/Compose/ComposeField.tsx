@@ -74,7 +74,12 @@ export function ComposeField({
         onSelectionChange={() => setSelection(undefined)}
         onFocus={() => setIsFocused(true)}
         onBlur={() => setIsFocused(false)}
-        style={[styles.input, isCompact && styles.compactInput, isFocused && styles.focusedInput]}
+        style={[
+          styles.input,
+          isCompact && styles.compactInput,
+          text !== '' && styles.filledInput,
+          isFocused && styles.focusedInput,
+        ]}
       />
       {isEditable && text !== '' && (
         <RoundButton

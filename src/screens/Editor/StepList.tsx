@@ -42,8 +42,9 @@ export const StepList = memo(function StepList({ editor, onEditStep }: StepListP
       )}
       onReorder={({ from, to }) => actions.setSteps(moveBlock(draft.steps, from, to))}
       panGesture={panGesture}
-      initialNumToRender={5}
-      maxToRenderPerBatch={3}
+      initialNumToRender={2}
+      maxToRenderPerBatch={4}
+      updateCellsBatchingPeriod={16}
       windowSize={5}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={contentPadding}

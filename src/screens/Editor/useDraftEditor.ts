@@ -36,7 +36,10 @@ export function useDraftEditor(initialWorkout: Workout): DraftEditor {
       draft,
       isValid: workoutSchema.safeParse(draft).success,
       updateDraft,
-      createStep: () => ({ ...createDefaultStep(draft.type), id: services.system.createId() }),
+      createStep: () => ({
+        ...createDefaultStep(draft.type, draft.steps.at(-1)),
+        id: services.system.createId(),
+      }),
       deleteWithUndo: (steps) => {
         updateDraft({ steps: deleteSteps(draft.steps, steps) });
         showMessage({

@@ -28,6 +28,7 @@ export function useWorkoutCommands({ draft, updateDraft }: DraftEditor): Workout
   const { startRun } = useWorkoutNavigation();
   const { workouts, saveWorkout, deleteWorkout } = useAppStore('workouts', (state) => state);
   const { showMessage, hideMessage } = stores.messages.getState();
+  const isFromCompose = navigation.getState()?.routes.some((route) => route.name === 'Compose');
   const [original, setOriginal] = useState(draft);
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
   // A ref, because navigation follows a save before the next render.
@@ -38,10 +39,8 @@ export function useWorkoutCommands({ draft, updateDraft }: DraftEditor): Workout
     else setBlockedAction(data.action);
   });
 
-  function saveDraft(): Promise<boolean> {
-    const isFromCompose = navigation.getState()?.routes.some((route) => route.name === 'Compose');
+  function clearSourceText(): void {
     if (isFromCompose && draft.source !== 'manual') stores.compose.getState().setText('');
-    return saveWorkout(draft);
   }
 
   function closeToHome(): void {
@@ -60,7 +59,8 @@ export function useWorkoutCommands({ draft, updateDraft }: DraftEditor): Workout
     },
 
     saveAndClose: async () => {
-      if (!(await saveDraft())) return;
+      if (!(await saveWorkout(draft))) return;
+      clearSourceText();
       showMessage({ text: t('editor.saved') });
       closeToHome();
     },
@@ -68,8 +68,9 @@ export function useWorkoutCommands({ draft, updateDraft }: DraftEditor): Workout
     // A full disk must not prevent training, so the run starts whether or not the write succeeds.
     saveAndStart: async () => {
       isClosingRef.current = true;
-      void saveDraft();
+      void saveWorkout(draft);
       await startRun(createRunPlan(draft));
+      clearSourceText();
     },
 
     duplicateWorkout: () => {

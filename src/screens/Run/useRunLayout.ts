@@ -9,13 +9,17 @@ const REGULAR_SIZES = {
   labelHeight: 68,
   loadHeight: 34,
   upNextHeight: 74,
-  doneHeight: 76,
+  controlsHeight: 128,
 };
-const COMPACT_SIZES = { gap: 8, labelHeight: 54, loadHeight: 24, upNextHeight: 56, doneHeight: 56 };
+const COMPACT_SIZES = {
+  gap: 8,
+  labelHeight: 54,
+  loadHeight: 24,
+  upNextHeight: 56,
+  controlsHeight: 108,
+};
 
 const NOTE_HEIGHT = 32;
-const TRANSPORT_HEIGHT = 108;
-const SET_BUTTON_ROW_HEIGHT = 52;
 
 export interface RunLayout {
   gap: number;
@@ -30,15 +34,15 @@ export interface RunLayout {
 /** Reserves the most space that any of `steps` needs, so the ring never moves between segments. */
 export function useRunLayout(steps: StepContent[]): RunLayout {
   const { width } = useWindowDimensions();
-  const { doneHeight, ...sizes } = useIsCompactWindow() ? COMPACT_SIZES : REGULAR_SIZES;
+  const sizes = useIsCompactWindow() ? COMPACT_SIZES : REGULAR_SIZES;
   const hasLoadLine = steps.some((step) => step.load !== undefined || step.isPerSide);
   const hasNote = steps.some((step) => step.note !== undefined);
-  const hasRepSets = steps.some((step) => step.durationSec === null);
   return {
     ...sizes,
     contentWidth: width - 2 * SPACE.screen,
     captionHeight:
-      sizes.labelHeight + (hasLoadLine ? sizes.loadHeight : 0) + (hasNote ? NOTE_HEIGHT : 0),
-    controlsHeight: hasRepSets ? doneHeight + SET_BUTTON_ROW_HEIGHT : TRANSPORT_HEIGHT,
+      sizes.labelHeight +
+      (hasLoadLine ? sizes.loadHeight : sizes.gap) +
+      (hasNote ? NOTE_HEIGHT : 0),
   };
 }

@@ -38,3 +38,9 @@ it.each([
     steps: [{ kind: expectedKind }],
   });
 });
+
+it('gives a new EMOM task as many rounds as the task before it', () => {
+  const previousStep = { ...createDefaultStep('emom'), repeat: 6 };
+
+  expect(createDefaultStep('emom', previousStep).repeat).toBe(6);
+});
