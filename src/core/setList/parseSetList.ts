@@ -4,6 +4,7 @@ import { assignRoles } from './assemble/assignRoles';
 import { attachDetails } from './assemble/attachDetails';
 import { buildEntries } from './assemble/buildEntries';
 import { findNameWarnings } from './assemble/findLimitWarnings';
+import { ignoreCommentary } from './assemble/ignoreCommentary';
 import { isNameList, isSetList } from './assemble/isSetList';
 import { isExercise } from './assemble/item';
 import { linkExercises } from './assemble/linkExercises';
@@ -28,6 +29,7 @@ export function parseSetList(text: string): SetList {
 
   const items = attachDetails(statements);
   assignRoles(items);
+  ignoreCommentary(items);
   linkExercises(items);
   const allDays = splitDays(items);
   for (const day of allDays) assignGroups(day.items);

@@ -3,10 +3,11 @@ import { parseLine } from './line/parseLine';
 import { splitTag } from './line/splitTag';
 import { createHeading, type Statement, type StatementValue } from './line/statement';
 import { findTables, type TextBlock } from './table/findTables';
-import { parseTable } from './table/parseTable';
+import { parseHeader, parseTable } from './table/parseTable';
 import { readTerms } from './terms/readTerms';
 import { normalizeText } from './text/normalizeText';
 import { extractQuotedFields, type QuotedFields } from './text/quotedFields';
+import { removeFrontMatter } from './text/removeFrontMatter';
 import type { SourceLine } from './text/sourceLine';
 import { stripMarkup } from './text/stripMarkup';
 
@@ -15,8 +16,8 @@ export function readStatements(rawLines: readonly string[]): Statement[] {
   // Quoted fields are verbatim, so they are taken out before normalization.
   const lines = rawLines.map(extractQuotedFields);
   const texts = lines.map(({ remainder }) => normalizeText(remainder));
-  return findTables(texts).flatMap((block): Statement[] => {
-    if (block.kind === 'header') return [{ kind: 'layout', line: block.line }];
+  return findTables(removeFrontMatter(texts)).flatMap((block): Statement[] => {
+    if (block.kind === 'header') return parseHeader(block.columns, block.line);
     if (block.kind === 'table') return parseTable(block.columns, block.rows);
     return parseTextBlock(block, lines[block.lineNumber - 1]?.fields ?? {});
   });

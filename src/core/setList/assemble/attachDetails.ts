@@ -1,4 +1,5 @@
 import { hasAnySets, hasCompleteSets, type Item, type ItemOf, type NamedItem } from './item';
+import { MULTIPLIER_LINE, resolveRoundCount } from './resolveRoundCount';
 import { WORKOUT_LIMITS } from '../../workout/limits';
 import { MIN_WORKOUT_SEC } from '../line/parsePrefixed';
 import { createDetails, type Details, type NameKind, type Statement } from '../line/statement';
@@ -11,7 +12,6 @@ type NamedLine = Extract<Statement, { kind: 'named' }>;
 const OWNER_KINDS: NameKind[] = ['exercise', 'unknown', 'muscle', 'topic'];
 /** A nested line of this many words is a cue even if it has an exercise word, such as "press". */
 const MIN_CUE_WORD_COUNT = 6;
-const MULTIPLIER_LINE = /^\(?(?:[x×] ?\d|\d ?[x×])\)?$/i;
 
 /** Attaches the lines of sets, fields and cues below a name to that name, and drops prose. */
 export function attachDetails(statements: readonly Statement[]): Item[] {
@@ -34,7 +34,7 @@ export function attachDetails(statements: readonly Statement[]): Item[] {
       owner = item.isExplicit || OWNER_KINDS.includes(item.name.kind) ? item : undefined;
       items.push(item);
     } else if (hasOwnMeaning(statement)) {
-      items.push(statement.kind === 'details' ? convertRoundCount(statement) : statement);
+      items.push(resolveRoundCount(statement, statements[index + 1]));
       if (statement.kind !== 'rest') owner = undefined;
     }
   });
@@ -180,13 +180,4 @@ function awaitsSets(owner: NamedItem): boolean {
 function createNote(note: string): Details | undefined {
   const isFitting = note !== '' && note.length <= WORKOUT_LIMITS.noteLength;
   return isFitting ? createDetails({ note }) : undefined;
-}
-
-/** Reads a line such as "x3" beside a list of exercises as the round count of that list. */
-function convertRoundCount(statement: ItemOf<'details'>): Item {
-  const { line } = statement;
-  if (!MULTIPLIER_LINE.test(line.text)) return statement;
-  const setCount = statement.details.schemes[0]?.targets?.[0]?.reps;
-  const details = createDetails({ schemes: [{ setCount }] });
-  return { kind: 'group', line, details, isSuperset: false, isRepeat: false };
 }

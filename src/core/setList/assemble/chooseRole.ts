@@ -30,6 +30,7 @@ export function chooseRole(item: NamedItem, neighbors: Neighbors): Role {
       return hasAnySets(item)
         ? chooseForUnknownSets(item, neighbors)
         : chooseForUnknownText(item, neighbors);
+
     default:
       return 'heading';
   }
@@ -65,6 +66,8 @@ function isTimedHeading(item: NamedItem, { previous, next }: Neighbors): boolean
 function chooseForKnownName(item: NamedItem, { next }: Neighbors): Role {
   const { line } = item;
   if (!hasAnySets(item)) {
+    // "Good morning!" is a greeting.
+    if (!item.name.isCertain && /\w\w ?[!?]|,$/.test(line.text)) return 'ignored';
     const isAboveDate = line.startsParagraph && next?.kind === 'date' && !next.line.startsParagraph;
     return hasChildren(item, next) || isAboveDate ? 'heading' : 'unparsed';
   }

@@ -1,15 +1,15 @@
 import { hasCompleteSets, hasRest, isExercise, isHeading, type Item, type NamedItem } from './item';
 import type { Target } from '../terms/scheme';
-import { hasAnyClass } from '../tokens/token';
-import { tokenize } from '../tokens/tokenize';
-import type { WordClass } from '../vocabulary/vocabulary';
+import { hasWord } from '../tokens/tokenize';
 
 /** More reps than this are a size or a count of something else. */
 const MAX_PLAUSIBLE_REPS = 300;
+const LAP_METRES = 25;
 
 /** Tells a strength list from other text with numbers, and from an interval description. */
 export function isSetList(items: readonly Item[], text: string): boolean {
   const exercises = items.filter(isExercise);
+  if (exercises.filter(isLaps).length * 2 > exercises.length) return false;
   if (exercises.some(isConclusive)) return true;
   const candidates = exercises.filter(isStrengthWork);
   if (candidates.length === 0 || isIntervalWorkout(items, candidates, text)) return false;
@@ -52,6 +52,15 @@ function isConclusive(item: NamedItem): boolean {
   );
 }
 
+/** Detects a distance in a swimming or running plan, such as "6x150 free". */
+function isLaps(item: NamedItem): boolean {
+  const { wordClass } = item.name;
+  if (wordClass === 'exercise' || wordClass === 'hold' || item.isVerbatim) return false;
+  return listTargets(item).some(
+    ({ unitlessValue = 0 }) => unitlessValue > LAP_METRES && unitlessValue % LAP_METRES === 0,
+  );
+}
+
 function isIntervalWorkout(
   items: readonly Item[],
   exercises: readonly NamedItem[],
@@ -82,6 +91,7 @@ function hasTrainingContext(
 function isStrengthWork(item: NamedItem): boolean {
   const { wordClass } = item.name;
   if (wordClass === 'cardio') return false;
+  if (listTargets(item).some(({ isDistance }) => isDistance)) return wordClass === 'exercise';
   if (isTimed(item)) {
     return wordClass === 'hold' || (wordClass !== undefined && hasSetStructure(item));
   }
@@ -136,8 +146,4 @@ function listTargets({ parts, sharedScheme }: NamedItem): Target[] {
   const schemes = parts.flatMap(({ details }) => details.schemes);
   const targets = schemes.flatMap((scheme) => scheme.targets ?? []);
   return targets.length > 0 ? targets : (sharedScheme?.targets ?? []);
-}
-
-function hasWord(text: string, wordClasses: readonly WordClass[]): boolean {
-  return tokenize(text).some((token) => hasAnyClass(token, wordClasses));
 }

@@ -1,5 +1,8 @@
 import { hasAnySets, hasCompleteSets, type Item, type NamedItem } from './item';
-import { isNestedUnder, isSibling, isStyledAsHeading } from '../text/sourceLine';
+import { countWords, isNestedUnder, isSibling, isStyledAsHeading } from '../text/sourceLine';
+import { hasWord } from '../tokens/tokenize';
+
+const MAX_ACTIVITY_WORD_COUNT = 4;
 
 /** The items around a name. The previous one has its role already; the next one does not. */
 export interface Neighbors {
@@ -32,11 +35,17 @@ export function isListContent(item: Item | undefined): boolean {
 /** Returns true when the layout puts the exercises that follow under `item`. */
 export function hasChildren(item: NamedItem, next: Item | undefined): boolean {
   if (next === undefined || !isListContent(next)) return false;
-  const { line, details, name } = item;
+  const { line, name } = item;
   const isColonList = name.kind === 'exercise' && next.line.text.endsWith(':');
   if (line.text.endsWith(':') && !isColonList) return true;
-  // "Warm-up: 5 min bike" says what it consists of.
-  const isSelfContained =
-    details.note !== undefined && hasAnySets(item) && !isStyledAsHeading(line);
-  return isNestedUnder(next.line, line) && !isSelfContained;
+  return isNestedUnder(next.line, line) && !isSelfContained(item);
+}
+
+/** Detects "Warm-up: 5 min bike", which says what it consists of. */
+function isSelfContained(item: NamedItem): boolean {
+  const { note } = item.details;
+  if (note === undefined || !hasAnySets(item) || isStyledAsHeading(item.line)) return false;
+  return (
+    countWords(note) <= MAX_ACTIVITY_WORD_COUNT || hasWord(note, ['exercise', 'hold', 'cardio'])
+  );
 }

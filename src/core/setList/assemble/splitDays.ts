@@ -1,6 +1,6 @@
 import { isExercise, isHeading, type Item, type NamedItem } from './item';
 import { isDayKind, type NameKind } from '../line/statement';
-import { BOLD_LEVEL, PLAIN_LEVEL, type SourceLine } from '../text/sourceLine';
+import { BOLD_LEVEL, isStyledAsHeading, PLAIN_LEVEL, type SourceLine } from '../text/sourceLine';
 
 export interface DayItems {
   heading?: NamedItem;
@@ -33,7 +33,7 @@ export function splitDays(items: readonly Item[]): DayItems[] {
   const days = [day];
   for (const item of items) {
     const isTitle = isHeading(item) && canNameDay(item, day);
-    if (item.kind === 'date' && (day.hasExercises || day.hasDate)) {
+    if (item.kind === 'date' && (day.hasExercises || day.hasDate || isLogEntry(item.line, day))) {
       day = createDay();
       days.push(day);
     } else if (
@@ -50,6 +50,12 @@ export function splitDays(items: readonly Item[]): DayItems[] {
     day.hasDate ||= item.kind === 'date';
   }
   return days;
+}
+
+/** A date as a heading below a title such as "Training log" starts a day of its own. */
+function isLogEntry(dateLine: SourceLine, { heading }: OpenDay): boolean {
+  const kind = heading?.name.kind;
+  return (kind === 'program' || kind === 'unknown') && isStyledAsHeading(dateLine);
 }
 
 /** A bare "Workout" below a title or a warm-up is the main part of that day. */

@@ -64,13 +64,7 @@ export function classifyName(terms: readonly Term[]): NameKind {
     (term, index) => term.isBracketed || isSeparator(terms, index),
   );
   const head = headLength > 0 ? terms.slice(0, headLength) : terms;
-  if (
-    head[1]?.token.kind === 'number' &&
-    DAY_CODE.test(joinTerms(head)) &&
-    !hasExerciseWord(terms)
-  ) {
-    return 'numberedDay';
-  }
+  if (isDayCode(head) && !hasExerciseWord(terms)) return 'numberedDay';
   const headKind = classifyClause(head);
   if (head === terms || headKind === 'numberedDay' || headKind === 'advice') return headKind;
   // "Morning! Legs today" is a message.
@@ -83,6 +77,13 @@ export function classifyName(terms: readonly Term[]): NameKind {
   const tailKind = classifyClause(terms.slice(headLength));
   if (isDayKind(tailKind) || (tailKind === 'section' && headKind === 'program')) return tailKind;
   return headKind === 'unknown' && tailKind === 'exercise' ? tailKind : headKind;
+}
+
+function isDayCode(terms: readonly Term[]): boolean {
+  if (isWordOf(terms[0], ['weekdayCode'])) {
+    return terms.length === 1 || isWordOf(terms[1], ['split', 'muscle']);
+  }
+  return terms[1]?.token.kind === 'number' && DAY_CODE.test(joinTerms(terms));
 }
 
 export function isSentence(terms: readonly Term[]): boolean {
@@ -117,7 +118,7 @@ function classifyClause(terms: readonly Term[]): NameKind {
   );
   if (isExercise && !isHeading && !hasTitleWord) return 'exercise';
   const isListOfFacts =
-    isWordOf(words[0], ['metadata']) && !isWordOf(words[0], ['remark']) && !hasTitleWord;
+    isWordOf(words[0], ['metadata']) && !isWordOf(words[0], ['remark', 'program']) && !hasTitleWord;
   if (classes.includes('note') || isListOfFacts) return 'advice';
   if (classes.includes('program')) return 'program';
   // "Minimal rest" is a remark.

@@ -51,6 +51,7 @@ function isRoundCount(countTerm: Term, terms: readonly Term[]): boolean {
   return (
     hasWordOf(terms, ['repeat']) ||
     introducesList ||
+    (kind === 'section' && !hasWordOf(terms, ['setType'])) ||
     (isSection && (countTerm.isBracketed || countTerm.kind === 'multiplier'))
   );
 }

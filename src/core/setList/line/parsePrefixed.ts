@@ -97,6 +97,9 @@ function parseIntroducedList(
 
 /** In "Warm-up: 5 min bike" and "Biceps: 3x12 strict" the prefix is the name. */
 function isDescription({ name, details, isNameLast }: NamedStatement, headKind: NameKind): boolean {
+  // "Block A - hips, 3 sets"
+  const hasTarget = details.schemes.some(({ targets }) => targets);
+  if (headKind === 'section' && name.kind !== 'exercise' && !hasTarget) return true;
   const isOwnExercise =
     name.kind === 'exercise' && headKind !== 'unknown' && !details.schemes.every(isLoneDuration);
   return isNameLast === true && !isOwnExercise;

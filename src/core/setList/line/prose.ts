@@ -6,6 +6,7 @@ import {
   givesSets,
   hasExerciseWord,
   hasWordOf,
+  isFullScheme,
   isSeparator,
   isSymbol,
   isWordOf,
@@ -20,6 +21,8 @@ export function getKindInLine(
 ): NameKind {
   const { schemes, note } = details;
   if (schemes.some(isComplete)) {
+    // Numbers that lie apart in a sentence are no sets.
+    if (name.kind !== 'exercise' && isSentence(terms) && !hasCompactSets(terms)) return 'sentence';
     // Two words before a scheme are a name even if they are also a greeting.
     const isShortName =
       !isNameLast && !note && countWords(name.label) === 2 && !hasWordOf(terms, ['condition']);
@@ -31,6 +34,18 @@ export function getKindInLine(
   const isSettled =
     isDayKind(name.kind) || (name.isCertain && !isNameLast && schemes.some(hasSets));
   return !isSettled && isAdvice(terms) ? 'sentence' : name.kind;
+}
+
+/** Returns true when one term, or two that are neighbors, give the sets. */
+function hasCompactSets(terms: readonly Term[]): boolean {
+  return terms.some((term, index) => {
+    if (term.kind !== 'scheme' || !isComplete(term.scheme) || term.scheme.loads?.[0] === '')
+      return false;
+    return (
+      isFullScheme(term) ||
+      terms.slice(Math.max(0, index - 2), index + 4).filter(givesSets).length > 1
+    );
+  });
 }
 
 /** Detects a sentence around a number, such as "Running 10 min late". */
@@ -47,7 +62,9 @@ function isAdvice(terms: readonly Term[]): boolean {
     );
   }
   return (
-    isSentence(clause) || isWordOf(clause[0], ['prose', 'condition']) || isSymbol(terms.at(-1), '?')
+    isSentence(clause) ||
+    isWordOf(clause[0], ['prose', 'condition']) ||
+    isSymbol(terms[endIndex], '?')
   );
 }
 

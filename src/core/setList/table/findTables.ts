@@ -18,7 +18,7 @@ interface TableBlock extends Table {
   rows: Row[];
 }
 
-type Block = TextBlock | TableBlock | { kind: 'header'; line: SourceLine };
+type Block = TextBlock | TableBlock | { kind: 'header'; line: SourceLine; columns: Column[] };
 
 export interface Table {
   delimiter: Delimiter;
@@ -28,12 +28,15 @@ export interface Table {
 const MAX_LINES_PER_ROW = 8;
 const HAS_CONTENT = /[\p{L}\d]/u;
 const HAS_DELIMITER = /[|\t;,<]|\S {2}/;
+const HAS_QUANTITY = /\d ?[a-z×*/]/i;
+const OUTER_PIPE = /^\s*\|/;
 const MARKDOWN_RULER = /^[\s|:]*-[\s|:-]*$/;
 
 /** Splits normalized lines into tables and text, dropping lines without letters or digits. */
 export function findTables(lines: readonly string[]): Block[] {
   const blocks: Block[] = [];
   let table: Table | null = null;
+  let hasOuterPipes = false;
   for (let index = 0; index < lines.length; index++) {
     const text = lines[index] ?? '';
     if (!HAS_CONTENT.test(text)) continue;
@@ -46,18 +49,21 @@ export function findTables(lines: readonly string[]): Block[] {
     const header = findTable(text, matchColumns);
     if (header !== null || (text.includes('|') && isRuler(lines[index + 1]))) {
       table = header;
-      if (header !== null) blocks.push({ kind: 'header', line });
+      hasOuterPipes = OUTER_PIPE.test(text);
+      if (header !== null) blocks.push({ kind: 'header', line, columns: header.columns });
       continue;
     }
 
+    const fitsLayout = !hasOuterPipes || OUTER_PIPE.test(text);
     const rowTable =
-      table && text.includes(table.delimiter) ? table : findTable(text, inferColumns);
+      table && fitsLayout && text.includes(table.delimiter) ? table : findTable(text, inferColumns);
     const rowLines = rowTable === null ? [text] : takeRowLines(lines, index, rowTable.delimiter);
     const cells = rowTable === null ? [] : splitCells(rowLines.join(' '), rowTable.delimiter);
     if (rowTable !== null && isRow(cells, rowTable)) {
       addRow(blocks, rowTable, { line, cells });
       index += rowLines.length - 1;
-    } else {
+    } else if (table !== null || !OUTER_PIPE.test(text) || HAS_QUANTITY.test(text)) {
+      // A bare number under a header with no known column, as in a schedule, gives no sets.
       blocks.push({ kind: 'text', lineNumber, startsParagraph, text: removeEmptyCells(text) });
     }
   }

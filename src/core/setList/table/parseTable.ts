@@ -1,5 +1,6 @@
 import type { Column, ColumnRole } from './matchColumns';
-import { isUnitRow, refineColumns } from './refineColumns';
+import { isUnitRow, refineColumns, SCHEME } from './refineColumns';
+import { classifyName } from '../line/classifyName';
 import { collectDetails } from '../line/collectDetails';
 import { parseNamedFields } from '../line/parseExercises';
 import { parseLine } from '../line/parseLine';
@@ -17,6 +18,16 @@ export interface Row {
 
 /** A non-empty cell with its column. */
 type Cell = Column & { text: string };
+
+/** Parses a header, whose first cell can name the day, as in "Workout 1 | Sets | Reps". */
+export function parseHeader(columns: readonly Column[], line: SourceLine): Statement[] {
+  const title = columns[0]?.header ?? '';
+  const terms = readTerms(title);
+  const kind = classifyName(terms);
+  const isTitle = kind === 'numberedDay' || hasWordOf(terms, ['split', 'muscle']);
+  const layout: Statement = { kind: 'layout', line };
+  return isTitle ? [{ ...createHeading(title, kind), line }, layout] : [layout];
+}
 
 /** Parses the rows below a header. Each row is rewritten as fields, which the line rules read. */
 export function parseTable(headerColumns: readonly Column[], rows: readonly Row[]): Statement[] {
@@ -105,9 +116,11 @@ function formatFields(cells: readonly Cell[]): string {
       .slice(0, 1)
       .map((cell) => addUnit(cell, /km/i.test(cell.header) ? 'km' : 'metres')),
   ];
+  // "3 | 3 x 15" gives the set count twice.
+  const isSetCountRepeated = SCHEME.exec(getText(cells, 'reps'))?.[1] === getText(cells, 'sets');
   return [
     ...select('sets')
-      .slice(0, 1)
+      .slice(0, isSetCountRepeated ? 0 : 1)
       .map(({ text }) => `sets: ${text}`),
     ...(targets.find((texts) => texts.length > 0) ?? []),
     ...select('load')

@@ -6,7 +6,7 @@ import { hasExerciseWord, hasWordOf } from '../terms/term';
 
 type Rows = readonly (readonly string[])[];
 
-const SCHEME = /^\d\d?(?: ?[x×]| sets? )/i;
+export const SCHEME = /^(\d\d?)(?: ?[x×]| sets? )/i;
 const SET_COUNT = /^(?:[1-9]|10)(?: ?[-–] ?\d)?$/;
 const UNIT = /^[([]?(kg|lbs?|s|sec|min|%)[)\]]?$/i;
 const GROUP_TAG = /^(?:[a-h][1-9]|\d[a-e])[.)]?$/i;
@@ -63,6 +63,7 @@ function refineRole(
     return hasCell(UNIT) || !hasWordOf(readTerms(header), ['session']) ? 'unit' : 'day';
   }
   if (role === 'effort') return hasCell(/%/) ? 'load' : 'effort';
+  if (role === 'date' && !findColumn(columns, 'day') && !hasCell(/\d/)) return 'day';
   if (role === 'week') return hasDayName(cells) ? 'day' : 'sets';
   if (role !== 'other' && role !== 'day') return role;
   if (!findColumn(columns, 'exercise') && hasMostlyExercises(cells)) return 'exercise';

@@ -25,6 +25,8 @@ export function interpretProduct(factors: readonly Factor[]): Scheme | null {
     scheme.assumption = { code: 'factorOrderAssumed', reps: target[0].value, setCount: sets.value };
   } else if (sets.value > MAX_USUAL_SET_COUNT) {
     scheme.assumption = { code: 'setCountAssumed', setCount: sets.value };
+  } else if (load?.[0].unit === 'none' && isCount(load)) {
+    scheme.assumption = { code: 'repsByLoadAssumed' };
   }
   return scheme;
 }

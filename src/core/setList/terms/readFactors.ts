@@ -26,6 +26,10 @@ export function readFactors(
   if (factor === null) return null;
   const factors: NonEmptyArray<Factor> = [factor];
   while ((factor = readNextFactor(tokens, factor)) !== null) factors.push(factor);
+  // Brackets do not nest, which bounds the recursion.
+  if (tokens[index - 1]?.key !== '(') {
+    factors.push(...readBracketedFactors(tokens, getNextIndex(getLast(factors))));
+  }
   return factors;
 }
 
@@ -73,7 +77,7 @@ function readNextFactor(tokens: readonly Token[], previous: Factor): Factor | nu
     unit !== '%' &&
     !hasClass(tokens[signIndex + 1], 'bodyweight');
   if (tokens[signIndex]?.key !== 'x' && !isWordedSign) return null;
-  if (tokens[signIndex + 1]?.key === '(') return readBracketedFactor(tokens, signIndex + 1);
+
   const factor = readFactor(
     tokens,
     tokens[signIndex + 1]?.key === '~' ? signIndex + 2 : signIndex + 1,
@@ -81,12 +85,14 @@ function readNextFactor(tokens: readonly Token[], previous: Factor): Factor | nu
   return factor && endsWithField(tokens, previous[0], factor) ? [factor[0]] : factor;
 }
 
-/** Reads the list of "4 x (12, 10, 8, 6)". */
-function readBracketedFactor(tokens: readonly Token[], bracketIndex: number): Factor | null {
-  const factor = readFactor(tokens, bracketIndex + 1);
-  if (factor === null || tokens[getNextIndex(factor)]?.key !== ')') return null;
-  getLast(factor).nextIndex++;
-  return factor;
+/** Reads the end of "4 x (12, 10, 8, 6)" or "3 x (8 x 20 kg)". */
+function readBracketedFactors(tokens: readonly Token[], signIndex: number): Factor[] {
+  const hasSign = tokens[signIndex]?.key === 'x' || hasClass(tokens[signIndex], 'of');
+  const factors =
+    hasSign && tokens[signIndex + 1]?.key === '(' && readFactors(tokens, signIndex + 2);
+  if (!factors || tokens[getNextIndex(getLast(factors))]?.key !== ')') return [];
+  getLast(getLast(factors)).nextIndex++;
+  return factors;
 }
 
 /** In "3x8, 135" the two numbers cannot be the reps of three sets. */

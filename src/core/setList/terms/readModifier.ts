@@ -3,34 +3,27 @@ import { MIN_PAUSE_SEC } from './readRest';
 import type { TermValue } from './term';
 import { hasAnyClass, hasClass, skipWord, type Match, type Token } from '../tokens/token';
 
-/** Reads "each leg", "/side", "e/s" or "per hand". */
+/** Reads "each leg", "/side", "x lato", "e/s" or "per hand". */
 export function readPerSide(tokens: readonly Token[], index: number): Match<TermValue> | null {
   const token = tokens[index];
   const next = tokens[index + 1];
-  if (hasClass(token, 'perSide')) {
-    return { value: { kind: 'perSide', isImplicit: false }, nextIndex: index + 1 };
-  }
-  if (token?.key !== '/' && !hasClass(token, 'each')) return null;
+  if (hasClass(token, 'perSide')) return createPerSide(false, index + 1);
+  const isSign = token?.kind === 'symbol';
+  if (!isSign && !hasClass(token, 'each')) return null;
   // In "Lunge / Leg press" the word starts a name.
-  if (
-    hasClass(next, 'side') &&
-    (token?.key !== '/' ||
-      !hasClass(tokens[index + 2], 'exercise') ||
-      (token.isAttached && tokens[index - 1]?.kind === 'number'))
-  ) {
-    return {
-      value: { kind: 'perSide', isImplicit: false },
-      nextIndex: skipWord(tokens, index + 1),
-    };
-  }
+  const isAfterCount = token?.isAttached === true && tokens[index - 1]?.kind === 'number';
+  const startsName = isSign && !isAfterCount && hasClass(tokens[index + 2], 'exercise');
+  if (hasClass(next, 'side') && !startsName)
+    return createPerSide(false, skipWord(tokens, index + 1));
   const isAfterLoad = hasAnyClass(tokens[index - 1], ['kilogram', 'pound']);
-  if (hasClass(next, 'hand') && (isAfterLoad || token?.key !== '/')) {
-    return { value: { kind: 'perSide', isImplicit: true }, nextIndex: index + 2 };
-  }
+  if (hasClass(next, 'hand') && (isAfterLoad || !isSign)) return createPerSide(true, index + 2);
   const endsClause =
     next === undefined || next.kind === 'symbol' || hasAnyClass(next, ['rest', 'with']);
-  if (token?.kind !== 'word' || !endsClause) return null;
-  return { value: { kind: 'perSide', isImplicit: true }, nextIndex: skipWord(tokens, index) };
+  return !isSign && endsClause ? createPerSide(true, skipWord(tokens, index)) : null;
+}
+
+function createPerSide(isImplicit: boolean, nextIndex: number): Match<TermValue> {
+  return { value: { kind: 'perSide', isImplicit }, nextIndex };
 }
 
 /** Reads the word after `quantity` in "2 RIR" or "2s pause". */

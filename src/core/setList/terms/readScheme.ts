@@ -1,6 +1,6 @@
 import { interpretProduct } from './interpretProduct';
 import { getNextIndex, readFactor, readFactors, type Factor } from './readFactors';
-import { getValueIndex } from './readModifier';
+import { getValueIndex, readPerSide } from './readModifier';
 import { isLoadUnit, readQuantity, type Quantity, type Unit } from './readQuantity';
 import { convertToLoads, convertToTargets } from './scheme';
 import type { TermValue } from './term';
@@ -11,12 +11,16 @@ import type { WordClass } from '../vocabulary/vocabulary';
 /** A unitless number after "@" is an RPE up to this value, and a load above it. */
 const MAX_RPE = 10;
 
+/** The seconds of the four phases of a rep, such as "3010" or "31X1". */
+const TEMPO_CODE = /^[1-5][0-3][0-3x][0-2]$/;
+
 const UNIT_BY_FIELD: [WordClass, Unit][] = [
   ['set', 'sets'],
   ['rep', 'reps'],
   ['round', 'rounds'],
   ['load', 'load'],
   ['kilogram', 'kg'],
+  ['pound', 'lb'],
 ];
 
 /** Reads a quantity or a product: "10", "3x", "4 rounds", "3x10", "60 kg x 8". */
@@ -30,7 +34,7 @@ export function readProduct(
   const factor = factors[0];
   const nextIndex = getNextIndex(getLast(factors));
   if (factors.length === 1 && factor[0].unit === 'none') {
-    if (tokens[nextIndex]?.key === 'x') {
+    if (tokens[nextIndex]?.key === 'x' && !readPerSide(tokens, nextIndex)) {
       return { value: { kind: 'multiplier', factor }, nextIndex: nextIndex + 1 };
     }
     if (isPartOfWord(tokens, index, nextIndex)) {
@@ -53,6 +57,17 @@ export function readMultiplier(tokens: readonly Token[], index: number): Match<T
   return { value: { kind: 'scheme', scheme: { targets } }, nextIndex };
 }
 
+/** Reads the tempo in "@30X1", which would otherwise be a load. */
+export function readTempoCode(tokens: readonly Token[], index: number): Match<TermValue> | null {
+  const nextIndex = isAttachedKey(tokens[index + 2], 'x') ? index + 4 : index + 2;
+  const code = tokens
+    .slice(index + 1, nextIndex)
+    .map(({ key }) => key)
+    .join('');
+  const isTempo = TEMPO_CODE.test(code) && !hasAnyClass(tokens[nextIndex], ['kilogram', 'pound']);
+  return isTempo ? { value: { kind: 'remark' }, nextIndex } : null;
+}
+
 /** Reads "@ 135" as a load and "@ 8" as an RPE, and leaves "@ 2x24kg" to `readProduct`. */
 export function readAtSign(tokens: readonly Token[], index: number): Match<TermValue> | null {
   if (tokens[index]?.key !== '@') return null;
@@ -67,10 +82,16 @@ export function readAtSign(tokens: readonly Token[], index: number): Match<TermV
   return { value: { kind: 'scheme', scheme: { loads: convertToLoads(factor) } }, nextIndex };
 }
 
-/** Reads a value after its name: "Sets: 4", "Reps 6-8", "Weight: 80". */
+/** Reads a value after its name: "Sets: 4", "Reps 6-8", "Weight per set (kg): 70, 80". */
 export function readField(tokens: readonly Token[], index: number): Match<TermValue> | null {
-  const unit = UNIT_BY_FIELD.find((pair) => hasClass(tokens[index], pair[0]))?.[1];
-  const factors = unit && readFactors(tokens, getValueIndex(tokens, index));
+  const fieldUnit = getFieldUnit(tokens[index]);
+  if (fieldUnit === undefined) return null;
+  const isPerSet = hasClass(tokens[index + 1], 'each') && hasClass(tokens[index + 2], 'set');
+  const lastIndex = isPerSet ? index + 2 : index;
+  const ownUnit =
+    tokens[lastIndex + 1]?.key === '(' ? getFieldUnit(tokens[lastIndex + 2]) : undefined;
+  const unit = ownUnit ?? fieldUnit;
+  const factors = readFactors(tokens, getValueIndex(tokens, ownUnit ? lastIndex + 3 : lastIndex));
   // The number after "top set" counts reps.
   if (!factors || (unit === 'sets' && hasAnyClass(tokens[index - 1], ['setType', 'last']))) {
     return null;
@@ -90,6 +111,10 @@ export function readField(tokens: readonly Token[], index: number): Match<TermVa
   }
   const isNamePart = factor[0].unit === 'amrap' && unit !== 'reps';
   return isNamePart ? null : { value: convertFactors(factors), nextIndex };
+}
+
+function getFieldUnit(token: Token | undefined): Unit | undefined {
+  return UNIT_BY_FIELD.find((pair) => hasClass(token, pair[0]))?.[1];
 }
 
 function convertFactors(factors: NonEmptyArray<Factor>): TermValue {

@@ -7,7 +7,7 @@ import {
 } from './readModifier';
 import { readQuantity } from './readQuantity';
 import { readRestAfterTime, readRestBeforeTime } from './readRest';
-import { readAtSign, readField, readMultiplier, readProduct } from './readScheme';
+import { readAtSign, readField, readMultiplier, readProduct, readTempoCode } from './readScheme';
 import type { Term, TermValue } from './term';
 import { hasAnyClass, type Match, type Token } from '../tokens/token';
 import { tokenize } from '../tokens/tokenize';
@@ -88,8 +88,8 @@ function readFromSymbol(
   index: number,
   key: string,
 ): Match<TermValue> | null {
-  if (key === 'x') return readMultiplier(tokens, index);
-  if (key === '@') return readAtSign(tokens, index);
+  if (key === 'x') return readMultiplier(tokens, index) ?? readPerSide(tokens, index);
+  if (key === '@') return readTempoCode(tokens, index) ?? readAtSign(tokens, index);
   if (key === '/') return readPerSide(tokens, index);
   return key === '+' || key === '-' ? readProduct(tokens, index) : null;
 }

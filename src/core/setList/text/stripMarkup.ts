@@ -16,7 +16,9 @@ const CHAT_PREFIXES = [
 const NOISE_PATTERNS = [
   /(?:https?:\/\/|www\.)\S+/gi,
   /\[(?:cite[^\]]{0,30}|\^?\d{1,2})\]|【[^】]{0,40}】/gi,
-  /<\/?[a-z][^<>]{0,80}>|&nbsp;/gi,
+  /<\/?[a-z][^<>]{0,80}>|&(?:nb|em|en|thin)sp;/gi,
+  // An emoji shortcode
+  /(?<!\S):[a-z_]{2,30}:/gi,
 ];
 
 const LINK = /!?\[([^[\]]*)\]\([^()]*\)/g;

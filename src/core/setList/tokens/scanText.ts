@@ -19,7 +19,7 @@ const LEXEME = new RegExp(LEXEMES.map(({ source }) => source).join('|'), 'g');
 const DIGITS = '0123456789';
 
 const SYMBOL_KEYS = new Map([
-  ...['x', '×', '✕', 'х'].map((symbol) => [symbol, 'x'] as const),
+  ...['x', '×', '✕', '⨉', '⨯', '╳', 'х'].map((symbol) => [symbol, 'x'] as const),
   ...['–', '—', '−', '‒'].map((symbol) => [symbol, '-'] as const),
   ...['->', '=>', '⟶', '⇒', '➔', '➜'].map((symbol) => [symbol, '→'] as const),
   ["''", '"'],

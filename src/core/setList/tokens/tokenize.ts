@@ -5,6 +5,7 @@ import type { WordClass } from '../vocabulary/vocabulary';
 
 const COUNTED_CLASSES: WordClass[] = ['set', 'rep', 'round', 'times', 'second', 'minute'];
 const FRACTIONAL_UNITS: WordClass[] = ['kilogram', 'pound', 'minute', 'distance', 'otherUnit'];
+const NAME_CLASSES: WordClass[] = ['exercise', 'equipment', 'muscle'];
 const PLATE_FRACTIONS = ['5', '25', '75'];
 
 /** Splits a line into numbers, symbols, and words or phrases with their classes. */
@@ -13,18 +14,36 @@ export function tokenize(text: string): Token[] {
   return (text.includes(',') ? joinDecimalCommas(tokens) : tokens).map(convertNumberWord);
 }
 
+export function hasWord(text: string, wordClasses: readonly WordClass[]): boolean {
+  return tokenize(text).some((token) => hasAnyClass(token, wordClasses));
+}
+
 function joinPhrases(tokens: Token[]): Token[] {
   let nextIndex = 0;
   return tokens.filter((token, index) => {
     if (index < nextIndex) return false;
-    const match = token.kind === 'word' ? matchPhrase(tokens, index) : null;
-    if (match !== null) {
+    const match = token.kind === 'symbol' ? null : matchPhrase(tokens, index);
+    if (match !== null && !isQuantity(tokens, index, match.nextIndex)) {
+      token.kind = 'word';
       nextIndex = match.nextIndex;
       token.classes = match.value;
       token.end = tokens[nextIndex - 1]?.end ?? token.end;
     }
     return true;
   });
+}
+
+/** Tells the quantities of "Plank 21s" and "Curl 21 kg" from the names "21s" and "Curl 21". */
+function isQuantity(tokens: readonly Token[], startIndex: number, nextIndex: number): boolean {
+  const startsWithNumber = tokens[startIndex]?.kind === 'number';
+  if (!startsWithNumber && tokens[nextIndex - 1]?.kind !== 'number') return false;
+  const previous = tokens[startIndex - 1];
+  const next = tokens[nextIndex];
+  if (startsWithNumber && previous && !hasAnyClass(previous, NAME_CLASSES)) return true;
+  return (
+    hasAnyClass(next, ['kilogram', 'pound', 'rep']) ||
+    (next?.isAttached === true && next.key !== ':')
+  );
 }
 
 function joinDecimalCommas(tokens: Token[]): Token[] {
@@ -60,7 +79,8 @@ function isDecimalComma(tokens: readonly Token[], index: number, fraction: Token
   if (!isPlateFraction || getNumberAfterComma(tokens, index + 2) !== undefined) return false;
   if (!isSecondFactor) {
     const isAfterField = previous?.key === '@' || hasAnyClass(previous, ['effort', 'rest', 'load']);
-    return isAfterField || next?.key === 'x' || next?.key === "'";
+    const isInList = isAttachedKey(previous, '/') || isAttachedKey(next, '/');
+    return isAfterField || isInList || next?.key === 'x' || next?.key === "'";
   }
   // "8x12,5" is reps × load, but "100x8,5" lists the reps of two sets.
   const firstFactor = tokens[index - 2];

@@ -42,7 +42,8 @@ export const de: Vocabulary = {
   movementWords: splitList('Übung, Übungen, Uebung'),
   amrapWords: splitList(`
     maximal, Muskelversagen, bis Muskelversagen, bis zum Muskelversagen, bis zum Versagen,
-    bis Versagen, so viele wie möglich
+    bis Versagen, so viele wie möglich, maximale, maximale Anzahl, so oft wie möglich,
+    so lange wie möglich, Versagen
   `),
   bodyweightWords: splitList('Körpergewicht, Eigengewicht'),
   eachWords: splitList('je, pro, jede, jeder, jedem, jeweils'),
@@ -77,7 +78,7 @@ export const de: Vocabulary = {
     Aufwärmen, Erwärmung, Abwärmen, Hauptteil, Hauptübungen, Grundübungen, Zusatzübungen,
     Assistenz, Abschluss, Dehnen, Teil
   `),
-  programWords: splitList('Woche, Trainingsplan, Programm, Zyklus, KW, Ruhetag'),
+  programWords: splitList('Woche, Trainingsplan, Programm, Zyklus, KW, Ruhetag, Wochen, Tagebuch'),
   noteWords: splitList(`
     Notiz, Notizen, Hinweis, Hinweise, Tipp, Tipps, Bemerkung, Anmerkung, Kommentar, Ausführung,
     Ernährung, wichtig
@@ -85,6 +86,7 @@ export const de: Vocabulary = {
   metadataWords: splitList('Volumen, Ziel, Fokus, Schlaf, Muskelgruppe'),
   dateWords: splitList('Datum'),
   weekdayWords: splitList('Montag, Dienstag, Mittwoch, Donnerstag, Freitag, Samstag, Sonntag'),
+  weekdayCodeWords: splitList('Mo, Di, Mi, Do, Fr, Sa, So'),
   monthWords: splitList('Januar, Februar, März, Mai, Juni, Juli, Oktober, Dezember, Okt, Dez'),
   appWords: splitList('gesendet von'),
   proseWords: splitList(`

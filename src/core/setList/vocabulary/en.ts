@@ -7,23 +7,23 @@ export const en: Vocabulary = {
     pullover, pull up, pullup, chin, chin up, chinup, push up, pushup, press up, sit up, situp,
     step up, stepup, step down, muscle up, v up, get up, face pull, facepull, rack pull, high pull,
     pull apart, pull through, lat pull, thrust, thruster, bridge, kickback, kick, swing, clean,
-    jerk, snatch, snatches, carry, carries, farmer, burpee, jump, jumping jack, climber, crawl,
-    twist, rollout, ab wheel, woodchop, woodchopper, chop, crossover, skullcrusher, crusher,
-    good morning, hyperextension, abduction, adduction, abductor, adductor, pec deck, dead bug,
-    deadbug, bird dog, superman, pallof, nordic, pistol, sled, slam, wall ball, battle rope,
-    toes to bar, rotation, circle, clamshell, cat cow, inchworm, hydrant, frog pump, shoulder tap,
-    high knees, laterals, dislocate, hinge, lever, dragon flag, windmill, halo, deads, ohp, rdl,
-    sldl, ghr, bss, dl, cgbp, hspu, split squat, hyper, skater, slide, opener, tap, pull over,
-    leg lift, block pull, throw, flexion
+    jerk, snatch, snatches, carry, carries, farmer, burpee, jump, jumping jack, climber, twist,
+    rollout, ab wheel, woodchop, woodchopper, chop, crossover, skullcrusher, crusher, good morning,
+    hyperextension, abduction, adduction, abductor, adductor, pec deck, dead bug, deadbug, bird dog,
+    superman, pallof, nordic, pistol, sled, slam, wall ball, battle rope, toes to bar, rotation,
+    circle, clamshell, cat cow, inchworm, hydrant, frog pump, shoulder tap, high knees, laterals,
+    dislocate, hinge, lever, dragon flag, windmill, halo, deads, ohp, rdl, sldl, ghr, bss, dl, cgbp,
+    hspu, split squat, hyper, skater, slide, opener, tap, pull over, leg lift, block pull, throw,
+    flexion, 21s, 90/90, figure 8, figure 4, bear crawl
   `),
   holdWords: splitList(`
     plank, hold, hang, wall sit, l sit, hollow, handstand, stretch, stretches, stance, pose,
     isometric, vacuum
   `),
   cardioWords: splitList(`
-    run, running, jog, jogging, walk, walking, sprint, bike, cycling, rowing, rower, erg,
-    treadmill, elliptical, stairmaster, swim, swimming, skipping, jump rope, stretching, yoga,
-    foam roll, foam rolling, boxing, shadowboxing, cardio
+    run, running, jog, jogging, walk, walking, sprint, bike, cycling, rowing, rower, erg, treadmill,
+    elliptical, stairmaster, swim, swimming, skipping, jump rope, stretching, yoga, foam roll,
+    foam rolling, boxing, shadowboxing, cardio, crawl, freestyle, backstroke, breaststroke
   `),
   equipmentWords: splitList(`
     barbell, dumbbell, kettlebell, cable, machine, band, banded, smith, bar, ez, db, bb, kb, trx,
@@ -121,7 +121,7 @@ export const en: Vocabulary = {
   `),
   programWords: splitList(`
     week, program, programme, plan, routine, split, phase, cycle, mesocycle, schedule, log,
-    template, ppl, rest day, day off
+    template, ppl, rest day, day off, weeks, journal, diary
   `),
   noteWords: splitList(`
     note, notes, tip, tips, cue, cues, comment, comments, progression, alternative, alternatives,
@@ -131,13 +131,14 @@ export const en: Vocabulary = {
   metadataWords: splitList(`
     volume, goal, goals, focus, target, targets, frequency, equipment, muscles, sleep, protein,
     water, calories, mood, energy, estimated, length, difficulty, age, height, location, records,
-    author, source, tags, video
+    author, source, tags, video, split
   `),
   dateWords: splitList('date, start time'),
   weekdayWords: splitList(`
     monday, tuesday, wednesday, thursday, friday, saturday, sunday, mon, tue, tues, wed, thu, thur,
     thurs, fri, sat, sun
   `),
+  weekdayCodeWords: splitList('tu, th, su'),
   monthWords: splitList(`
     january, february, march, april, may, june, july, august, september, october, november,
     december, jan, feb, mar, apr, jun, jul, aug, sep, sept, oct, nov, dec
@@ -183,7 +184,7 @@ export const en: Vocabulary = {
     row, rows, press, bench, clean, dip, kick, swing, jump, circle, circles, bridge, extension,
     extensions, fly, chop, chops, raise, carry, hinge, hinges, lever, twist, rotation, chin, halo,
     hold, hang, pose, stretch, vacuum, farmer, sled, slide, slides, tap, taps, opener, throw,
-    throws
+    throws, good morning
   `),
   halfWords: splitList('and a half'),
 };

@@ -5,7 +5,8 @@ export const es: Vocabulary = {
     sentadilla, banca, peso muerto, remo, dominada, flexiones, lagartijas, fondos, zancada,
     estocada, desplante, prensa, jalón, jalones, elevación, elevaciones, extensión, extensiones,
     apertura, cruce, encogimiento, abdominales, puente, patada, empuje de cadera, pájaro, militar,
-    búlgara, hiperextensiones, aductores, abductores, rueda abdominal, salto, escaladores, vuelos
+    búlgara, hiperextensiones, aductores, abductores, rueda abdominal, salto, escaladores, vuelos,
+    buenos días, curl 21
   `),
   holdWords: splitList('plancha, isométrico, isométrica, colgado'),
   cardioWords: splitList(`
@@ -36,7 +37,10 @@ export const es: Vocabulary = {
   pauseWords: splitList('pausa'),
   effortWords: splitList('nivel, intensidad, repeticiones en reserva'),
   movementWords: splitList('ejercicio, ejercicios'),
-  amrapWords: splitList('fallo, al fallo, hasta el fallo, máximo, máximas, al máximo'),
+  amrapWords: splitList(`
+    fallo, al fallo, hasta el fallo, máximo, máximas, al máximo, máximo de, máximo número de,
+    las que puedas, todas las que puedas, al fallo muscular
+  `),
   bodyweightWords: splitList('peso corporal, sin peso'),
   eachWords: splitList('por, cada, por cada, en cada, de cada, a cada, con cada, c/'),
   sideWords: splitList('lado, pierna, brazo'),
@@ -70,7 +74,7 @@ export const es: Vocabulary = {
     calentamiento, enfriamiento, vuelta a la calma, principal, accesorios, estiramientos, bloque,
     parte, entrada en calor, aproximación
   `),
-  programWords: splitList('semana, rutina, programa, fase, día de descanso'),
+  programWords: splitList('semana, rutina, programa, fase, día de descanso, semanas, diario'),
   noteWords: splitList(`
     nota, notas, consejo, consejos, observaciones, comentarios, progresión, alternativa,
     recomendaciones, técnica, reglas, indicaciones
@@ -80,6 +84,7 @@ export const es: Vocabulary = {
   weekdayWords: splitList(`
     lunes, martes, miércoles, jueves, viernes, sábado, domingo, lun, mié, jue, vie, sáb, dom
   `),
+  weekdayCodeWords: splitList('lu, mar, ju, vi'),
   monthWords: splitList(`
     enero, febrero, marzo, abril, mayo, junio, julio, agosto, septiembre, octubre, noviembre,
     diciembre, ene, abr, dic
@@ -105,6 +110,8 @@ export const es: Vocabulary = {
   unitWords: splitList('unidad'),
   indexWords: splitList('número, orden, tipo'),
   totalWords: splitList('total'),
-  everydayWords: splitList('banca, prensa, puente, fondos, salto, cruce, apertura, militar'),
+  everydayWords: splitList(`
+    banca, prensa, puente, fondos, salto, cruce, apertura, militar, buenos días
+  `),
   halfWords: splitList('y medio'),
 };

@@ -32,7 +32,9 @@ export const fr: Vocabulary = {
   pauseWords: splitList('pause'),
   effortWords: splitList('niveau, intensité, répétitions en réserve'),
   movementWords: splitList('exercice, exercices, exo, exos, mouvement'),
-  amrapWords: splitList("échec, à l'échec, jusqu'à l'échec, au max"),
+  amrapWords: splitList(`
+    échec, à l'échec, jusqu'à l'échec, au max, max de, maximum de, au maximum, autant que possible
+  `),
   bodyweightWords: splitList('poids du corps, poids de corps, PDC'),
   eachWords: splitList('par, chaque, de chaque, pour chaque'),
   sideWords: splitList('côté, jambe, bras'),
@@ -63,7 +65,7 @@ export const fr: Vocabulary = {
   sectionWords: splitList(`
     échauffement, retour au calme, corps de séance, accessoires, étirements, bloc, partie, finition
   `),
-  programWords: splitList('semaine, programme, jour de repos'),
+  programWords: splitList('semaine, programme, jour de repos, semaines'),
   noteWords: splitList(`
     remarque, remarques, conseil, conseils, consigne, consignes, commentaire, commentaires,
     variante
@@ -73,6 +75,7 @@ export const fr: Vocabulary = {
   weekdayWords: splitList(`
     lundi, mardi, mercredi, jeudi, vendredi, samedi, dimanche, mer, jeu, ven
   `),
+  weekdayCodeWords: splitList('mar, sam, dim'),
   monthWords: splitList(`
     janvier, février, mars, avril, mai, juin, juillet, août, septembre, octobre, novembre,
     décembre, janv, févr, avr, juil

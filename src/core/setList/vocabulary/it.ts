@@ -35,7 +35,8 @@ export const it: Vocabulary = {
   effortWords: splitList('livello, buffer, intensità, ripetizioni di margine'),
   movementWords: splitList('esercizio, esercizi'),
   amrapWords: splitList(`
-    cedimento, a cedimento, al cedimento, fino a cedimento, a esaurimento, ad esaurimento, massimo
+    cedimento, a cedimento, al cedimento, fino a cedimento, a esaurimento, ad esaurimento, massimo,
+    massime, massimo numero di, al massimo, fino al cedimento, esaurimento
   `),
   bodyweightWords: splitList('corpo libero, a corpo libero'),
   eachWords: splitList('per, ogni, per ogni, ciascun, ciascuna'),
@@ -67,11 +68,12 @@ export const it: Vocabulary = {
   sectionWords: splitList(`
     riscaldamento, defaticamento, principale, complementari, accessori, fondamentali, blocco
   `),
-  programWords: splitList('settimana, programma, giorno di riposo'),
+  programWords: splitList('settimana, programma, giorno di riposo, settimane'),
   noteWords: splitList('nota, note, consiglio, consigli, progressione, esecuzione, suggerimenti'),
   metadataWords: splitList('obiettivo, frequenza, attrezzatura'),
   dateWords: splitList('data'),
   weekdayWords: splitList('lunedì, martedì, mercoledì, giovedì, venerdì, sabato, domenica, gio'),
+  weekdayCodeWords: splitList('mar, sab'),
   monthWords: splitList(`
     gennaio, febbraio, marzo, aprile, maggio, giugno, luglio, agosto, settembre, ottobre, novembre,
     dicembre, gen, mag, giu, lug, ott

@@ -6,7 +6,7 @@ export const pl: Vocabulary = {
     podciągnięcia, podciągnięć, pompki, pompek, wykroki, wykroków, zakroki, uginanie, prostowanie,
     unoszenie, wznosy, ściąganie, przyciąganie, rozpiętki, wspięcia, brzuszki, brzuszków, spięcia,
     wypychanie, suwnica, dipy, szrugsy, mostek, pajacyki, pajacyków, odwodzenie, przywodzenie,
-    allahy, spacer farmera, wyskoki
+    allahy, spacer farmera, wyskoki, dzień dobry
   `),
   holdWords: splitList('deska, deski, podpór, zwis, krzesełko'),
   cardioWords: splitList(`
@@ -41,7 +41,8 @@ export const pl: Vocabulary = {
   effortWords: splitList('poziom, intensywność, powtórzenia w zapasie'),
   movementWords: splitList('ćwiczenie, ćwiczenia, ćwiczeń, ćwiczeniami, ćwiczeniu'),
   amrapWords: splitList(`
-    maks, maksimum, do upadku, do upadku mięśniowego, do załamania, do oporu, do odmowy, na maksa
+    maks, maksimum, do upadku, do upadku mięśniowego, do załamania, do oporu, do odmowy, na maksa,
+    maksymalnie, maksymalna liczba, maksymalna ilość, max ilość, ile dasz radę
   `),
   bodyweightWords: splitList('masa ciała, ciężar ciała, masa własna'),
   eachWords: splitList('na, na każdą, każda, każdej, każdym, każde'),
@@ -72,7 +73,7 @@ export const pl: Vocabulary = {
   sectionWords: splitList(`
     rozgrzewka, schłodzenie, rozciąganie, część, główna, główne, akcesoria, dodatkowe, blok
   `),
-  programWords: splitList('tydzień, rozpiska, cykl, dzień wolny'),
+  programWords: splitList('tydzień, rozpiska, cykl, dzień wolny, tygodnie, dziennik'),
   noteWords: splitList(`
     uwaga, uwagi, notatka, notatki, wskazówki, komentarz, progresja, technika
   `),
@@ -81,6 +82,7 @@ export const pl: Vocabulary = {
   weekdayWords: splitList(`
     poniedziałek, wtorek, środa, czwartek, piątek, sobota, niedziela, pon, śr, czw, sob
   `),
+  weekdayCodeWords: splitList('pn, wt, pt, sb, nd, niedz'),
   monthWords: splitList(`
     stycznia, lutego, marca, kwietnia, maja, czerwca, lipca, sierpnia, września, października,
     listopada, grudnia, sty, lut, kwi, maj, cze, lip, sie, wrz, paź, lis, gru
@@ -107,6 +109,6 @@ export const pl: Vocabulary = {
   unitWords: splitList('jednostka'),
   indexWords: splitList('numer, lp'),
   totalWords: splitList('razem, suma, łącznie'),
-  everydayWords: splitList('deski, mostek'),
+  everydayWords: splitList('deski, mostek, dzień dobry'),
   halfWords: splitList('i pół'),
 };

@@ -67,6 +67,7 @@ export const WORD_CLASSES = [
   'unit', // the noun, as a column header
   'index', // makes a column header a number or category: "set order"
   'weekday',
+  'weekdayCode', // a weekday only at the start of a heading: "Mo"
   'month',
   'clock', // joins a date and a time of day, or ends an ordinal: "at", "th"
   'app',

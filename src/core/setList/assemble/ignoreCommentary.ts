@@ -1,0 +1,50 @@
+import { hasSetCount, isExercise, isHeading, type Item, type NamedItem } from './item';
+import { groupAdjacent } from '../../collections';
+import type { NameKind } from '../line/statement';
+import { hasSets } from '../terms/scheme';
+import { BOLD_LEVEL, isStyledAsHeading } from '../text/sourceLine';
+
+/** The kinds of headings whose words do not announce exercises. */
+const NEUTRAL_KINDS: NameKind[] = ['unknown', 'program', 'advice'];
+
+/**
+ * Ignores the sections that only talk about the plan, such as a glossary or a volume summary:
+ * those with a neutral heading and no evident exercise.
+ */
+export function ignoreCommentary(items: readonly Item[]): void {
+  if (!items.some(isEvident)) return;
+  const sections = groupAdjacent(items, (_, item) => !isHeading(item) && item.kind !== 'date');
+  for (const [heading, ...content] of sections) {
+    if (!isNeutralHeading(heading) || content.some(isEvident)) continue;
+    for (const item of content) if (item.kind === 'named') item.role = 'ignored';
+  }
+  items.forEach((item, index) => {
+    if (isNeutralHeading(item) && coversOnlyText(items, index, item)) item.name.kind = 'advice';
+  });
+}
+
+function isNeutralHeading(item: Item): item is NamedItem {
+  return isHeading(item) && NEUTRAL_KINDS.includes(item.name.kind) && isStyledAsHeading(item.line);
+}
+
+function isEvident(item: Item): boolean {
+  if (!isExercise(item)) return item.kind === 'group';
+  const { name, parts, sharedScheme } = item;
+  if (name.kind === 'exercise' || sharedScheme !== undefined || hasSetCount(item)) return true;
+  return parts.some(({ details }, index) =>
+    details.schemes.some((scheme) => hasSets(scheme) && (index > 0 || scheme.loads)),
+  );
+}
+
+/** Returns true for a Markdown heading with text but no exercise before its next sibling. */
+function coversOnlyText(items: readonly Item[], index: number, { line }: NamedItem): boolean {
+  if (line.level >= BOLD_LEVEL) return false;
+  for (let nextIndex = index + 1; ; nextIndex++) {
+    const next = items[nextIndex];
+    if (next === undefined) return true;
+    if (next.line.level <= line.level && next.line !== line) {
+      return next.line.lineNumber > line.lineNumber + 2;
+    }
+    if (isExercise(next)) return false;
+  }
+}
