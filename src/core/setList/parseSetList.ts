@@ -32,7 +32,7 @@ export function parseSetList(text: string): SetList {
   ignoreCommentary(items);
   linkExercises(items);
   const allDays = splitDays(items);
-  for (const day of allDays) assignGroups(day.items);
+  assignGroups(allDays);
   assignRests(allDays);
 
   const days = isSetList(items, text) ? allDays.filter((day) => day.items.some(isExercise)) : [];

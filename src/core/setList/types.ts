@@ -47,7 +47,7 @@ export interface SetListEntry {
   restSec?: number;
   /** Rest after the last set, when the text names one that is separate from `restSec`. */
   restBeforeNextSec?: number;
-  /** Shared by the members of a superset or circuit. Counts from 1 in each day. */
+  /** Shared by the members of a superset or circuit. Counts from 1 in text order. */
   groupNumber?: number;
   note?: string;
   /** 1-based line of the text that gave the sets. */

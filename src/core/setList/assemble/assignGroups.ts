@@ -1,12 +1,22 @@
 import { hasRest, hasSetCount, isExercise, type Item, type ItemOf, type NamedItem } from './item';
+import type { DayItems } from './splitDays';
 import { groupAdjacent } from '../../collections';
 import { createDetails } from '../line/statement';
 import { BOLD_LEVEL, isSibling } from '../text/sourceLine';
 
 type GroupItem = ItemOf<'group'>;
 
-/** Numbers the groups of one day, and gives them the rounds and rests of their headings. */
-export function assignGroups(items: readonly Item[]): void {
+/** Numbers the groups in text order, and gives them the rounds and rests of their headings. */
+export function assignGroups(days: readonly DayItems[]): void {
+  days.flatMap(findGroups).forEach((members, index) => {
+    for (const member of members) {
+      member.groupNumber = index + 1;
+      member.isInnerMember = member.name.label !== members.at(-1)?.name.label;
+    }
+  });
+}
+
+function findGroups({ items }: DayItems): NamedItem[][] {
   const headingByMember = new Map<NamedItem, GroupItem>();
   items.forEach((item, index) => {
     if (item.kind !== 'group') return;
@@ -24,18 +34,9 @@ export function assignGroups(items: readonly Item[]): void {
     if (isJoined) linkedToPrevious.add(current);
     return isJoined;
   });
-  groups
-    .filter((members) =>
-      members
-        .slice(1)
-        .some(({ name }) => name.label === '' || name.label !== members[0].name.label),
-    )
-    .forEach((members, index) => {
-      for (const member of members) {
-        member.groupNumber = index + 1;
-        member.isInnerMember = member.name.label !== members.at(-1)?.name.label;
-      }
-    });
+  return groups.filter((members) =>
+    members.slice(1).some(({ name }) => name.label === '' || name.label !== members[0].name.label),
+  );
 }
 
 function isLinked(previous: NamedItem, current: NamedItem, isPreviousJoined: boolean): boolean {

@@ -1,9 +1,8 @@
 import { hasAnySets, hasCompleteSets, type Item, type ItemOf, type NamedItem } from './item';
 import { MULTIPLIER_LINE, resolveRoundCount } from './resolveRoundCount';
 import { WORKOUT_LIMITS } from '../../workout/limits';
-import { MIN_WORKOUT_SEC } from '../line/parsePrefixed';
 import { createDetails, type Details, type NameKind, type Statement } from '../line/statement';
-import { hasSets, isComplete } from '../terms/scheme';
+import { hasSets, isComplete, isWorkoutLength } from '../terms/scheme';
 import { BOLD_LEVEL, countWords, isNestedUnder } from '../text/sourceLine';
 
 type NamedLine = Extract<Statement, { kind: 'named' }>;
@@ -44,7 +43,10 @@ export function attachDetails(statements: readonly Statement[]): Item[] {
 /** A name with a heading word, such as "Block pull", is an exercise above "100 kg x 5". */
 function isAboveLoggedSet({ name }: NamedItem, next: Statement | undefined): boolean {
   if (next?.kind !== 'details' || !['focusDay', 'section'].includes(name.kind)) return false;
-  return !next.isShared && next.details.schemes.some(({ targets, loads }) => targets && loads);
+  const isLogged = next.details.schemes.some(
+    ({ targets, loads }) => targets && (loads ?? name.wordClass === 'cardio'),
+  );
+  return isLogged && !next.isShared;
 }
 
 /** A figure such as "Duration: 45 min" means nothing without an exercise to belong to. */
@@ -94,8 +96,7 @@ function ownsDetails(
     next?.kind === 'named' && next.name.kind === 'exercise' && isNestedUnder(next.line, owner.line);
   if (line.text.endsWith(':') || (!hasAnySets(owner) && precedesNames)) return false;
   if (details.schemes.some(isComplete) || !details.schemes.some(hasSets)) return true;
-  const isWorkoutLength = (details.schemes[0]?.targets?.[0]?.durationSec ?? 0) >= MIN_WORKOUT_SEC;
-  if (isWorkoutLength && owner.name.kind === 'muscle') return false;
+  if (details.schemes.some(isWorkoutLength) && owner.name.kind === 'muscle') return false;
   // A lone count or time continues a log of sets, but adds nothing to "Row 3x10".
   const ownSchemes = owner.details.schemes.filter(hasSets);
   if (ownSchemes.length > 0 && MULTIPLIER_LINE.test(line.text)) return false;

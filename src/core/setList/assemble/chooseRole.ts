@@ -1,12 +1,14 @@
 import {
   hasAnySets,
   hasCompleteSets,
+  isExercise,
   isHeading,
   isTimedLine,
   type NamedItem,
   type Role,
 } from './item';
 import { continuesList, hasChildren, isListContent, startsList, type Neighbors } from './neighbors';
+import { isWorkoutLength } from '../terms/scheme';
 import { BOLD_LEVEL, countWords, isStyledAsHeading } from '../text/sourceLine';
 
 const MAX_UNKNOWN_NAME_WORD_COUNT = 5;
@@ -85,16 +87,21 @@ function chooseForUnknownSets(item: NamedItem, neighbors: Neighbors): Role {
   if (hasChildren(item, next) || (!previous && hasBracketedTime(item))) return 'heading';
   if (countWords(item.name.label) > MAX_UNKNOWN_NAME_WORD_COUNT) return 'ignored';
   if (continuesList(item, previous)) return 'exercise';
+  // "About 40 min, with two dumbbells"
+  if (item.details.note !== undefined && item.line.marker === 'none' && isTimedLine(item))
+    return chooseForUnknownText(item, neighbors);
 
-  const hasRepUnit = !item.isBareNumber && !isTimedLine(item);
+  const hasUnit = isTimedLine(item)
+    ? isExercise(previous) && !isListContent(next) && !item.details.schemes.some(isWorkoutLength)
+    : !item.isBareNumber;
   const isFirstItem =
     startsList(item, next) &&
     (previous !== undefined || item.line.marker !== 'none' || !isTimedLine(item));
   const isInSection =
     previous?.kind === 'group' ||
     (isHeading(previous) && ['section', 'topic'].includes(previous.name.kind));
-  const isExercise = (hasRepUnit || isFirstItem || isInSection) && !isNumberedHeading(item);
-  return isExercise ? 'exercise' : chooseForUnknownText(item, neighbors);
+  const isListed = (hasUnit || isFirstItem || isInSection) && !isNumberedHeading(item);
+  return isListed ? 'exercise' : chooseForUnknownText(item, neighbors);
 }
 
 function chooseForUnknownText(item: NamedItem, { previous, next }: Neighbors): Role {
@@ -118,9 +125,8 @@ function chooseForUnknownText(item: NamedItem, { previous, next }: Neighbors): R
       wordCount <= MAX_SHORT_NAME_WORD_COUNT && line.text.endsWith('!') && isListContent(next);
     return isShortTitle || !/[.,!]$/.test(line.text) ? 'heading' : 'ignored';
   }
-  // The last line of a list is as often a closing remark as an exercise.
-  const isSurrounded =
-    startsList(item, next) || (previous?.kind === 'named' && !hasAnySets(previous));
+  // The last line of the text is as often a closing remark as an exercise.
+  const isSurrounded = next !== undefined || (previous?.kind === 'named' && !hasAnySets(previous));
   const isName = isNameLike(item) && !line.isItalic && !/[.!]$/.test(line.text);
   return isName && (isSurrounded || name.wordClass) ? 'unparsed' : 'ignored';
 }

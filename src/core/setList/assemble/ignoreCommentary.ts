@@ -1,6 +1,6 @@
 import { hasSetCount, isExercise, isHeading, type Item, type NamedItem } from './item';
 import { groupAdjacent } from '../../collections';
-import type { NameKind } from '../line/statement';
+import { isDayKind, type NameKind } from '../line/statement';
 import { hasSets } from '../terms/scheme';
 import { BOLD_LEVEL, isStyledAsHeading } from '../text/sourceLine';
 
@@ -9,15 +9,23 @@ const NEUTRAL_KINDS: NameKind[] = ['unknown', 'program', 'advice'];
 
 /**
  * Ignores the sections that only talk about the plan, such as a glossary or a volume summary:
- * those with a neutral heading and no evident exercise.
+ * those with no evident exercise that have a neutral heading or precede the first day.
  */
 export function ignoreCommentary(items: readonly Item[]): void {
   if (!items.some(isEvident)) return;
   const sections = groupAdjacent(items, (_, item) => !isHeading(item) && item.kind !== 'date');
-  for (const [heading, ...content] of sections) {
-    if (!isNeutralHeading(heading) || content.some(isEvident)) continue;
-    for (const item of content) if (item.kind === 'named') item.role = 'ignored';
-  }
+  sections.forEach((section, index) => {
+    const nextHeading = sections[index + 1]?.[0];
+    const isPreface =
+      index === 0 &&
+      !isHeading(section[0]) &&
+      isHeading(nextHeading) &&
+      isDayKind(nextHeading.name.kind);
+    if ((!isPreface && !isNeutralHeading(section[0])) || section.some(isEvident)) return;
+    for (const item of section) {
+      if (item.kind === 'named' && item.role !== 'heading') item.role = 'ignored';
+    }
+  });
   items.forEach((item, index) => {
     if (isNeutralHeading(item) && coversOnlyText(items, index, item)) item.name.kind = 'advice';
   });

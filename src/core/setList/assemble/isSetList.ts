@@ -82,7 +82,10 @@ function hasTrainingContext(
   const cleanCount = exercises.filter(hasCleanTarget).length;
   if (cleanCount * 2 <= exercises.length) return false;
   const hasFocusHeading = items.some(
-    (item) => isHeading(item) && hasWord(item.title, ['split', 'muscle', 'session']),
+    (item, index) =>
+      isHeading(item) &&
+      index < items.length - 1 &&
+      hasWord(item.title, ['split', 'muscle', 'session']),
   );
   return hasFocusHeading || exercises.some(hasRest) || hasWord(text, ['set', 'rep', 'effort']);
 }

@@ -52,10 +52,10 @@ export function splitDays(items: readonly Item[]): DayItems[] {
   return days;
 }
 
-/** A date as a heading below a title such as "Training log" starts a day of its own. */
+/** Detects a date below the title of a whole log, such as "# Journal" or "My last entries:". */
 function isLogEntry(dateLine: SourceLine, { heading }: OpenDay): boolean {
-  const kind = heading?.name.kind;
-  return (kind === 'program' || kind === 'unknown') && isStyledAsHeading(dateLine);
+  if (heading?.name.kind !== 'program' && heading?.name.kind !== 'unknown') return false;
+  return isStyledAsHeading(dateLine) || heading.line.text.endsWith(':');
 }
 
 /** A bare "Workout" below a title or a warm-up is the main part of that day. */

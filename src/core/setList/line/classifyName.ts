@@ -64,7 +64,8 @@ export function classifyName(terms: readonly Term[]): NameKind {
     (term, index) => term.isBracketed || isSeparator(terms, index),
   );
   const head = headLength > 0 ? terms.slice(0, headLength) : terms;
-  if (isDayCode(head) && !hasExerciseWord(terms)) return 'numberedDay';
+  if (isDayCode(head) && !hasExerciseWord(terms) && !isSentence(terms.slice(1)))
+    return 'numberedDay';
   const headKind = classifyClause(head);
   if (head === terms || headKind === 'numberedDay' || headKind === 'advice') return headKind;
   // "Morning! Legs today" is a message.

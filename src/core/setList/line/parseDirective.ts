@@ -1,9 +1,9 @@
 import { classifyName } from './classifyName';
 import { collectDetails } from './collectDetails';
 import { isNameWord } from './nameWords';
-import { MAX_SHARED_DURATION_SEC, parseGroup } from './parseGroup';
+import { parseGroup } from './parseGroup';
 import { createDetails, isDayKind, type StatementValue } from './statement';
-import { isComplete, isLoneDuration } from '../terms/scheme';
+import { isBlockLength, isComplete, isLoneDuration } from '../terms/scheme';
 import { givesSets, hasExerciseWord, hasWordOf, isFullScheme, type Term } from '../terms/term';
 
 /** Parses a line that is about other lines: a group heading, a rest, or an interval description. */
@@ -20,7 +20,7 @@ function isIntervalDescription(terms: readonly Term[], namesExercise: boolean): 
   if (namesExercise && schemes.some((scheme) => isComplete(scheme) && scheme.targets)) return false;
   if (hasIntervalWord) return !isDayKind(classifyName(terms));
   // "12 min AMRAP"
-  return schemes.some(({ targets }) => (targets?.[0]?.durationSec ?? 0) > MAX_SHARED_DURATION_SEC);
+  return schemes.some(isBlockLength);
 }
 
 /** Parses a rest that stands alone or in a sentence, unlike one after an exercise or heading. */

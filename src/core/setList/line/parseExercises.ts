@@ -6,7 +6,7 @@ import { isDumbbellPair } from './resolveTerm';
 import { splitExercises, splitMembers } from './splitExercises';
 import { splitName, type NameSplit } from './splitName';
 import type { Details, NamedStatement, StatementValue } from './statement';
-import { hasSets } from '../terms/scheme';
+import { hasSets, isBlockLength } from '../terms/scheme';
 import {
   hasExerciseWord,
   hasWordOf,
@@ -47,7 +47,7 @@ function parseExercise(
 ): StatementValue[] {
   const details = collectDetails(convertLeadingPair(otherTerms));
   const hasValues = details.schemes.length > 0 || details.rests.length > 0 || details.isPerSide;
-  if (hasValues && isSharedScheme(terms)) {
+  if (hasValues && isSharedScheme(terms) && !details.schemes.some(isBlockLength)) {
     return [{ kind: 'details', details: { ...details, isPerSide: undefined }, isShared: true }];
   }
   if (nameTerms.length === 0) {

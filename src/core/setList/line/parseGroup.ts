@@ -2,10 +2,8 @@ import { classifyName } from './classifyName';
 import { collectDetails } from './collectDetails';
 import { isNameWord } from './nameWords';
 import { createDetails, type StatementValue } from './statement';
+import { isBlockLength } from '../terms/scheme';
 import { givesSets, hasWordOf, isFullScheme, isSymbol, isWordOf, type Term } from '../terms/term';
-
-/** A longer time in a heading is the length of the whole block, not of each set. */
-export const MAX_SHARED_DURATION_SEC = 120;
 
 /** Parses a line without an exercise such as "Superset 1", "4 rounds" or "Repeat 3 times". */
 export function parseGroup(terms: readonly Term[]): StatementValue | null {
@@ -70,5 +68,5 @@ function getRoundCount(term: Term): number | undefined {
 
 function isSharedValue(term: Term): boolean {
   if (term.kind !== 'scheme') return term.kind === 'rest' && term.rest.restSec > 0;
-  return (term.scheme.targets?.[0]?.durationSec ?? 0) <= MAX_SHARED_DURATION_SEC;
+  return !isBlockLength(term.scheme);
 }

@@ -1,6 +1,7 @@
 import { parsePlainExercise } from './parsePlainExercise';
 import { parsePrefixed } from './parsePrefixed';
 import { parseUnprefixed } from './parseUnprefixed';
+import { markRunningText } from './prose';
 import { removeDate } from './removeDate';
 import { splitTag } from './splitTag';
 import { createHeading, type StatementValue } from './statement';
@@ -38,7 +39,9 @@ export function parseLine(line: SourceLine): StatementValue[] {
   if (undatedText === '' || isAppHeader) return [{ kind: 'date' }];
 
   const { tag, groupKey, text } = splitTag(undatedText ?? line.text);
-  const statements = parseTerms(text === line.text ? readTerms(text, tokens) : readTerms(text));
+  const terms = text === line.text ? readTerms(text, tokens) : readTerms(text);
+  const statements = parseTerms(terms);
+  markRunningText(statements, terms, line);
   const first = statements[0];
   if (first?.kind === 'named') {
     first.groupKey = groupKey;
@@ -48,6 +51,10 @@ export function parseLine(line: SourceLine): StatementValue[] {
   // A heading of keywords only, such as "Working sets", starts a section.
   if (first?.kind === 'note' && isStyledAsHeading(line) && !/:./.test(text)) {
     return [createHeading(text, 'section')];
+  }
+  // "Training log" beside a date is not the name of that day.
+  if (undatedText !== null && first?.kind === 'named' && first.name.kind === 'program') {
+    return [{ kind: 'date' }];
   }
   // A date in a sentence starts no day.
   const isContent =

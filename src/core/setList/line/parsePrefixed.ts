@@ -9,7 +9,7 @@ import {
   type NameKind,
   type StatementValue,
 } from './statement';
-import { hasSets, isComplete, isLoneDuration } from '../terms/scheme';
+import { hasSets, isComplete, isLoneDuration, isWorkoutLength } from '../terms/scheme';
 import {
   hasExerciseWord,
   hasWordOf,
@@ -20,9 +20,6 @@ import {
   joinTerms,
   type Term,
 } from '../terms/term';
-
-/** A "Duration:" from this value on is that of the workout, not of a set. */
-export const MIN_WORKOUT_SEC = 1_500;
 
 /**
  * Parses a line whose first clause introduces the rest, such as "Day 1: Squat 3x5". Returns null
@@ -61,9 +58,7 @@ function isMetadata(head: readonly Term[], [value]: readonly Term[]): boolean {
   const isHeading = hasWordOf(words, ['day', 'weekday', 'split', 'superset', 'circuit']);
   if (isHeading || isFullScheme(value) || hasExerciseWord(words)) return false;
   if (hasWordOf(words, ['duration']) && !hasWordOf(words, ['rep', 'set'])) {
-    return (
-      value?.kind !== 'scheme' || (value.scheme.targets?.[0]?.durationSec ?? 0) >= MIN_WORKOUT_SEC
-    );
+    return value?.kind !== 'scheme' || isWorkoutLength(value.scheme);
   }
   const isBodyweight =
     words.length === 1 && words[0]?.token.classes.includes('bodyweight') === true;

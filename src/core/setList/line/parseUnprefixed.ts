@@ -4,7 +4,7 @@ import { parseDirective } from './parseDirective';
 import { formatTitle, parseExercises } from './parseExercises';
 import { parseGroup } from './parseGroup';
 import { createDetails, createHeading, isDayKind, type StatementValue } from './statement';
-import { hasWordOf, isWordOf, type Term } from '../terms/term';
+import { hasWordOf, isFullScheme, isWordOf, type Term } from '../terms/term';
 
 /** Parses a directive, a heading, or one or more exercises. */
 export function parseUnprefixed(terms: readonly Term[]): StatementValue[] {
@@ -30,12 +30,16 @@ function parseGroupTitle(terms: readonly Term[]): StatementValue[] {
   return isTitle ? [createHeading(formatTitle(terms), 'topic')] : [];
 }
 
-/** Parses "3 rounds of 10 squats and 5 pull-ups" or "Superset curls 3x12 and dips 3x10". */
+/** Parses "10 squats and 5 pull-ups, 3 rounds" or "Superset curls 3x12 and dips 3x10". */
 function parseInlineGroup(terms: readonly Term[]): StatementValue[] | null {
   const isSuperset = isWordOf(terms[0], ['superset']) && !isWordOf(terms[1], ['with']);
-  const group = isSuperset || terms[0]?.kind === 'rounds' ? parseGroup(terms.slice(0, 1)) : null;
-  if (group === null) return null;
-  const members = parseExercises(terms.slice(1), isSuperset);
+  const groupTerm = isSuperset ? terms[0] : terms.find(({ kind }) => kind === 'rounds');
+  const group = groupTerm && parseGroup([groupTerm]);
+  if (!group || (groupTerm !== terms[0] && terms.some(isFullScheme))) return null;
+  const members = parseExercises(
+    terms.filter((term) => term !== groupTerm),
+    isSuperset,
+  );
   return members.length > 1 ? [group, ...members] : null;
 }
 

@@ -1,6 +1,6 @@
 import { classifyName, isSentence } from './classifyName';
 import { isNameWord } from './nameWords';
-import { isDayKind, type NamedStatement, type NameKind } from './statement';
+import { isDayKind, type NamedStatement, type NameKind, type StatementValue } from './statement';
 import { hasSets, isComplete } from '../terms/scheme';
 import {
   givesSets,
@@ -10,9 +10,47 @@ import {
   isSeparator,
   isSymbol,
   isWordOf,
+  joinTerms,
   type Term,
 } from '../terms/term';
-import { countWords } from '../text/sourceLine';
+import { countWords, PLAIN_LEVEL, type SourceLine } from '../text/sourceLine';
+
+/** A line with this many words for each of its exercises is running text. */
+const MIN_PARAGRAPH_WORD_COUNT = 11;
+
+/** Marks the names in running text as sentences, except where they evidently are exercises. */
+export function markRunningText(
+  statements: readonly StatementValue[],
+  terms: readonly Term[],
+  line: SourceLine,
+): void {
+  if (terms.length < MIN_PARAGRAPH_WORD_COUNT || line.level < PLAIN_LEVEL) return;
+  const words = terms.filter(
+    ({ kind, isBracketed, token }) => kind === 'word' && !isBracketed && !token.isAttached,
+  );
+  const named = statements.filter((statement) => statement.kind === 'named');
+  const knownCount = named.filter(({ name }) => name.kind === 'exercise').length;
+  const exerciseCount = Math.max(1, knownCount, terms.filter(isFullScheme).length);
+  if (words.length < exerciseCount * MIN_PARAGRAPH_WORD_COUNT) return;
+  const text = joinTerms(terms);
+  for (const statement of named) {
+    if (!standsOut(statement, text, line)) statement.name.kind = 'sentence';
+  }
+}
+
+/** Detects a known exercise with sets, or a name that layout or punctuation sets apart. */
+function standsOut({ name, details }: NamedStatement, text: string, line: SourceLine): boolean {
+  const isKnown = name.kind === 'exercise' || name.wordClass === 'equipment';
+  if (isKnown && details.schemes.some(isComplete)) return true;
+  if (/^\d/.test(text)) return details.schemes.some(isKnown ? hasSets : isComplete);
+  if (!text.startsWith(name.label)) return false;
+  const ending = text.slice(name.label.length);
+  return (
+    line.marker !== 'none' ||
+    /^ ?(?:[:–—|(-]|\d+ ?[x×] ?\d)/i.test(ending) ||
+    (isKnown && /^ \d/.test(ending))
+  );
+}
 
 /** Corrects the kind of a name by the words around it. */
 export function getKindInLine(
@@ -20,9 +58,7 @@ export function getKindInLine(
   terms: readonly Term[],
 ): NameKind {
   const { schemes, note } = details;
-  if (schemes.some(isComplete)) {
-    // Numbers that lie apart in a sentence are no sets.
-    if (name.kind !== 'exercise' && isSentence(terms) && !hasCompactSets(terms)) return 'sentence';
+  if (schemes.some(({ setCount }) => setCount) || terms.some(isFullScheme)) {
     // Two words before a scheme are a name even if they are also a greeting.
     const isShortName =
       !isNameLast && !note && countWords(name.label) === 2 && !hasWordOf(terms, ['condition']);
@@ -34,18 +70,6 @@ export function getKindInLine(
   const isSettled =
     isDayKind(name.kind) || (name.isCertain && !isNameLast && schemes.some(hasSets));
   return !isSettled && isAdvice(terms) ? 'sentence' : name.kind;
-}
-
-/** Returns true when one term, or two that are neighbors, give the sets. */
-function hasCompactSets(terms: readonly Term[]): boolean {
-  return terms.some((term, index) => {
-    if (term.kind !== 'scheme' || !isComplete(term.scheme) || term.scheme.loads?.[0] === '')
-      return false;
-    return (
-      isFullScheme(term) ||
-      terms.slice(Math.max(0, index - 2), index + 4).filter(givesSets).length > 1
-    );
-  });
 }
 
 /** Detects a sentence around a number, such as "Running 10 min late". */

@@ -77,13 +77,15 @@ function findTable(text: string, getColumns: (cells: string[]) => Column[] | nul
     if (delimiter === ',' && isCommaText(text)) continue;
     const columns = getColumns(splitCells(text, delimiter));
     if (columns !== null) return { delimiter, columns };
+    // Commas and spaces within the cells of such a row delimit nothing.
+    if (delimiter === '|' || delimiter === '\t') break;
   }
   return null;
 }
 
 /** Detects "Squat, 3 sets, 5 reps", unlike a header or the bare numbers of "Squat, 3, 5". */
 function isCommaText(text: string): boolean {
-  return /\d/.test(text) && !/,\S/.test(text) && !/, [1-6], /.test(text);
+  return /\d/.test(text) && /^[^,]*, /.test(text) && !/, [1-6], /.test(text);
 }
 
 /** A single filled cell is a title, and a sentence with a comma has too few cells. */

@@ -9,6 +9,7 @@ import { createHeading, type Statement, type StatementValue } from '../line/stat
 import { readTerms } from '../terms/readTerms';
 import { hasWordOf, isWordOf } from '../terms/term';
 import type { SourceLine } from '../text/sourceLine';
+import { hasWord } from '../tokens/tokenize';
 import { foldWord } from '../vocabulary';
 
 export interface Row {
@@ -88,7 +89,7 @@ function parseRow(cells: readonly Cell[], line: SourceLine): StatementValue[] {
     if (statement.kind !== 'named') continue;
     statement.isExplicit = true;
     statement.groupKey = group === '' ? tag.groupKey : (splitTag(group).groupKey ?? group);
-    if (hasWordOf(readTerms(getText(cells, 'note')), ['superset'])) statement.link ??= 'either';
+    if (hasWord(getText(cells, 'note'), ['superset'])) statement.link ??= 'either';
   }
   return statements;
 }
@@ -100,7 +101,7 @@ function formatFields(cells: readonly Cell[]): string {
   const durations = select('duration')
     .filter(({ text }) => !/\d{4}|\d ?h|\d\dm$/.test(text))
     .slice(-1);
-  if (hasWordOf(readTerms(getText(cells, 'setNumber')), ['rest'])) {
+  if (hasWord(getText(cells, 'setNumber'), ['rest'])) {
     return durations.map((cell) => `rest: ${addUnit(cell, 's')}`).join();
   }
 
@@ -121,7 +122,7 @@ function formatFields(cells: readonly Cell[]): string {
   return [
     ...select('sets')
       .slice(0, isSetCountRepeated ? 0 : 1)
-      .map(({ text }) => `sets: ${text}`),
+      .map(formatSets),
     ...(targets.find((texts) => texts.length > 0) ?? []),
     ...select('load')
       .slice(0, 1)
@@ -132,9 +133,16 @@ function formatFields(cells: readonly Cell[]): string {
   ].join(' | ');
 }
 
+/** Under "Sets × Reps", a count such as "12" or "6 per side" is one set of that many reps. */
+function formatSets({ header, text }: Cell): string {
+  const isCount = /^\d(?!$| ?[x×–-])/i.test(text);
+  return isCount && hasWord(header, ['rep']) ? text : `sets: ${text}`;
+}
+
 function addUnit({ text, unit }: Cell, defaultUnit: string): string {
   const number = text.replace(/^(\d+),(\d\d?)$/, '$1.$2');
-  return /^[\d\s.,/+~–-]+$/.test(text) ? `${number} ${unit || defaultUnit}` : text;
+  const isUnitless = /^[\d\s.,/+~–-]+$/.test(text);
+  return isUnitless ? number.replace(/(?=, )|$/g, ` ${unit || defaultUnit}`) : text;
 }
 
 function formatNote({ role, header, text }: Cell): string[] {

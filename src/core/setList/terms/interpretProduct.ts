@@ -4,10 +4,16 @@ import { convertToLoads, convertToTargets, type Scheme } from './scheme';
 
 type Role = 'sets' | 'target' | 'load';
 
+const MIN_HOLD_SEC = 10;
+
 /** Gives each factor of a product its role. Returns null when the product describes no sets. */
 export function interpretProduct(factors: readonly Factor[]): Scheme | null {
   if (factors.some((factor) => factor[0].unit === 'other')) return null;
   if (factors.length > 3) return interpretChain(factors);
+  const [first, second] = factors;
+  if (first?.[0].unit === 'seconds' && second?.[0].unit === 'reps') {
+    return interpretSecondsByReps(first, second);
+  }
   const roles = assignRoles(factors);
   if (roles.some((role, index) => roles.indexOf(role) < index)) return null;
 
@@ -29,6 +35,18 @@ export function interpretProduct(factors: readonly Factor[]): Scheme | null {
     scheme.assumption = { code: 'repsByLoadAssumed' };
   }
   return scheme;
+}
+
+/** The "s" of "4s x 6r" means sets, while "10s x 5 reps" is five holds. */
+function interpretSecondsByReps(seconds: Factor, reps: Factor): Scheme | null {
+  const [sets, target] = seconds[0].value < MIN_HOLD_SEC ? [seconds, reps] : [reps, seconds];
+  if (!isCount(sets)) return null;
+  const setCount = sets[0].value;
+  return {
+    setCount,
+    targets: convertToTargets(target),
+    assumption: { code: 'setCountAssumed', setCount },
+  };
 }
 
 /** Reads "60 kg x10 x10 x8" as a load and the reps of each set. */

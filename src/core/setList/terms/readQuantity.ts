@@ -108,7 +108,9 @@ function readNumber(tokens: readonly Token[], index: number): Quantity {
     hasAnyClass(tokens[endIndex], ['setType', 'remark', 'total']) &&
     hasAnyClass(tokens[endIndex + 1], ['set', 'rep', 'round']);
   const unitIndex = hasAdjective ? endIndex + 1 : endIndex;
-  const unit = getUnit(tokens[unitIndex]);
+  // The letter means reps in "6r" and rest in "3x6r90".
+  const isRepLetter = isAttachedKey(tokens[unitIndex], 'r') && !hasNumberNext(tokens, unitIndex);
+  const unit = isRepLetter ? 'reps' : getUnit(tokens[unitIndex]);
   const nextIndex = unit === 'none' ? endIndex : skipWord(tokens, unitIndex);
   return { value, unit, isOpenEnded, nextIndex };
 }

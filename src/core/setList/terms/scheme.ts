@@ -2,6 +2,9 @@ import type { Factor } from './readFactors';
 import type { Quantity } from './readQuantity';
 import type { Assumption } from '../types';
 
+const MAX_SHARED_DURATION_SEC = 120;
+const MIN_WORKOUT_SEC = 1_500;
+
 /** What one set asks for. An empty target waits for Done. */
 export interface Target {
   reps?: number;
@@ -40,6 +43,16 @@ export function isLoneDuration(scheme: Scheme): boolean {
     scheme.targets?.length === 1 &&
     'durationSec' in (scheme.targets[0] ?? {})
   );
+}
+
+/** Returns true for a time that is too long to be meant for each set of several exercises. */
+export function isBlockLength({ targets }: Scheme): boolean {
+  return (targets?.[0]?.durationSec ?? 0) > MAX_SHARED_DURATION_SEC;
+}
+
+/** Returns true for a time that is more likely the length of a workout than of a set. */
+export function isWorkoutLength({ targets }: Scheme): boolean {
+  return (targets?.[0]?.durationSec ?? 0) >= MIN_WORKOUT_SEC;
 }
 
 export function convertToTargets(factor: Factor): Target[] {

@@ -51,10 +51,12 @@ function joinDecimalCommas(tokens: Token[]): Token[] {
   return tokens.filter((token, index) => {
     if (index < nextIndex) return false;
     const fraction = token.kind === 'number' ? getNumberAfterComma(tokens, index) : undefined;
-    if (fraction !== undefined && isDecimalComma(tokens, index, fraction)) {
+    if (fraction === undefined) return true;
+    const isThousands = isThousandsComma(tokens, index, fraction);
+    if (isThousands || isDecimalComma(tokens, index, fraction)) {
       nextIndex = index + 3;
       token.key = `${token.key},${fraction.key}`;
-      token.value = Number(token.key.replace(',', '.')) || token.value;
+      token.value = Number(token.key.replace(',', isThousands ? '' : '.')) || token.value;
       token.end = fraction.end;
     }
     return true;
@@ -65,6 +67,13 @@ function getNumberAfterComma(tokens: readonly Token[], index: number): Token | u
   const token = tokens[index + 2];
   const isMatch = isAttachedKey(tokens[index + 1], ',') && token?.kind === 'number';
   return isMatch && token.isAttached ? token : undefined;
+}
+
+/** Tells "9,400 steps" from "3x8,135 lb" and "95,105,115 lb". */
+function isThousandsComma(tokens: readonly Token[], index: number, digits: Token): boolean {
+  const number = tokens[index];
+  const isLeadingGroup = number?.isAttached === false && number.key.length <= 2;
+  return isLeadingGroup && digits.key.length === 3 && tokens[index + 3]?.kind === 'word';
 }
 
 /** Tells "62,5 kg" from the rep list "8,5": a comma is decimal only where a load or time fits. */

@@ -2,15 +2,17 @@ import { enumerateList, splitList, type Vocabulary } from './vocabulary';
 
 export const de: Vocabulary = {
   exerciseWords: splitList(`
-    Kniebeuge, Kniebeugen, Bankdrücken, Kreuzheben, Liegestütz, Liegestütze, Liegestützen,
-    Klimmzug, Klimmzüge, Rudern, Latzug, Latziehen, Schulterdrücken, Seitheben, Frontheben,
-    Wadenheben, Beinheben, Beinpresse, Beinstrecker, Beinbeuger, Ausfallschritt, Ausfallschritte,
-    Fliegende, Butterfly, Überzüge, Hampelmann, Hampelmänner, Bergsteiger, Strecksprünge,
-    Schrägbank, Drücken
+    Kniebeuge, Kniebeugen, Bankdrücken, Kreuzheben, Liegestütz, Liegestütze, Liegestützen, Klimmzug,
+    Klimmzüge, Rudern, Latzug, Latziehen, Schulterdrücken, Seitheben, Frontheben, Wadenheben,
+    Beinheben, Beinpresse, Beinstrecker, Beinbeuger, Ausfallschritt, Ausfallschritte, Fliegende,
+    Butterfly, Überzüge, Hampelmann, Hampelmänner, Bergsteiger, Strecksprünge, Schrägbank, Drücken,
+    Aufsteiger, Hackenschmidt, Adduktoren, Abduktoren, Abduktion, Adduktion, Bauchroller, Flachbank,
+    Käfer, Rumpfrotation, Außenrotation, Umsetzen, Reißen, Klimmzuege
   `),
   exerciseSuffixes: splitList(`
     drücken, druecken, heben, ziehen, rudern, presse, strecker, strecken, beuger, beuge, beugen,
-    stütze, stuetze, züge, zuege, curl, curls, schritte, sprünge, brücke, kreisen
+    stütze, stuetze, curl, curls, schritte, sprünge, brücke, kreisen, schwingen, schwünge, crunches,
+    dips, klimmzüge
   `),
   holdWords: splitList('Unterarmstütz, Seitstütz, Planke, Wandsitz, Wandsitzen, halten, Hängen'),
   cardioWords: splitList(`
@@ -81,7 +83,7 @@ export const de: Vocabulary = {
   programWords: splitList('Woche, Trainingsplan, Programm, Zyklus, KW, Ruhetag, Wochen, Tagebuch'),
   noteWords: splitList(`
     Notiz, Notizen, Hinweis, Hinweise, Tipp, Tipps, Bemerkung, Anmerkung, Kommentar, Ausführung,
-    Ernährung, wichtig
+    Ernährung, wichtig, Abkürzungen, Legende, Regeln, Quellen, Prinzipien
   `),
   metadataWords: splitList('Volumen, Ziel, Fokus, Schlaf, Muskelgruppe'),
   dateWords: splitList('Datum'),

@@ -14,16 +14,22 @@ export const en: Vocabulary = {
     circle, clamshell, cat cow, inchworm, hydrant, frog pump, shoulder tap, high knees, laterals,
     dislocate, hinge, lever, dragon flag, windmill, halo, deads, ohp, rdl, sldl, ghr, bss, dl, cgbp,
     hspu, split squat, hyper, skater, slide, opener, tap, pull over, leg lift, block pull, throw,
-    flexion, 21s, 90/90, figure 8, figure 4, bear crawl
+    flexion, 21s, 90/90, figure 8, figure 4, bear crawl, backsquat, benchpress, legpress, legcurl,
+    hipthrust, latpulldown, pullthrough, lat pulldown, roll out, scaption, pike, flutter, scissors,
+    jackknife, hop, pogo, bound, sled push, prowler, monster walk, band walk, wall walk, rope climb,
+    walkout, arm circle, toe touch, toe touches, heel touches, knee tuck, side bend, leg lower,
+    stir the pot, skin the cat, wall angel, y t w, ytw, ghd, t2b, ttb, hlr, ohs, tgu, tibialis,
+    wrist roller
   `),
   holdWords: splitList(`
     plank, hold, hang, wall sit, l sit, hollow, handstand, stretch, stretches, stance, pose,
-    isometric, vacuum
+    isometric, vacuum, wallsit, deadhang, copenhagen, hollow body, arch hold
   `),
   cardioWords: splitList(`
     run, running, jog, jogging, walk, walking, sprint, bike, cycling, rowing, rower, erg, treadmill,
     elliptical, stairmaster, swim, swimming, skipping, jump rope, stretching, yoga, foam roll,
-    foam rolling, boxing, shadowboxing, cardio, crawl, freestyle, backstroke, breaststroke
+    foam rolling, boxing, shadowboxing, cardio, crawl, freestyle, backstroke, breaststroke,
+    shadow boxing, stair climber, ski erg, skierg, stepper, spinning
   `),
   equipmentWords: splitList(`
     barbell, dumbbell, kettlebell, cable, machine, band, banded, smith, bar, ez, db, bb, kb, trx,
@@ -126,7 +132,8 @@ export const en: Vocabulary = {
   noteWords: splitList(`
     note, notes, tip, tips, cue, cues, comment, comments, progression, alternative, alternatives,
     alt, substitute, substitutions, swap, guidelines, rules, instructions, nutrition, diet, form,
-    technique, why, reminder, important, overview, setup, ps
+    technique, why, reminder, important, overview, setup, ps, abbreviations, glossary, legend,
+    references, resources, principles, faq, mistakes, benefits, safety, disclaimer, supplements
   `),
   metadataWords: splitList(`
     volume, goal, goals, focus, target, targets, frequency, equipment, muscles, sleep, protein,
@@ -144,7 +151,8 @@ export const en: Vocabulary = {
     december, jan, feb, mar, apr, jun, jul, aug, sep, sept, oct, nov, dec
   `),
   appWords: splitList(`
-    fitnotes, hevy, hevyapp, fitbod, jefit, liftosaur, strong app, chatgpt, iphone
+    fitnotes, hevy, hevyapp, fitbod, jefit, liftosaur, strong app, chatgpt, iphone, verifit,
+    gymbook, repcount, boostcamp, strengthlog, gymaholic, lyfta, trainerize
   `),
   proseWords: splitList(`
     i', you, your, we, me, it, this, that, these, they, them, is, are, was, were, be, been, have,
@@ -184,7 +192,7 @@ export const en: Vocabulary = {
     row, rows, press, bench, clean, dip, kick, swing, jump, circle, circles, bridge, extension,
     extensions, fly, chop, chops, raise, carry, hinge, hinges, lever, twist, rotation, chin, halo,
     hold, hang, pose, stretch, vacuum, farmer, sled, slide, slides, tap, taps, opener, throw,
-    throws, good morning
+    throws, good morning, hop, hops, bound, pike, scissors, flutter, walkout, copenhagen
   `),
   halfWords: splitList('and a half'),
 };

@@ -6,7 +6,9 @@ export const es: Vocabulary = {
     estocada, desplante, prensa, jalón, jalones, elevación, elevaciones, extensión, extensiones,
     apertura, cruce, encogimiento, abdominales, puente, patada, empuje de cadera, pájaro, militar,
     búlgara, hiperextensiones, aductores, abductores, rueda abdominal, salto, escaladores, vuelos,
-    buenos días, curl 21
+    buenos días, curl 21, aducción, abducción, subidas al cajón, sentadilla búlgara, copa,
+    rompecráneos, contractora, paseo del granjero, giros rusos, rotación, rotaciones, flexión,
+    cargada, arrancada, lumbares, tijeras, cristos
   `),
   holdWords: splitList('plancha, isométrico, isométrica, colgado'),
   cardioWords: splitList(`
@@ -77,7 +79,8 @@ export const es: Vocabulary = {
   programWords: splitList('semana, rutina, programa, fase, día de descanso, semanas, diario'),
   noteWords: splitList(`
     nota, notas, consejo, consejos, observaciones, comentarios, progresión, alternativa,
-    recomendaciones, técnica, reglas, indicaciones
+    recomendaciones, técnica, reglas, indicaciones, abreviaturas, leyenda, referencias, nutrición,
+    principios
   `),
   metadataWords: splitList('objetivo, frecuencia, músculo, material'),
   dateWords: splitList('fecha'),
@@ -93,7 +96,7 @@ export const es: Vocabulary = {
   proseWords: splitList(`
     hola, gracias, tu, te, que, aquí, está, muy, pero, puedes, tienes, recuerda, mantén, ánimo,
     vamos, vale, nos, suerte, buenas, buenos, estoy, fue, hay, tengo, debes, quieres, siguiente,
-    siguientes, saludos, bastante
+    siguientes, saludos, bastante, puede
   `),
   conditionWords: splitList('si, cuando, aumenta, sube, añade, por semana, a la semana'),
   numberWords: {
@@ -111,7 +114,8 @@ export const es: Vocabulary = {
   indexWords: splitList('número, orden, tipo'),
   totalWords: splitList('total'),
   everydayWords: splitList(`
-    banca, prensa, puente, fondos, salto, cruce, apertura, militar, buenos días
+    banca, prensa, puente, fondos, salto, cruce, apertura, militar, buenos días, copa, tijeras,
+    rotación
   `),
   halfWords: splitList('y medio'),
 };

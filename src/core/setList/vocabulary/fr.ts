@@ -4,7 +4,8 @@ export const fr: Vocabulary = {
   exerciseWords: splitList(`
     développé, soulevé de terre, tirage, traction, pompe, fente, presse, élévation, écarté, relevé,
     abdos, barre au front, oiseau, pont, rowing barre, rowing haltère, soulevé, saut,
-    montées de genoux, SDT
+    montées de genoux, SDT, haussement, marche du fermier, montées sur banc, abducteurs, adducteurs,
+    lombaires, arraché, roulette, enroulement, rowing buste penché
   `),
   holdWords: splitList('gainage, planche, chaise, suspension'),
   cardioWords: splitList(`
@@ -68,14 +69,14 @@ export const fr: Vocabulary = {
   programWords: splitList('semaine, programme, jour de repos, semaines'),
   noteWords: splitList(`
     remarque, remarques, conseil, conseils, consigne, consignes, commentaire, commentaires,
-    variante
+    variante, abréviations, légende, références, règles, principes
   `),
   metadataWords: splitList('objectif, fréquence, matériel'),
   dateWords: splitList('date'),
   weekdayWords: splitList(`
     lundi, mardi, mercredi, jeudi, vendredi, samedi, dimanche, mer, jeu, ven
   `),
-  weekdayCodeWords: splitList('mar, sam, dim'),
+  weekdayCodeWords: splitList('mar, dim'),
   monthWords: splitList(`
     janvier, février, mars, avril, mai, juin, juillet, août, septembre, octobre, novembre,
     décembre, janv, févr, avr, juil
@@ -84,7 +85,7 @@ export const fr: Vocabulary = {
   proseWords: splitList(`
     je, j', tu, vous, nous, ton, ta, votre, est, voici, voilà, salut, bonjour, coucou, merci, bon,
     bonne, bien, courage, pense, garde, très, mais, ça, demain, laisser, suis, était, peux, veux,
-    faut, pense à, suivants, bises, trop, n'oublie
+    faut, pense à, suivants, bises, trop, n'oublie, peut, pouvez
   `),
   conditionWords: splitList(`
     si, quand, dès que, augmente, augmenter, ajoute, ajouter, par semaine
@@ -104,7 +105,7 @@ export const fr: Vocabulary = {
   indexWords: splitList('numéro, ordre'),
   totalWords: splitList('total'),
   everydayWords: splitList(`
-    presse, pont, tirage, tirages, relevé, chaise, chaises, planche, planches
+    presse, pont, tirage, tirages, relevé, chaise, chaises, planche, planches, roulette
   `),
   halfWords: splitList('et demie'),
 };

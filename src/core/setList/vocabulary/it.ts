@@ -4,7 +4,9 @@ export const it: Vocabulary = {
   exerciseWords: splitList(`
     panca, stacco, stacchi, rematore, trazioni, piegamenti, flessioni, affondi, pressa, spinte,
     distensioni, alzate, croci, lento avanti, lat machine, pulley, addominali, ponte, estensioni,
-    scrollate, tirate, slanci, aperture, accosciata, salti
+    scrollate, tirate, slanci, aperture, accosciata, salti, iperestensioni, affondo, alzata,
+    trazione, abduzioni, adduzioni, abduttori, adduttori, pectoral machine, sollevamento,
+    sollevamenti, torsioni, rotazioni, girata, strappo, tirata al mento, salite, lento dietro
   `),
   holdWords: splitList('tenuta, isometria, sedia'),
   cardioWords: splitList(`
@@ -69,7 +71,10 @@ export const it: Vocabulary = {
     riscaldamento, defaticamento, principale, complementari, accessori, fondamentali, blocco
   `),
   programWords: splitList('settimana, programma, giorno di riposo, settimane'),
-  noteWords: splitList('nota, note, consiglio, consigli, progressione, esecuzione, suggerimenti'),
+  noteWords: splitList(`
+    nota, note, consiglio, consigli, progressione, esecuzione, suggerimenti, abbreviazioni, legenda,
+    regole, alimentazione
+  `),
   metadataWords: splitList('obiettivo, frequenza, attrezzatura'),
   dateWords: splitList('data'),
   weekdayWords: splitList('lunedì, martedì, mercoledì, giovedì, venerdì, sabato, domenica, gio'),
@@ -81,7 +86,7 @@ export const it: Vocabulary = {
   appWords: splitList('inviato da'),
   proseWords: splitList(`
     ciao, grazie, ecco, ti, tuo, tua, che, non, sono, molto, buon, bene, ricorda, mantieni, puoi,
-    fammi, raccomando, domani, ho, hai, devi, vuoi, seguenti, saluti, troppo, bravo
+    fammi, raccomando, domani, ho, hai, devi, vuoi, seguenti, saluti, troppo, bravo, può, deve
   `),
   conditionWords: splitList('se, quando, aumenta, aumentare, aggiungi, a settimana'),
   numberWords: {

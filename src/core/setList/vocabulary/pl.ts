@@ -6,7 +6,9 @@ export const pl: Vocabulary = {
     podciągnięcia, podciągnięć, pompki, pompek, wykroki, wykroków, zakroki, uginanie, prostowanie,
     unoszenie, wznosy, ściąganie, przyciąganie, rozpiętki, wspięcia, brzuszki, brzuszków, spięcia,
     wypychanie, suwnica, dipy, szrugsy, mostek, pajacyki, pajacyków, odwodzenie, przywodzenie,
-    allahy, spacer farmera, wyskoki, dzień dobry
+    allahy, spacer farmera, wyskoki, dzień dobry, wiosło, wyciskania, podciągania, wiosłowania,
+    uginania, wykrok, wypady, francuskie, żołnierskie, przenoszenie, wejścia, skłony, skręty,
+    rwanie, zarzut, podrzut, nożyce, wymachy, krążenia, wyprosty, modlitewnik, hiperekstensje
   `),
   holdWords: splitList('deska, deski, podpór, zwis, krzesełko'),
   cardioWords: splitList(`
@@ -75,7 +77,7 @@ export const pl: Vocabulary = {
   `),
   programWords: splitList('tydzień, rozpiska, cykl, dzień wolny, tygodnie, dziennik'),
   noteWords: splitList(`
-    uwaga, uwagi, notatka, notatki, wskazówki, komentarz, progresja, technika
+    uwaga, uwagi, notatka, notatki, wskazówki, komentarz, progresja, technika, skróty, zasady, dieta
   `),
   metadataWords: splitList('cel, objętość, sprzęt'),
   dateWords: splitList('data'),
@@ -89,8 +91,8 @@ export const pl: Vocabulary = {
   `),
   appWords: splitList('wysłane z'),
   proseWords: splitList(`
-    hej, siema, dzięki, oto, twój, jest, nie, bardzo, ale, pamiętaj, możesz, daj, powodzenia,
-    jutro, było, czuję, trochę, trzeba, musisz, pozdrawiam, dobrze
+    hej, siema, dzięki, oto, twój, jest, nie, bardzo, ale, pamiętaj, możesz, daj, powodzenia, jutro,
+    było, czuję, trochę, trzeba, musisz, pozdrawiam, dobrze, można, warto, należy
   `),
   conditionWords: splitList('jeśli, jeżeli, gdy, kiedy, zwiększ, dodaj, dołóż, w tygodniu'),
   numberWords: {
@@ -109,6 +111,6 @@ export const pl: Vocabulary = {
   unitWords: splitList('jednostka'),
   indexWords: splitList('numer, lp'),
   totalWords: splitList('razem, suma, łącznie'),
-  everydayWords: splitList('deski, mostek, dzień dobry'),
+  everydayWords: splitList('deski, mostek, dzień dobry, francuskie, nożyce, wejścia, wypady'),
   halfWords: splitList('i pół'),
 };
