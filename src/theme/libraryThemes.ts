@@ -1,15 +1,17 @@
 import { DefaultTheme, type Theme } from '@react-navigation/native';
-import { configureFonts, MD3DarkTheme, MD3LightTheme, type MD3Theme } from 'react-native-paper';
+import { configureFonts, type MD3Theme } from 'react-native-paper';
 
-import { isDarkPalette, SCRIM_COLOR, type Palette } from './palettes';
+import { isDarkPalette, PALETTES, SCRIM_COLOR, type Palette } from './palettes';
 import { FONTS } from './tokens';
 
-/** Replaces every color of Paper's theme, so that none of its default purple remains. */
-export function createPaperTheme(palette: Palette): MD3Theme {
+/**
+ * Replaces every color of Paper's theme, so that none of its default purple remains. PaperProvider
+ * supplies the other fields; importing its base themes would bundle all of Paper.
+ */
+export function createPaperTheme(palette: Palette): Pick<MD3Theme, 'dark' | 'fonts' | 'colors'> {
   const { accent, onAccent, background, surface, surfaceRaised, text, textMuted, danger } = palette;
-  const baseTheme = isDarkPalette(palette) ? MD3DarkTheme : MD3LightTheme;
   return {
-    ...baseTheme,
+    dark: isDarkPalette(palette),
     fonts: configureFonts({
       config: { fontFamily: FONTS.regular, fontWeight: '400', letterSpacing: 0 },
     }),
@@ -43,7 +45,7 @@ export function createPaperTheme(palette: Palette): MD3Theme {
       inverseSurface: surfaceRaised,
       inverseOnSurface: text,
       inversePrimary: accent,
-      shadow: baseTheme.colors.shadow,
+      shadow: PALETTES.dark.background,
       scrim: SCRIM_COLOR,
       backdrop: SCRIM_COLOR,
       elevation: {
