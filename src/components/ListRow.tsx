@@ -70,7 +70,13 @@ const styles = StyleSheet.create({
     paddingVertical: 6,
   },
   text: { flexGrow: 1, flexShrink: 1, gap: 2, paddingVertical: 4 },
-  detailLine: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 6, rowGap: 2 },
+  detailLine: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: 6,
+    rowGap: 2,
+  },
   detail: { flexShrink: 1 },
   note: { width: '100%', paddingBottom: 4 },
 });

@@ -34,7 +34,8 @@ export function useWorkoutNavigation(): WorkoutNavigation {
       }),
     startRun: async (plan) => {
       stores.messages.getState().hideMessage();
-      await stores.run.getState().startRun(plan);
+      const isStarted = await stores.run.getState().startRun(plan);
+      if (!isStarted) return;
       // Only the drawer stays beneath Run, so leaving it never returns to Compose or the Editor.
       navigation.dispatch(StackActions.popTo('Main'));
       navigation.navigate('Run');

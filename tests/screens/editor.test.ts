@@ -11,7 +11,7 @@ import {
 import { launchApp, restartApp } from './support/app';
 import { composeText, editWorkout } from './support/flows';
 import { getAlert, getButton, getHeading, listTexts, queryButton } from './support/queries';
-import { buildSetStep } from '../support/steps';
+import { buildSetStep, buildWorkStep } from '../support/steps';
 
 const STRENGTH_WORKOUT = {
   type: 'strength',
@@ -172,6 +172,14 @@ describe('workout menu', () => {
     await press('Paste your sets');
 
     expect(getButton('Bench press')).toHaveTextContent(/80 kg · rest 1:30.*3 × 10/);
+  });
+
+  it('says that shared text leaves out steps that are not sets', async () => {
+    await editWorkout({ steps: [buildWorkStep(), buildSetStep()] });
+
+    await selectMenuItem('Workout options', 'Share as text');
+
+    expect(screen.getByText('Only the sets are shared, not the other steps.')).toBeOnTheScreen();
   });
 
   it('says when the share sheet fails', async () => {

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { openDrawerItem, press } from './support/actions';
 import { launchApp } from './support/app';
@@ -93,4 +93,17 @@ it('reaches each section through the drawer', async () => {
     await openDrawerItem(itemName);
     expect(getHeading(title)).toBeOnTheScreen();
   }
+});
+
+it('opens Run once for a double tap on a play button', async () => {
+  await launchApp({ workouts: [buildWorkout()] });
+  const button = getButton('Start Morning');
+
+  await act(async () => {
+    fireEvent.press(button);
+    fireEvent.press(button);
+  });
+
+  expect(getButton('Pause')).toBeOnTheScreen();
+  expect(screen.queryByText('End this workout?')).not.toBeOnTheScreen();
 });

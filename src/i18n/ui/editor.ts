@@ -17,6 +17,7 @@ export const editor = {
   restBeforeNext: 'Rest {{duration}}',
   menu: 'Workout options',
   share: 'Share as text',
+  sharedSetsOnly: 'Only the sets are shared, not the other steps.',
   shareFailed: "Couldn't open the share sheet. Try again.",
   duplicateWorkout: 'Duplicate workout',
   duplicated: 'Saved a copy. You are editing it now.',

@@ -42,7 +42,7 @@ export const StepList = memo(function StepList({ editor, onEditStep }: StepListP
       )}
       onReorder={({ from, to }) => actions.setSteps(moveBlock(draft.steps, from, to))}
       panGesture={panGesture}
-      initialNumToRender={2}
+      initialNumToRender={4}
       maxToRenderPerBatch={4}
       updateCellsBatchingPeriod={16}
       windowSize={5}

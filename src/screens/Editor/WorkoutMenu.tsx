@@ -15,7 +15,7 @@ interface WorkoutMenuProps {
 export function WorkoutMenu({ editor, commands }: WorkoutMenuProps): ReactNode {
   const { draft, isValid } = editor;
   const { isStored } = commands;
-  const canShare = isValid && draft.type === 'strength';
+  const canShare = isValid && draft.steps.some((step) => step.kind === 'set');
   const [isConfirmingDelete, setIsConfirmingDelete] = useState(false);
   if (!canShare && !isStored) return null;
 

@@ -93,6 +93,8 @@ export function useWorkoutCommands({ draft, updateDraft }: DraftEditor): Workout
     },
 
     shareWorkout: () => {
+      if (draft.steps.some((step) => step.kind !== 'set'))
+        showMessage({ text: t('editor.sharedSetsOnly') });
       services.system
         .shareText(formatSetList(draft))
         .catch(() => showMessage({ text: t('editor.shareFailed') }));

@@ -19,8 +19,8 @@ export interface RunStoreState {
   result: { sessionId: string | null } | null;
   /** The latest combo call of the current round. */
   currentCombo: Combo | null;
-  /** Does nothing while another run is in progress. */
-  startRun: (plan: RunPlan) => Promise<void>;
+  /** Resolves to false, and does nothing, while another run is in progress. */
+  startRun: (plan: RunPlan) => Promise<boolean>;
   dispatch: (command: RunCommand) => void;
   /** Stores each checkpointed run whose time has run out, and pauses one that has time left. */
   recoverRun: () => Promise<void>;
@@ -102,7 +102,7 @@ export function createRunStore(
 
       startRun: async (plan) => {
         await services.notifications.requestPermission();
-        if (get().runState?.outcome === null) return;
+        if (get().runState?.outcome === null) return false;
 
         const runState = createRunState(plan, createId(), getNowMs());
         set({ runState, isInterrupted: false, result: null, currentCombo: null });
@@ -111,6 +111,7 @@ export function createRunStore(
         playDueCues?.(runState, runState.startedAtMs);
         void saveRecord(repositories.checkpoints, runState);
         trackEvent({ name: 'workout_started', type: plan.workoutType });
+        return true;
       },
 
       recoverRun: async () => {
