@@ -73,10 +73,9 @@ function assignRest(day: DayContext, index: number): SharedRest | null {
   const section = opensSection ? listSection(items, index) : [];
   const exerciseAbove = findExerciseAbove(items, index);
   const { groupNumber } = section[0] ?? exerciseAbove ?? items.find(isExercise) ?? {};
-  if (
-    groupNumber !== undefined &&
-    (opener?.kind === 'group' || hasScope(item.details, ['rounds', 'exercises']))
-  ) {
+  const isWordedForGroup =
+    hasScope(item.details, ['rounds', 'exercises']) && !hasScope(item.details, ['sets']);
+  if (groupNumber !== undefined && (opener?.kind === 'group' || isWordedForGroup)) {
     assignGroupRest(
       part,
       exercises.filter((exercise) => exercise.groupNumber === groupNumber),

@@ -134,7 +134,7 @@ function isContinuation(statement: NamedLine, owner: NamedItem): boolean {
     );
   }
   if (!hasSetLines || (line.startsParagraph && hasAnySets(owner))) return false;
-  if (statement.isNameLast) return true;
+  if (statement.isNameLast) return name.kind !== 'topic';
   // "bar x 10", or a field with an unknown name such as "Scheme: 3x10"
   const isField = !name.wordClass && isNested && line.text.startsWith(`${name.label}:`);
   const isOneWord = name.kind === 'unknown' && !name.label.includes(' ');

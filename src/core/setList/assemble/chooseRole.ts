@@ -9,7 +9,7 @@ import {
 } from './item';
 import { continuesList, hasChildren, isListContent, startsList, type Neighbors } from './neighbors';
 import { isWorkoutLength } from '../terms/scheme';
-import { BOLD_LEVEL, countWords, isStyledAsHeading } from '../text/sourceLine';
+import { countWords, isNestedUnder, isStyledAsHeading } from '../text/sourceLine';
 
 const MAX_UNKNOWN_NAME_WORD_COUNT = 5;
 const MAX_SHORT_NAME_WORD_COUNT = 3;
@@ -59,8 +59,9 @@ function chooseForHeadingWord(item: NamedItem, { previous, next }: Neighbors): R
 /** Tells "Warm-up (5 min)" above its drills, or the title "10 min abs", from a timed set. */
 function isTimedHeading(item: NamedItem, { previous, next }: Neighbors): boolean {
   const { name, line } = item;
-  const nextLevel = next?.line.level ?? 0;
-  if (name.kind === 'focusDay' || (nextLevel > line.level && nextLevel < BOLD_LEVEL)) return true;
+  const hasContent =
+    next !== undefined && isStyledAsHeading(line) && isNestedUnder(next.line, line);
+  if (name.kind === 'focusDay' || hasContent) return true;
   const isTitle = previous === undefined && name.wordClass === 'muscle';
   return (isTitle || hasBracketedTime(item)) && isListContent(next) && line.marker === 'none';
 }
@@ -85,7 +86,8 @@ function chooseForUnknownSets(item: NamedItem, neighbors: Neighbors): Role {
   if (hasSetLines) return 'exercise';
   if (hasCompleteSets(item)) return isProgramTitle(item, neighbors) ? 'heading' : 'exercise';
   if (hasChildren(item, next) || (!previous && hasBracketedTime(item))) return 'heading';
-  if (countWords(item.name.label) > MAX_UNKNOWN_NAME_WORD_COUNT) return 'ignored';
+  if (countWords(item.name.label) > MAX_UNKNOWN_NAME_WORD_COUNT || item.line.isItalic)
+    return 'ignored';
   if (continuesList(item, previous)) return 'exercise';
   // "About 40 min, with two dumbbells"
   if (item.details.note !== undefined && item.line.marker === 'none' && isTimedLine(item))
@@ -147,7 +149,9 @@ function isNameLike({ name, details }: NamedItem): boolean {
   if (name.label.includes(',')) return false;
   if (name.wordClass !== undefined) return wordCount <= MAX_UNKNOWN_NAME_WORD_COUNT;
   return (
-    name.label.length > 2 && wordCount <= MAX_SHORT_NAME_WORD_COUNT && details.note === undefined
+    /^\D{3,}$/.test(name.label) &&
+    wordCount <= MAX_SHORT_NAME_WORD_COUNT &&
+    details.note === undefined
   );
 }
 

@@ -16,6 +16,7 @@ export function isSetList(items: readonly Item[], text: string): boolean {
 
   const withSets = candidates.filter(hasSetStructure);
   if (withSets.some((item) => item.name.isCertain === true || isBareLift(item))) return true;
+  if (candidates.filter(hasUnusedNumber).length * 2 > candidates.length) return false;
   const known = candidates.filter((item) => isKnown(item) && hasCleanTarget(item));
   const knownShare = exercises.filter(({ name }) => name.wordClass).length / exercises.length;
   if (known.some((item) => hasCompleteSets(item) && !hasNote(item)) && knownShare > 0.25) {
@@ -79,7 +80,7 @@ function hasTrainingContext(
   exercises: readonly NamedItem[],
   text: string,
 ): boolean {
-  const cleanCount = exercises.filter(hasCleanTarget).length;
+  const cleanCount = exercises.filter((item) => hasCleanTarget(item) && !isNumberList(item)).length;
   if (cleanCount * 2 <= exercises.length) return false;
   const hasFocusHeading = items.some(
     (item, index) =>
@@ -133,8 +134,17 @@ function hasSetStructure(item: NamedItem): boolean {
 }
 
 function hasCleanTarget(item: NamedItem): boolean {
-  const hasUnusedNumber = item.parts.some(({ details }) => details.warnings.length > 0);
-  return listTargets(item).length > 0 && !hasUnusedNumber;
+  return listTargets(item).length > 0 && !hasUnusedNumber(item);
+}
+
+function hasUnusedNumber({ parts }: NamedItem): boolean {
+  return parts.some(({ details }) => details.warnings.length > 0);
+}
+
+/** Detects numbers with no set count and no unit, such as the scores "6-4, 7-5". */
+function isNumberList(item: NamedItem): boolean {
+  const isUnitless = listTargets(item).some(({ unitlessValue }) => unitlessValue);
+  return isUnitless && !hasCompleteSets(item) && !item.sharedScheme && !item.name.wordClass;
 }
 
 /** Words after a scheme can mean that it measures something else, as in "2x4 studs". */

@@ -75,7 +75,7 @@ function isBracketedVariation(part: readonly Term[]): boolean {
   const isChoiceOfEquipment =
     isWordOf(content[0], ['equipment']) && isWordOf(content.at(-1), ['equipment']);
   return (
-    !content.every((term) => isWordOf(term, ['muscle', 'and'])) &&
+    !listsMuscles(content) &&
     content.length <= MAX_VARIATION_WORD_COUNT &&
     content.every(
       (term) => (term.kind === 'word' || isAdjective(term)) && !/^\d+$/.test(term.text),
@@ -99,7 +99,8 @@ function cutComment(terms: readonly Term[]): Term[] {
     if (isSymbol(clause[0], '+/') && clause.some(isNameWord)) return false;
     const isField =
       !isSymbol(clause[0], ',-.') && !(isSymbol(clause[0], ':') && hasWordOf(clause, ['exercise']));
-    if (isField && hasExerciseWord(clauses[startIndex] ?? [])) return true;
+    if ((isField || listsMuscles(clause)) && hasExerciseWord(clauses[startIndex] ?? []))
+      return true;
     return (
       !hasWordOf(clause, VARIATION_CLASSES) ||
       hasWordOf(clause, COMMENT_CLASSES) ||
@@ -107,4 +108,8 @@ function cutComment(terms: readonly Term[]): Term[] {
     );
   });
   return clauses.slice(startIndex, endIndex < 0 ? clauses.length : endIndex).flat();
+}
+
+function listsMuscles(terms: readonly Term[]): boolean {
+  return terms.every((term) => term.kind === 'symbol' || isWordOf(term, ['muscle', 'and']));
 }

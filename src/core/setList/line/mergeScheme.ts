@@ -1,4 +1,4 @@
-import { hasSets, type Scheme } from '../terms/scheme';
+import { hasSets, isLoneDuration, type Scheme } from '../terms/scheme';
 
 /**
  * Adds `next` to `schemes`. It completes the last scheme if they share no field ("4 sets" and
@@ -6,7 +6,10 @@ import { hasSets, type Scheme } from '../terms/scheme';
  */
 export function mergeScheme<S extends Scheme>(schemes: S[], next: S): void {
   const last = schemes.at(-1);
-  if (last === undefined || sharesField(last, next)) {
+  if (last?.targets?.[0]?.isDistance && isLoneDuration(next)) {
+    // "2 km, 12:30" is one set.
+    last.targets = next.targets;
+  } else if (last === undefined || sharesField(last, next)) {
     schemes.push(next);
   } else if (!hasSets(next) && schemes.every((scheme) => scheme.loads === undefined)) {
     for (const scheme of schemes) scheme.loads = next.loads;

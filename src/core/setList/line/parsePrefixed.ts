@@ -34,6 +34,10 @@ export function parsePrefixed(terms: readonly Term[], separators: string): State
   const tail = terms.slice(separatorIndex + 1);
   const headKind = classifyName(head);
   if (headKind === 'exercise' || head.every(({ kind }) => kind === 'filler')) return null;
+  // "Day 2 - Rest or a 30 min walk" has no sets.
+  if (isDayKind(headKind) && isWordOf(tail[0], ['rest', 'program'])) {
+    return [createHeading(formatTitle(terms), headKind)];
+  }
   return parseField(head, tail, headKind) ?? parseIntroducedList(head, tail, headKind);
 }
 
@@ -62,7 +66,9 @@ function isMetadata(head: readonly Term[], [value]: readonly Term[]): boolean {
   }
   const isBodyweight =
     words.length === 1 && words[0]?.token.classes.includes('bodyweight') === true;
-  return isBodyweight || hasWordOf(words, ['metadata', 'total']);
+  // "Target weight" is a field of an exercise.
+  const isFact = hasWordOf(words, ['metadata']) && !isWordOf(words[1], ['load', 'rep', 'set']);
+  return isBodyweight || isFact || hasWordOf(words, ['total']);
 }
 
 function parseIntroducedList(
@@ -83,7 +89,8 @@ function parseIntroducedList(
 
   if (others.length === 0 && !isDayKind(headKind) && isDescription(first, headKind)) return null;
   if (headKind === 'sentence') return hasWordOf(head, ['condition']) ? null : statements;
-  if (others.length > 0 || headKind === 'numberedDay' || hasWordOf(head, ['day'])) {
+  const isSection = headKind === 'section' && !hasWordOf(head, ['remark', 'setType']);
+  if (others.length > 0 || isSection || headKind === 'numberedDay' || hasWordOf(head, ['day'])) {
     return [createHeading(formatTitle(head), headKind), ...statements];
   }
   // Before one exercise, "Chest:" or "Coach:" is only a tag.

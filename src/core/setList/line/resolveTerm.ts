@@ -7,7 +7,7 @@ import {
   isComplete,
   type Scheme,
 } from '../terms/scheme';
-import { isWordOf, type Term } from '../terms/term';
+import { isFullScheme, isWordOf, type Term } from '../terms/term';
 
 /** What surrounds a term in its line. */
 export interface TermContext {
@@ -49,6 +49,7 @@ function resolveScheme(scheme: Scheme, term: Term, { current, next }: TermContex
   if (scheme.targets === undefined) return next?.kind === 'scheme' ? scheme : null;
   if (isComplete(scheme)) return scheme;
   const isSameMeasure =
+    !scheme.targets[0]?.isDistance &&
     'reps' in (scheme.targets[0] ?? {}) === 'reps' in (current.targets[0] ?? {});
   return current.setCount === undefined && isSameMeasure && next?.kind !== 'word' ? scheme : null;
 }
@@ -69,7 +70,8 @@ function resolveNumber(factor: Factor, context: TermContext): Scheme | null {
         ? { targets: convertToTargets(factor) }
         : { loads: convertToLoads(factor) };
     }
-    if (next?.kind !== 'word' && isBareSetCount(factor, nextValue)) return { setCount: value };
+    if (next?.kind !== 'word' && !current.loads && isBareSetCount(factor, nextValue))
+      return { setCount: value };
     const isFirstOfList = nextValue?.kind === 'number' && value <= nextValue.factor[0].value * 2;
     if (isFirstOfList) return { targets: convertToTargets(factor) };
     // A number that starts a line numbers the row.
@@ -104,6 +106,13 @@ function resolveMultiplier(
 ): Scheme | null {
   const { value } = factor[0];
   if (current.setCount !== undefined && current.targets !== undefined) return null;
+  if (
+    !current.targets &&
+    nextValue?.kind === 'scheme' &&
+    nextValue.scheme.setCount &&
+    isFullScheme(nextValue)
+  )
+    return null;
   const isListed = previous?.token.key === ',' && current.targets?.[0]?.unitlessValue !== undefined;
   const hasTarget =
     current.targets !== undefined || (givesTarget(nextValue) && nextValue?.kind !== 'multiplier');

@@ -118,7 +118,7 @@ function startsExercise(
   }
   if (values.some(isFullScheme)) return isSameOrder && !hasWordOf(clause, ['set', 'setType']);
   // In a list of counts such as "10 burpees, 15 tuck-ups" any name will do.
-  return values[0]?.kind === 'number' && segment.find(givesSets)?.kind === 'number';
+  return isSameOrder && values[0]?.kind === 'number' && segment.find(givesSets)?.kind === 'number';
 }
 
 function isNameFirst(terms: readonly Term[]): boolean {

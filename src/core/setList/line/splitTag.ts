@@ -18,6 +18,7 @@ const OTHER_TAGS = [
   /^t[1-4][a-c]?(?:[.:)]| [-–—])? /i,
   // The number or type of a set in a log
   /^(?:[wdfs]\d?|\d\d?): (?=[\d+-])/i,
+  /^[wdf1-9] (?=[\d.,+]+ ?(?:kg|lbs?) ?[x×])/i,
 ];
 
 const STARTS_WITH_WORD = /^[a-hj-uwyz][a-z]{2}/i;

@@ -28,7 +28,6 @@ export interface Table {
 const MAX_LINES_PER_ROW = 8;
 const HAS_CONTENT = /[\p{L}\d]/u;
 const HAS_DELIMITER = /[|\t;,<]|\S {2}/;
-const HAS_QUANTITY = /\d ?[a-z×*/]/i;
 const OUTER_PIPE = /^\s*\|/;
 const MARKDOWN_RULER = /^[\s|:]*-[\s|:-]*$/;
 
@@ -62,8 +61,7 @@ export function findTables(lines: readonly string[]): Block[] {
     if (rowTable !== null && isRow(cells, rowTable)) {
       addRow(blocks, rowTable, { line, cells });
       index += rowLines.length - 1;
-    } else if (table !== null || !OUTER_PIPE.test(text) || HAS_QUANTITY.test(text)) {
-      // A bare number under a header with no known column, as in a schedule, gives no sets.
+    } else if (table !== null || !isScheduleRow(text)) {
       blocks.push({ kind: 'text', lineNumber, startsParagraph, text: removeEmptyCells(text) });
     }
   }
@@ -99,6 +97,11 @@ function isRow(cells: readonly string[], { columns, delimiter }: Table): boolean
     /^\D*$/.test(cells.join()) &&
     cells.some((cell) => cell.includes(' '));
   return cells.length >= minCellCount && !isSentence && (filledCells.length > 1 || isDayCell);
+}
+
+/** Detects "| Monday | Legs | 12 |" in a table with no known column: its number counts no reps. */
+function isScheduleRow(text: string): boolean {
+  return OUTER_PIPE.test(text) && !/\d ?[a-z×*/]/i.test(text) && splitCells(text, '|').length > 2;
 }
 
 function takeRowLines(lines: readonly string[], index: number, delimiter: Delimiter): string[] {

@@ -20,6 +20,9 @@ export interface Row {
 /** A non-empty cell with its column. */
 type Cell = Column & { text: string };
 
+/** The start of a load such as "2x20", which names two dumbbells. */
+const PAIR_PREFIX = /^2 ?[x×] ?/i;
+
 /** Parses a header, whose first cell can name the day, as in "Workout 1 | Sets | Reps". */
 export function parseHeader(columns: readonly Column[], line: SourceLine): Statement[] {
   const title = columns[0]?.header ?? '';
@@ -126,7 +129,9 @@ function formatFields(cells: readonly Cell[]): string {
     ...(targets.find((texts) => texts.length > 0) ?? []),
     ...select('load')
       .slice(0, 1)
-      .map((cell) => `load: ${addUnit(cell, unit)}`),
+      .map(
+        (cell) => `load: ${addUnit({ ...cell, text: cell.text.replace(PAIR_PREFIX, '') }, unit)}`,
+      ),
     ...select('rest')
       .slice(0, 1)
       .map((cell) => `rest: ${addUnit(cell, '')}`),

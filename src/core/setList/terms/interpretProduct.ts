@@ -1,19 +1,15 @@
 import { MAX_UNITLESS_SET_COUNT, MAX_USUAL_SET_COUNT, type Factor } from './readFactors';
-import { isLoadUnit, type Unit } from './readQuantity';
+import { isLoadUnit, type Unit } from './quantity';
 import { convertToLoads, convertToTargets, type Scheme } from './scheme';
 
 type Role = 'sets' | 'target' | 'load';
 
-const MIN_HOLD_SEC = 10;
+const MIN_PYRAMID_REPS = 6;
 
 /** Gives each factor of a product its role. Returns null when the product describes no sets. */
 export function interpretProduct(factors: readonly Factor[]): Scheme | null {
   if (factors.some((factor) => factor[0].unit === 'other')) return null;
-  if (factors.length > 3) return interpretChain(factors);
-  const [first, second] = factors;
-  if (first?.[0].unit === 'seconds' && second?.[0].unit === 'reps') {
-    return interpretSecondsByReps(first, second);
-  }
+  if (factors.length > 3 || isPyramid(factors)) return interpretChain(factors);
   const roles = assignRoles(factors);
   if (roles.some((role, index) => roles.indexOf(role) < index)) return null;
 
@@ -37,16 +33,15 @@ export function interpretProduct(factors: readonly Factor[]): Scheme | null {
   return scheme;
 }
 
-/** The "s" of "4s x 6r" means sets, while "10s x 5 reps" is five holds. */
-function interpretSecondsByReps(seconds: Factor, reps: Factor): Scheme | null {
-  const [sets, target] = seconds[0].value < MIN_HOLD_SEC ? [seconds, reps] : [reps, seconds];
-  if (!isCount(sets)) return null;
-  const setCount = sets[0].value;
-  return {
-    setCount,
-    targets: convertToTargets(target),
-    assumption: { code: 'setCountAssumed', setCount },
-  };
+/** Detects "12 x 10 x 8", whose factors are all too large to be the set count. */
+function isPyramid(factors: readonly Factor[]): boolean {
+  return (
+    factors.length === 3 &&
+    factors.every(
+      (factor) =>
+        factor[0].unit === 'none' && isCount(factor) && factor[0].value >= MIN_PYRAMID_REPS,
+    )
+  );
 }
 
 /** Reads "60 kg x10 x10 x8" as a load and the reps of each set. */
@@ -61,6 +56,8 @@ function interpretChain([first, ...others]: readonly Factor[]): Scheme | null {
 /** Takes roles from units first, then from the size and order of the unitless factors. */
 function assignRoles(factors: readonly Factor[]): Role[] {
   const roles = factors.map((factor) => getUnitRole(factor[0].unit));
+  // The reps of "10 s x 5 reps" count the holds.
+  if (factors[0]?.[0].unit === 'seconds' && factors[1]?.[0].unit === 'reps') roles[1] = 'sets';
   if (roles.every((role) => role !== null)) return roles;
   const loadIndex = roles.includes('load') ? -1 : findUnitlessLoadIndex(factors, roles);
   if (loadIndex >= 0) roles[loadIndex] = 'load';

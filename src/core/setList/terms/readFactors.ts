@@ -1,4 +1,5 @@
-import { isLoadUnit, readQuantity, type Quantity } from './readQuantity';
+import { isLoadUnit, type Quantity } from './quantity';
+import { readQuantity } from './readQuantity';
 import { getLast, type NonEmptyArray } from '../../collections';
 import { hasAnyClass, hasClass, hasNumberNext, type Token } from '../tokens/token';
 

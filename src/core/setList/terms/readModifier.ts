@@ -1,4 +1,5 @@
-import { readQuantity, type Quantity } from './readQuantity';
+import type { Quantity } from './quantity';
+import { readQuantity } from './readQuantity';
 import { MIN_PAUSE_SEC } from './readRest';
 import type { TermValue } from './term';
 import { hasAnyClass, hasClass, skipWord, type Match, type Token } from '../tokens/token';
@@ -43,6 +44,15 @@ export function readTrailingRemark(
   // "12 tempo squats" counts reps.
   const isRemark = isPause || (isEffort && !hasClass(tokens[wordIndex + 1], 'exercise'));
   return isRemark ? { value: { kind: 'remark' }, nextIndex: wordIndex + 1 } : null;
+}
+
+/** Reads the count of "3x/week" or "3 times a week" as a word, so that it gives no sets. */
+export function readFrequency(tokens: readonly Token[], count: Quantity): Match<TermValue> | null {
+  const hasSign = tokens[count.nextIndex]?.key === 'x';
+  if (!hasSign && count.unit !== 'times') return null;
+  const nextIndex = hasSign ? count.nextIndex + 1 : count.nextIndex;
+  const period = tokens[tokens[nextIndex]?.key === '/' ? nextIndex + 1 : nextIndex];
+  return hasClass(period, 'frequency') ? { value: { kind: 'word' }, nextIndex } : null;
 }
 
 /** Reads "RPE 8" or "tempo 3-1-X-0". */

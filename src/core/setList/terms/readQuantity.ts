@@ -1,4 +1,5 @@
-import { readDuration } from './readDuration';
+import { isLoadUnit, type Quantity } from './quantity';
+import { readNumber } from './readNumber';
 import {
   hasAnyClass,
   hasClass,
@@ -8,52 +9,6 @@ import {
   type Token,
 } from '../tokens/token';
 import type { WordClass } from '../vocabulary/vocabulary';
-
-export type Unit =
-  | 'none'
-  | 'sets'
-  | 'reps'
-  | 'rounds'
-  | 'times'
-  | 'seconds'
-  | 'distance'
-  | 'amrap'
-  | 'kg'
-  | 'lb'
-  | '%'
-  | 'load'
-  | 'other';
-
-/** A number or range with its unit. Bodyweight is a load of 0. */
-export interface Quantity {
-  value: number;
-  unit: Unit;
-  /** Upper bound of a range. */
-  max?: number;
-  sign?: string;
-  /** True for "5+". */
-  isOpenEnded?: boolean;
-  nextIndex: number;
-}
-
-const UNIT_BY_CLASS: [WordClass, Unit][] = [
-  ['set', 'sets'],
-  ['rep', 'reps'],
-  ['round', 'rounds'],
-  ['times', 'times'],
-  ['kilogram', 'kg'],
-  ['pound', 'lb'],
-  ['distance', 'distance'],
-  ['otherUnit', 'other'],
-  ['movement', 'other'],
-];
-
-const UNIT_BY_KEY = new Map<string, Unit>([
-  ['%', '%'],
-  ['#', 'lb'],
-  ['°', 'other'],
-  ['m', 'distance'],
-]);
 
 /** A number after one of these words numbers a heading. */
 const NUMBERED_CLASSES: WordClass[] = [
@@ -65,10 +20,6 @@ const NUMBERED_CLASSES: WordClass[] = [
   'split',
   'program',
 ];
-
-export function isLoadUnit(unit: Unit): boolean {
-  return unit === 'kg' || unit === 'lb' || unit === '%' || unit === 'load';
-}
 
 /** Reads "8", "8-10 reps", "5+", "90 s", "+20 kg", "BW" or "AMRAP". */
 export function readQuantity(tokens: readonly Token[], index: number): Quantity | null {
@@ -89,36 +40,6 @@ export function readQuantity(tokens: readonly Token[], index: number): Quantity 
   const unitIndex = skipWord(tokens, index);
   const hasUnit = hasAnyClass(tokens[unitIndex], ['rep', 'duration']);
   return { value: 0, unit: 'amrap', nextIndex: hasUnit ? skipWord(tokens, unitIndex) : unitIndex };
-}
-
-function readNumber(tokens: readonly Token[], index: number): Quantity {
-  const duration = readDuration(tokens, index);
-  if (duration !== null) {
-    return { value: duration.value, unit: 'seconds', nextIndex: duration.nextIndex };
-  }
-
-  const value = tokens[index]?.value ?? 0;
-  const afterPlus = tokens[index + 2];
-  const isOpenEnded =
-    isAttachedKey(tokens[index + 1], '+') &&
-    !(afterPlus?.kind === 'number' && afterPlus.isAttached);
-  const endIndex = isOpenEnded ? index + 2 : index + 1;
-  // "2 warm-up sets", "50 total reps"
-  const hasAdjective =
-    hasAnyClass(tokens[endIndex], ['setType', 'remark', 'total']) &&
-    hasAnyClass(tokens[endIndex + 1], ['set', 'rep', 'round']);
-  const unitIndex = hasAdjective ? endIndex + 1 : endIndex;
-  // The letter means reps in "6r" and rest in "3x6r90".
-  const isRepLetter = isAttachedKey(tokens[unitIndex], 'r') && !hasNumberNext(tokens, unitIndex);
-  const unit = isRepLetter ? 'reps' : getUnit(tokens[unitIndex]);
-  const nextIndex = unit === 'none' ? endIndex : skipWord(tokens, unitIndex);
-  return { value, unit, isOpenEnded, nextIndex };
-}
-
-function getUnit(token: Token | undefined): Unit {
-  if (token === undefined || (token.key === '#' && !token.isAttached)) return 'none';
-  if (token.classes.length === 0) return UNIT_BY_KEY.get(token.key) ?? 'none';
-  return UNIT_BY_CLASS.find((pair) => token.classes.includes(pair[0]))?.[1] ?? 'none';
 }
 
 /** Extends `lower`, which starts at `index`, to a range if an upper bound follows. */

@@ -1,4 +1,5 @@
-import { readQuantity, type Quantity } from './readQuantity';
+import type { Quantity } from './quantity';
+import { readQuantity } from './readQuantity';
 import {
   hasAnyClass,
   hasClass,
@@ -28,7 +29,7 @@ const MAX_UNITLESS_MINUTES = 5;
 export const MIN_PAUSE_SEC = 10;
 /** The most tokens between a rest word and its time, as in "rest for about 90 s". */
 const MAX_GAP_LENGTH = 4;
-const GAP_SYMBOLS = [':', '=', '|', '~', '-', '(', '.', '<', '→'];
+const GAP_SYMBOLS = [':', '=', '|', '~', '-', '(', ')', '.', '<', '→'];
 
 const GAP_ENDING_CLASSES: WordClass[] = [
   'exercise',
@@ -62,7 +63,9 @@ export function readRestBeforeTime(
   const gapIndex = scope?.nextIndex ?? scopeIndex;
   let timeIndex = gapIndex;
   while (timeIndex < gapIndex + MAX_GAP_LENGTH && isGapToken(tokens[timeIndex])) timeIndex++;
-  const hasWordInGap = tokens.slice(gapIndex, timeIndex).some(({ kind }) => kind === 'word');
+  const hasWordInGap = tokens
+    .slice(gapIndex, timeIndex)
+    .some((token) => token.kind === 'word' && !hasAnyClass(token, ['second', 'minute']));
   const time = readQuantity(tokens, timeIndex);
   if (time === null || !isRestTime(tokens, time, word)) return null;
   if (hasWordInGap && (isInitial || time.unit === 'none')) return null;

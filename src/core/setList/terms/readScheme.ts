@@ -1,7 +1,8 @@
 import { interpretProduct } from './interpretProduct';
 import { getNextIndex, readFactor, readFactors, type Factor } from './readFactors';
 import { getValueIndex, readPerSide } from './readModifier';
-import { isLoadUnit, readQuantity, type Quantity, type Unit } from './readQuantity';
+import { isLoadUnit, type Quantity, type Unit } from './quantity';
+import { readQuantity } from './readQuantity';
 import { convertToLoads, convertToTargets } from './scheme';
 import type { TermValue } from './term';
 import { getLast, type NonEmptyArray } from '../../collections';

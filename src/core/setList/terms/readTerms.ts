@@ -1,4 +1,5 @@
 import {
+  readFrequency,
   readNumberedHeading,
   readNumbering,
   readPerSide,
@@ -64,11 +65,12 @@ function readTerm(tokens: readonly Token[], index: number, token: Token): Match<
 
 function readFromNumber(tokens: readonly Token[], index: number): Match<TermValue> | null {
   const quantity = readQuantity(tokens, index);
-  const isBeforeWord = quantity !== null && tokens[quantity.nextIndex]?.kind === 'word';
+  if (quantity === null) return null;
+  const isBeforeWord = tokens[quantity.nextIndex]?.kind === 'word';
   const match = isBeforeWord
     ? (readRestAfterTime(tokens, quantity) ?? readTrailingRemark(tokens, quantity))
     : null;
-  return match ?? readProduct(tokens, index, quantity);
+  return match ?? readFrequency(tokens, quantity) ?? readProduct(tokens, index, quantity);
 }
 
 function readFromWord(tokens: readonly Token[], index: number): Match<TermValue> | null {

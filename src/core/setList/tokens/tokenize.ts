@@ -24,7 +24,10 @@ function joinPhrases(tokens: Token[]): Token[] {
     if (index < nextIndex) return false;
     const match = token.kind === 'symbol' ? null : matchPhrase(tokens, index);
     if (match !== null && !isQuantity(tokens, index, match.nextIndex)) {
-      token.kind = 'word';
+      // "about 45 s" reads as "~45 s".
+      const isTilde = tokens[match.nextIndex]?.kind === 'number' && match.value.includes('about');
+      token.kind = isTilde ? 'symbol' : 'word';
+      if (isTilde) token.key = '~';
       nextIndex = match.nextIndex;
       token.classes = match.value;
       token.end = tokens[nextIndex - 1]?.end ?? token.end;
@@ -33,17 +36,11 @@ function joinPhrases(tokens: Token[]): Token[] {
   });
 }
 
-/** Tells the quantities of "Plank 21s" and "Curl 21 kg" from the names "21s" and "Curl 21". */
+/** Tells the quantities of "Plank 21s" and "Squat 90/90/85" from the names "21s" and "90/90". */
 function isQuantity(tokens: readonly Token[], startIndex: number, nextIndex: number): boolean {
-  const startsWithNumber = tokens[startIndex]?.kind === 'number';
-  if (!startsWithNumber && tokens[nextIndex - 1]?.kind !== 'number') return false;
-  const previous = tokens[startIndex - 1];
-  const next = tokens[nextIndex];
-  if (startsWithNumber && previous && !hasAnyClass(previous, NAME_CLASSES)) return true;
-  return (
-    hasAnyClass(next, ['kilogram', 'pound', 'rep']) ||
-    (next?.isAttached === true && next.key !== ':')
-  );
+  if (tokens[startIndex]?.kind !== 'number') return false;
+  const isInName = startIndex === 0 || hasAnyClass(tokens[startIndex - 1], NAME_CLASSES);
+  return !isInName || isAttachedKey(tokens[nextIndex], '/');
 }
 
 function joinDecimalCommas(tokens: Token[]): Token[] {

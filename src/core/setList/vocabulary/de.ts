@@ -30,6 +30,7 @@ export const de: Vocabulary = {
   repWords: splitList('Wdh, Wh, Wdhl, Wiederholung, Wiederholungen, Schritte'),
   roundWords: splitList('Runde, Runden, Durchgang, Durchgänge, Durchgängen'),
   timesWords: splitList('mal'),
+  frequencyWords: splitList('pro Woche, die Woche, Woche, wöchentlich, täglich'),
   secondWords: splitList('Sek, Sekunde, Sekunden'),
   minuteWords: splitList('Minute, Minuten'),
   kilogramWords: splitList('Kilogramm'),
@@ -51,8 +52,10 @@ export const de: Vocabulary = {
   eachWords: splitList('je, pro, jede, jeder, jedem, jeweils'),
   sideWords: splitList('Seite, Bein, Arm, Richtung'),
   handWords: splitList('Hand, Hantel'),
-  perSideWords: splitList('links/rechts, li/re'),
-  setTypeWords: splitList('Aufwärmsatz, Aufwärmsätze, Topsatz, Dropsatz, Reduktionssatz'),
+  perSideWords: splitList('links/rechts, li/re, p. Seite'),
+  setTypeWords: splitList(`
+    Aufwärmsatz, Aufwärmsätze, Topsatz, Dropsatz, Reduktionssatz, Arbeitssätze
+  `),
   lastWords: splitList('letzter, letzten, letzte'),
   allWords: splitList('alle, allen, alles, überall, immer'),
   betweenWords: splitList('zwischen, nach'),
@@ -60,6 +63,7 @@ export const de: Vocabulary = {
   remarkWords: splitList('schwer, leicht, locker, langsam, kontrolliert, Fokus, Volumen'),
   ofWords: splitList('à, mit, je, zu'),
   toWords: splitList('bis'),
+  aboutWords: splitList('ca, ca., etwa, ungefähr'),
   withWords: splitList('mit, bei'),
   andWords: splitList('und'),
   orWords: splitList('oder'),

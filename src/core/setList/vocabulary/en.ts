@@ -48,6 +48,7 @@ export const en: Vocabulary = {
   repWords: splitList('rep, reps, repetition, repetitions, steps'),
   roundWords: splitList('round, rounds, rds, circuits, cycles'),
   timesWords: splitList('times'),
+  frequencyWords: splitList('a week, per week, weekly, week, wk, a day, per day, daily'),
   secondWords: splitList('s, sec, secs, second, seconds'),
   minuteWords: splitList('min, mins, minute, minutes'),
   kilogramWords: splitList('kg, kgs, kilo, kilos, kilogram, kilograms'),
@@ -78,15 +79,17 @@ export const en: Vocabulary = {
   amrapWords: splitList(`
     amrap, amap, max, maximum, failure, fail, to failure, until failure, till failure, to fail,
     to technical failure, max effort, as many as possible, as many reps as possible,
-    as many as you can, as long as possible
+    as many as you can, as long as possible, as many reps as you can, as long as you can,
+    near failure
   `),
   bodyweightWords: splitList('bw, bodyweight, body weight'),
   eachWords: splitList('each, per, ea, every, on each, for each, in each, both'),
   sideWords: splitList('side, sides, leg, legs, arm, arms, direction, way, foot'),
   handWords: splitList('hand, dumbbell, db'),
-  perSideWords: splitList('e/s, l/r, r/l, left/right, left and right, a side, e/l, e/a'),
+  perSideWords: splitList('e/s, l/r, r/l, left/right, left and right, a side, e/l, e/a, e.s'),
   setTypeWords: splitList(`
-    top, back off, backoff, drop, dropset, warm up, warmup, working, work, work up to, ramp up, fsl
+    top, back off, backoff, drop, dropset, warm up, warmup, working, work, work up to, ramp up, fsl,
+    working set, working sets, work sets, straight sets, hard sets
   `),
   lastWords: splitList('last, final'),
   allWords: splitList('all, everything, throughout, default'),
@@ -98,6 +101,7 @@ export const en: Vocabulary = {
   `),
   ofWords: splitList('of, for, by'),
   toWords: splitList('to'),
+  aboutWords: splitList('about, around, approx, approx., approximately, roughly'),
   withWords: splitList('with, w/, at, using'),
   andWords: splitList('and'),
   orWords: splitList('or'),
@@ -127,7 +131,8 @@ export const en: Vocabulary = {
   `),
   programWords: splitList(`
     week, program, programme, plan, routine, split, phase, cycle, mesocycle, schedule, log,
-    template, ppl, rest day, day off, weeks, journal, diary
+    template, ppl, rest day, day off, weeks, journal, diary, stronglifts, starting strength, madcow,
+    gzclp, nsuns, wendler, phul, phat
   `),
   noteWords: splitList(`
     note, notes, tip, tips, cue, cues, comment, comments, progression, alternative, alternatives,

@@ -6,9 +6,9 @@ export const es: Vocabulary = {
     estocada, desplante, prensa, jalón, jalones, elevación, elevaciones, extensión, extensiones,
     apertura, cruce, encogimiento, abdominales, puente, patada, empuje de cadera, pájaro, militar,
     búlgara, hiperextensiones, aductores, abductores, rueda abdominal, salto, escaladores, vuelos,
-    buenos días, curl 21, aducción, abducción, subidas al cajón, sentadilla búlgara, copa,
-    rompecráneos, contractora, paseo del granjero, giros rusos, rotación, rotaciones, flexión,
-    cargada, arrancada, lumbares, tijeras, cristos
+    buenos días, aducción, abducción, subidas al cajón, sentadilla búlgara, copa, rompecráneos,
+    contractora, paseo del granjero, giros rusos, rotación, rotaciones, flexión, cargada, arrancada,
+    lumbares, tijeras, cristos
   `),
   holdWords: splitList('plancha, isométrico, isométrica, colgado'),
   cardioWords: splitList(`
@@ -27,6 +27,7 @@ export const es: Vocabulary = {
   repWords: splitList('repetición, repeticiones, repes, pasos'),
   roundWords: splitList('ronda, rondas, vuelta, vueltas'),
   timesWords: splitList('veces'),
+  frequencyWords: splitList('por semana, a la semana, semana, al día'),
   secondWords: splitList('seg, segs, segundo, segundos'),
   minuteWords: splitList('minuto, minutos'),
   kilogramWords: splitList('kilogramos'),
@@ -44,7 +45,7 @@ export const es: Vocabulary = {
     las que puedas, todas las que puedas, al fallo muscular
   `),
   bodyweightWords: splitList('peso corporal, sin peso'),
-  eachWords: splitList('por, cada, por cada, en cada, de cada, a cada, con cada, c/'),
+  eachWords: splitList('por, cada, por cada, en cada, de cada, a cada, con cada, c/, c/u'),
   sideWords: splitList('lado, pierna, brazo'),
   handWords: splitList('mano, mancuerna'),
   perSideWords: splitList('c/l'),
@@ -56,6 +57,7 @@ export const es: Vocabulary = {
   remarkWords: splitList('opcional, pesado, ligero, suave, lento, controlado'),
   ofWords: splitList('de, por'),
   toWords: splitList('a'),
+  aboutWords: splitList('aprox, aprox., aproximadamente, unos, unas'),
   withWords: splitList('con, a'),
   andWords: splitList('y'),
   orWords: splitList('o'),

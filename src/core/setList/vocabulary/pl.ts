@@ -28,6 +28,7 @@ export const pl: Vocabulary = {
     runda, rundy, rund, rundami, rundzie, obwody, obwodów, obwodami, obwodzie
   `),
   timesWords: splitList('razy'),
+  frequencyWords: splitList('w tygodniu, tygodniowo, tydzień, dziennie'),
   secondWords: splitList('sek, sekunda, sekundy, sekund'),
   minuteWords: splitList('minuta, minuty, minut, minutę'),
   kilogramWords: splitList('kilogramów'),
@@ -59,6 +60,7 @@ export const pl: Vocabulary = {
   remarkWords: splitList('opcjonalnie, ciężko, lekko, wolno, powoli'),
   ofWords: splitList('po'),
   toWords: splitList('do'),
+  aboutWords: splitList('około, ok.'),
   withWords: splitList('z, ze'),
   andWords: splitList('i, oraz'),
   orWords: splitList('lub, albo'),

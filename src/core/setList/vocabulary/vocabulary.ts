@@ -13,6 +13,7 @@ export const WORD_CLASSES = [
   'rep',
   'round',
   'times', // "3 times"
+  'frequency', // follows a count that is not of sets: "a week"
   'second',
   'minute',
   'half', // follows the minutes: "and a half"
@@ -44,6 +45,7 @@ export const WORD_CLASSES = [
   // Connectors
   'of', // between sets and reps: "3 sets of 10"
   'to', // within a range: "8 to 10"
+  'about', // precedes an approximate number
   'with',
   'and',
   'or',
