@@ -38,7 +38,7 @@ function startsAdvice({ role, name, line }: NamedItem, hasExercises: boolean): b
   return (
     role === 'heading' &&
     name.kind === 'advice' &&
-    (hasExercises || (isStyledAsHeading(line) && line.level > 1))
+    (hasExercises || name.label.includes(' ') || (isStyledAsHeading(line) && line.level > 1))
   );
 }
 

@@ -10,7 +10,7 @@ export type LocatedScheme = Scheme & { part: Part };
 export function listSchemes(exercise: NamedItem): LocatedScheme[] {
   const { parts, sharedScheme, name } = exercise;
   const merged: LocatedScheme[] = [];
-  parts.forEach((part) => {
+  parts.slice(isSummary(parts) ? 1 : 0).forEach((part) => {
     part.details.schemes.forEach((scheme, index) => {
       if (index === 0) mergeScheme(merged, { part, ...scheme });
       else merged.push({ part, ...scheme });
@@ -34,6 +34,16 @@ export function listSchemes(exercise: NamedItem): LocatedScheme[] {
     first.loads ??= sharedScheme.loads;
   }
   return resolveAmbiguities(schemes, name);
+}
+
+/** Detects a first line such as "Squat 3x5" above one line for each of its three sets. */
+function isSummary(parts: NamedItem['parts']): boolean {
+  const { schemes } = parts[0].details;
+  const setCount = schemes[0]?.setCount ?? 0;
+  if (schemes.length !== 1 || schemes[0]?.loads || setCount < 2 || parts.length <= setCount)
+    return false;
+  const sets = parts.slice(1).flatMap(({ details }) => details.schemes.filter(hasSets));
+  return sets.length === setCount && sets.every((scheme) => scheme.setCount === undefined);
 }
 
 function flagUnusedLoad({ loads = [], part }: LocatedScheme): void {

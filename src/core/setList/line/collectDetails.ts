@@ -31,6 +31,7 @@ const CONNECTOR_CLASSES: WordClass[] = [
   'duration',
   'repeat',
   'each',
+  'superset',
 ];
 
 /** Collects the sets, loads and rests in `terms`. The terms that remain become the note. */

@@ -53,7 +53,11 @@ function isJoint(terms: readonly Term[], index: number): boolean {
   const term = terms[index];
   if (term === undefined || term.isBracketed) return false;
   if (term.kind === 'symbol') {
-    return isSymbol(term, '&') || (!isSymbol(term, ':=') && isSeparator(terms, index));
+    const isBesideScheme = isFullScheme(terms[index - 1]) || isFullScheme(terms[index + 1]);
+    return (
+      isSymbol(term, isBesideScheme ? '&/' : '&') ||
+      (!isSymbol(term, ':=') && isSeparator(terms, index))
+    );
   }
   const previous = terms[index - 1];
   const continuesJoint =
@@ -92,11 +96,12 @@ function startsExercise(
 ): boolean {
   const nameWords = clause.filter(isNameWord);
   const firstWord = clause.find((term) => term.kind === 'word');
-  if (
-    nameWords.length === 0 ||
-    isSentence(clause) ||
-    isWordOf(firstWord, ['or', 'note', 'condition'])
-  ) {
+  if (nameWords.length === 0) {
+    // The "3x5" of "4x5 bench / 3x5, 1x5+ press" belongs to the name after it.
+    const precedesName = isSymbol(nextClause?.[0], ',') && hasExerciseWord(nextClause ?? []);
+    return precedesName && clause.some(isFullScheme) && !isNameFirst(segment);
+  }
+  if (isSentence(clause) || isWordOf(firstWord, ['or', 'note', 'condition'])) {
     return false;
   }
   const isKnown = hasExerciseWord(nameWords);

@@ -87,7 +87,7 @@ export const de: Vocabulary = {
   programWords: splitList('Woche, Trainingsplan, Programm, Zyklus, KW, Ruhetag, Wochen, Tagebuch'),
   noteWords: splitList(`
     Notiz, Notizen, Hinweis, Hinweise, Tipp, Tipps, Bemerkung, Anmerkung, Kommentar, Ausführung,
-    Ernährung, wichtig, Abkürzungen, Legende, Regeln, Quellen, Prinzipien
+    Ernährung, wichtig, Abkürzungen, Legende, Regeln, Quellen, Prinzipien, Bestleistungen
   `),
   metadataWords: splitList('Volumen, Ziel, Fokus, Schlaf, Muskelgruppe'),
   dateWords: splitList('Datum'),

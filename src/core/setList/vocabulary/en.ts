@@ -97,7 +97,7 @@ export const en: Vocabulary = {
   previousWords: splitList('above, previous'),
   remarkWords: splitList(`
     optional, heavy, light, easy, moderate, slow, controlled, explosive, main, compound, isolation,
-    primary, secondary, focus, pr, pb, skipped, skip, rest pause, volume
+    primary, secondary, focus, pr, pb, skipped, skip, rest pause, volume, every day
   `),
   ofWords: splitList('of, for, by'),
   toWords: splitList('to'),
@@ -138,7 +138,8 @@ export const en: Vocabulary = {
     note, notes, tip, tips, cue, cues, comment, comments, progression, alternative, alternatives,
     alt, substitute, substitutions, swap, guidelines, rules, instructions, nutrition, diet, form,
     technique, why, reminder, important, overview, setup, ps, abbreviations, glossary, legend,
-    references, resources, principles, faq, mistakes, benefits, safety, disclaimer, supplements
+    references, resources, principles, faq, mistakes, benefits, safety, disclaimer, supplements,
+    maxes, prs, pbs, personal records, personal bests, stats
   `),
   metadataWords: splitList(`
     volume, goal, goals, focus, target, targets, frequency, equipment, muscles, sleep, protein,

@@ -82,7 +82,7 @@ export const es: Vocabulary = {
   noteWords: splitList(`
     nota, notas, consejo, consejos, observaciones, comentarios, progresión, alternativa,
     recomendaciones, técnica, reglas, indicaciones, abreviaturas, leyenda, referencias, nutrición,
-    principios
+    principios, marcas personales
   `),
   metadataWords: splitList('objetivo, frecuencia, músculo, material'),
   dateWords: splitList('fecha'),

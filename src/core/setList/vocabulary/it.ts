@@ -75,7 +75,7 @@ export const it: Vocabulary = {
   programWords: splitList('settimana, programma, giorno di riposo, settimane'),
   noteWords: splitList(`
     nota, note, consiglio, consigli, progressione, esecuzione, suggerimenti, abbreviazioni, legenda,
-    regole, alimentazione
+    regole, alimentazione, massimali
   `),
   metadataWords: splitList('obiettivo, frequenza, attrezzatura'),
   dateWords: splitList('data'),

@@ -79,7 +79,8 @@ export const pl: Vocabulary = {
   `),
   programWords: splitList('tydzień, rozpiska, cykl, dzień wolny, tygodnie, dziennik'),
   noteWords: splitList(`
-    uwaga, uwagi, notatka, notatki, wskazówki, komentarz, progresja, technika, skróty, zasady, dieta
+    uwaga, uwagi, notatka, notatki, wskazówki, komentarz, progresja, technika, skróty, zasady,
+    dieta, rekordy
   `),
   metadataWords: splitList('cel, objętość, sprzęt'),
   dateWords: splitList('data'),
