@@ -28,8 +28,9 @@ function parseTextBlock(
   fields: QuotedFields,
 ): Statement[] {
   const line: SourceLine = { lineNumber, startsParagraph, ...stripMarkup(text) };
+  const hasQuotedDetails = fields.load !== undefined || fields.note !== undefined;
   return parseValues(line, fields).map((value) => {
-    if ('details' in value) {
+    if (hasQuotedDetails && 'details' in value) {
       const { details } = value;
       const { load, note = details.note } = fields;
       details.note = note;

@@ -31,6 +31,7 @@ const MAX_DISTANCE = 20;
 
 /** Gives each rest line and each rest in a heading to the exercises that it applies to. */
 export function assignRests(days: readonly DayItems[]): void {
+  if (!days.some(({ items }) => items.some(hasLooseRest))) return;
   const allExercises = days.flatMap((day) => day.items.filter(isExercise));
   const restLineCount = days.flatMap((day) =>
     day.items.filter(({ kind }) => kind === 'rest'),
@@ -56,13 +57,18 @@ export function assignRests(days: readonly DayItems[]): void {
   );
 }
 
+/** Detects a rest that is not yet part of an exercise or a group. */
+function hasLooseRest(item: Item | undefined): item is ItemOf<'rest' | 'details' | 'named'> {
+  const isLoose = item?.kind === 'rest' || item?.kind === 'details' || isHeading(item);
+  return isLoose && item.details.rests.length > 0;
+}
+
 /** Attaches the rest of the item at `index` to its exercise or group, or returns its range. */
 function assignRest(day: DayContext, index: number): SharedRest | null {
   const { items, exercises } = day;
   const item = items[index];
-  if (item?.kind !== 'rest' && item?.kind !== 'details' && !isHeading(item)) return null;
+  if (!hasLooseRest(item)) return null;
   const { rests, warnings } = item.details;
-  if (rests.length === 0) return null;
 
   const part = { details: createDetails({ rests, warnings }), lineNumber: item.line.lineNumber };
   const opener = item.kind === 'rest' ? items[index - 1] : item;

@@ -32,7 +32,7 @@ export function buildEntries(exercises: readonly NamedItem[]): SetListEntry[] {
     });
   });
   return entries.map((entry) => {
-    entry.warnings = entry.warnings.concat(findLimitWarnings(entry));
+    entry.warnings.push(...findLimitWarnings(entry));
     return omitUndefined(entry);
   });
 }

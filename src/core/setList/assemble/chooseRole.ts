@@ -76,8 +76,8 @@ function chooseForKnownName(item: NamedItem, { next }: Neighbors): Role {
   }
   // "Stretches (5 min)" above the stretches
   const isProminent = isStyledAsHeading(line) || (next?.line.indent ?? 0) > line.indent;
-  const isOwnTime = item.details.schemes.length > 0 && isTimedLine(item);
-  return isOwnTime && isProminent && hasChildren(item, next) ? 'heading' : 'exercise';
+  const isTimedTitle = isProminent && item.details.schemes.length > 0 && isTimedLine(item);
+  return isTimedTitle && hasChildren(item, next) ? 'heading' : 'exercise';
 }
 
 function chooseForUnknownSets(item: NamedItem, neighbors: Neighbors): Role {

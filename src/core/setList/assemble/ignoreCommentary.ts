@@ -12,7 +12,7 @@ const NEUTRAL_KINDS: NameKind[] = ['unknown', 'program', 'advice'];
  * those with no evident exercise that have a neutral heading or precede the first day.
  */
 export function ignoreCommentary(items: readonly Item[]): void {
-  if (!items.some(isEvident)) return;
+  if (!items.some(isHeading) || !items.some(isEvident)) return;
   const sections = groupAdjacent(items, (_, item) => !isHeading(item) && item.kind !== 'date');
   sections.forEach((section, index) => {
     const nextHeading = sections[index + 1]?.[0];

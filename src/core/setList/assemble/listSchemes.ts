@@ -1,7 +1,7 @@
 import type { NamedItem, Part } from './item';
 import { resolveAmbiguities } from './resolveAmbiguities';
 import { mergeScheme } from '../line/mergeScheme';
-import { hasSets, type Scheme } from '../terms/scheme';
+import { copyScheme, hasSets, type Scheme } from '../terms/scheme';
 
 /** A scheme with the line that started it. */
 export type LocatedScheme = Scheme & { part: Part };
@@ -12,8 +12,9 @@ export function listSchemes(exercise: NamedItem): LocatedScheme[] {
   const merged: LocatedScheme[] = [];
   parts.slice(isSummary(parts) ? 1 : 0).forEach((part) => {
     part.details.schemes.forEach((scheme, index) => {
-      if (index === 0) mergeScheme(merged, { part, ...scheme });
-      else merged.push({ part, ...scheme });
+      const located = Object.assign(copyScheme(scheme), { part });
+      if (index === 0) mergeScheme(merged, located);
+      else merged.push(located);
     });
   });
 

@@ -26,6 +26,7 @@ export function resolveAmbiguities<S extends Scheme>(schemes: S[], name: Name): 
 }
 
 function isRepsByLoad(schemes: readonly Scheme[]): boolean {
+  if (schemes.length === 1) return !Number.isInteger(getUnitlessValue(schemes[0] ?? {}));
   const values = schemes.map(getUnitlessValue);
   if (values.includes(0)) return false;
   if (values.some((value) => !Number.isInteger(value))) return true;

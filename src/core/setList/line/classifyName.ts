@@ -9,6 +9,7 @@ import {
   type Term,
 } from '../terms/term';
 import { getNumberWordValue } from '../tokens/lexicon';
+import { hasAnyClass } from '../tokens/token';
 import type { WordClass } from '../vocabulary/vocabulary';
 
 const MAX_NAME_WORD_COUNT = 10;
@@ -32,30 +33,26 @@ const HEADING_CLASSES: WordClass[] = [
   'setType',
 ];
 
-export function createName(terms: readonly Term[]): Name {
+export function createName(terms: readonly Term[], kind: NameKind = classifyName(terms)): Name {
   const words = terms.filter((term) => term.kind === 'word');
-  const knownWords = words.filter((word) => isWordOf(word, NAME_CLASSES));
-  const isCertain = knownWords.some(
-    (word) =>
-      isWordOf(word, ['exercise', 'hold']) &&
-      (knownWords.length > 1 || !isWordOf(word, ['everyday'])),
+  const knownWords = words.filter(({ token }) => hasAnyClass(token, NAME_CLASSES));
+  const wordClass = NAME_CLASSES.find((nameClass) =>
+    knownWords.some(({ token }) => token.classes.includes(nameClass)),
   );
+  const isStrength = wordClass === 'exercise' || wordClass === 'hold';
+  const isCertain = isStrength && (knownWords.length > 1 || !isWordOf(knownWords[0], ['everyday']));
   return {
     label: joinTerms(terms),
-    kind: classifyName(terms),
-    wordClass: getWordClass(words),
+    kind,
+    wordClass: isStrength ? getStrengthClass(words) : wordClass,
     isCertain,
   };
 }
 
 /** "Squat hold" and "Plancha lateral" are holds, but "Hang clean" and "Plank jacks" are not. */
-function getWordClass(words: readonly Term[]): Name['wordClass'] {
+function getStrengthClass(words: readonly Term[]): 'hold' | 'exercise' {
   const lastWord = words.findLast((word) => !word.isBracketed && !isWordOf(word, ['equipment']));
-  if (isWordOf(lastWord, ['hold'])) return 'hold';
-  const wordClass = NAME_CLASSES.find((nameClass) =>
-    words.some(({ token }) => token.classes.includes(nameClass)),
-  );
-  return wordClass === 'hold' ? 'exercise' : wordClass;
+  return isWordOf(lastWord, ['hold']) ? 'hold' : 'exercise';
 }
 
 /** Classifies a name by its first clause, or by all of its words if that clause says little. */

@@ -31,17 +31,8 @@ const MAX_VARIATION_WORD_COUNT = 4;
 
 /** Removes loads, comments and connecting words from the span of a name. */
 export function cleanName(span: readonly Term[]): Term[] {
-  const parts = splitTerms(
-    span,
-    (index) => isSymbol(span[index], '(') || isSymbol(span[index - 1], ')'),
-  );
   const terms = cutComment(
-    parts.flatMap((part) => {
-      if (!part[0]?.isBracketed) {
-        return part.filter((term) => !isLoad(term) && term.kind !== 'filler');
-      }
-      return isBracketedVariation(part) ? part : [];
-    }),
+    removeBracketedComments(span).filter((term) => !isLoad(term) && term.kind !== 'filler'),
   );
   const startIndex = terms.findIndex(
     (term, index) => term.kind !== 'symbol' && !term.isBracketed && !isLeadingWord(terms, index),
@@ -52,6 +43,16 @@ export function cleanName(span: readonly Term[]): Term[] {
       : !isWordOf(term, TRAILING_CLASSES) || /^ [A-Z]$/.test(term.text),
   );
   return startIndex < 0 ? [] : terms.slice(startIndex, lastIndex + 1);
+}
+
+function removeBracketedComments(terms: readonly Term[]): readonly Term[] {
+  if (!terms.some((term) => term.isBracketed)) return terms;
+  return splitTerms(
+    terms,
+    (index) => isSymbol(terms[index], '(') || isSymbol(terms[index - 1], ')'),
+  )
+    .filter((part) => !part[0]?.isBracketed || isBracketedVariation(part))
+    .flat();
 }
 
 /** Detects a connector or a row number before a name, unlike "Z press" or "1 arm row". */
@@ -85,7 +86,8 @@ function isBracketedVariation(part: readonly Term[]): boolean {
 }
 
 /** Keeps the first clause with a name, and the clauses after it that name a variation. */
-function cutComment(terms: readonly Term[]): Term[] {
+function cutComment(terms: Term[]): Term[] {
+  if (!terms.some((term, index) => index > 0 && term.kind === 'symbol')) return terms;
   const clauses = splitTerms(
     terms,
     (index) => !terms[index]?.isBracketed && isSeparator(terms, index),

@@ -1,7 +1,7 @@
 import { mergeScheme } from './mergeScheme';
 import { resolveTerm, type TermContext } from './resolveTerm';
 import { createDetails, type Details } from './statement';
-import { hasSets, isLoneDuration, type Scheme } from '../terms/scheme';
+import { copyScheme, hasSets, isLoneDuration, type Scheme } from '../terms/scheme';
 import {
   givesSets,
   hasWordOf,
@@ -37,11 +37,7 @@ const CONNECTOR_CLASSES: WordClass[] = [
 /** Collects the sets, loads and rests in `terms`. The terms that remain become the note. */
 export function collectDetails(terms: readonly Term[]): Details {
   const details = createDetails();
-  const clauses = splitTerms(
-    terms,
-    (index) =>
-      isSeparator(terms, index) || isSymbol(terms[index], '()') || isWordOf(terms[index], ['or']),
-  );
+  const clauses = splitTerms(terms, (index) => startsClause(terms, index));
   let index = 0;
   let isInAside = false;
   for (const clause of clauses) {
@@ -67,6 +63,12 @@ export function collectDetails(terms: readonly Term[]): Details {
   }
   if (details.schemes.length > 1) spreadLeadingLoad(details.schemes, terms);
   return details;
+}
+
+function startsClause(terms: readonly Term[], index: number): boolean {
+  const term = terms[index];
+  if (term?.kind !== 'symbol') return isWordOf(term, ['or']);
+  return isSeparator(terms, index) || isSymbol(term, '()');
 }
 
 /** Detects advice ("+2.5 kg each session"), an alternative, or a restatement ("(10 per leg)"). */
@@ -119,7 +121,7 @@ function applyTerm(details: Details, term: Term, context: TermContext): boolean 
   if (scheme.targets?.[0]?.isDistance) addNote(details, term.text.trim());
   if (term.token.key === '@' && endsWithBackOffSets(details.schemes)) {
     context.current.loads = scheme.loads;
-  } else mergeScheme(details.schemes, { ...scheme });
+  } else mergeScheme(details.schemes, copyScheme(scheme));
   return true;
 }
 

@@ -1,6 +1,7 @@
 import { createName } from './classifyName';
 import { cleanName } from './cleanName';
 import { collectDetails } from './collectDetails';
+import { parsePlainExercise } from './parsePlainExercise';
 import { dropIntroduction, getKindInLine } from './prose';
 import { isDumbbellPair } from './resolveTerm';
 import { splitExercises, splitMembers } from './splitExercises';
@@ -19,9 +20,12 @@ import {
 
 /** Parses the names and sets in `terms`. `isSuperset` is true after a prefix such as "Superset:". */
 export function parseExercises(terms: readonly Term[], isSuperset = false): StatementValue[] {
-  return splitExercises(terms)
-    .map(dropIntroduction)
-    .flatMap((segment) => parseExercise(segment, splitName(segment), isSuperset));
+  return splitExercises(terms).flatMap((segment) => {
+    const exercise = parsePlainExercise(isSymbol(segment[0], ',;/+') ? segment.slice(1) : segment);
+    if (exercise !== null) return Object.assign(exercise, { link: getLink(segment, []) });
+    const ownTerms = dropIntroduction(segment);
+    return parseExercise(ownTerms, splitName(ownTerms), isSuperset);
+  });
 }
 
 /** Parses an exercise whose name and fields are apart already, as in a table row. */

@@ -1,4 +1,4 @@
-import { parsePlainExercise } from './parsePlainExercise';
+import { parsePlainExercise, parsePlainSets } from './parsePlainExercise';
 import { parsePrefixed } from './parsePrefixed';
 import { parseUnprefixed } from './parseUnprefixed';
 import { markRunningText } from './prose';
@@ -63,8 +63,8 @@ export function parseLine(line: SourceLine): StatementValue[] {
 }
 
 function parseTerms(terms: readonly Term[]): StatementValue[] {
-  const exercise = parsePlainExercise(terms);
-  if (exercise !== null) return [exercise];
+  const plainStatement = parsePlainExercise(terms) ?? parsePlainSets(terms);
+  if (plainStatement !== null) return [plainStatement];
   const first = terms[0];
   const second = terms[1];
   // "Total sets: 5"

@@ -11,6 +11,7 @@ import {
 } from './statement';
 import { hasSets, isComplete, isLoneDuration, isWorkoutLength } from '../terms/scheme';
 import {
+  givesSets,
   hasExerciseWord,
   hasWordOf,
   isFullScheme,
@@ -76,6 +77,7 @@ function parseIntroducedList(
   tail: readonly Term[],
   headKind: NameKind,
 ): StatementValue[] | null {
+  if (!tail.some(givesSets)) return null;
   const prefix = parseUnprefixed(head);
   const introduction = prefix.at(-1);
   const isSuperset = introduction?.kind === 'group' && introduction.isSuperset;

@@ -84,7 +84,8 @@ export type StatementValue =
 export type Statement = StatementValue & { line: SourceLine };
 
 export function createDetails(fields: Partial<Details> = {}): Details {
-  return { schemes: [], rests: [], warnings: [], ...fields };
+  const { schemes = [], rests = [], isPerSide, note, warnings = [] } = fields;
+  return { schemes, rests, isPerSide, note, warnings };
 }
 
 export function createHeading(title: string, kind: NameKind): NamedStatement {

@@ -81,9 +81,10 @@ function findTable(text: string, getColumns: (cells: string[]) => Column[] | nul
   return null;
 }
 
-/** Detects "Squat, 3 sets, 5 reps", unlike a header or the bare numbers of "Squat, 3, 5". */
+/** Detects a sentence or "Squat, 3 sets, 5 reps", unlike a header or "Squat, 3, 5". */
 function isCommaText(text: string): boolean {
-  return /\d/.test(text) && /^[^,]*, /.test(text) && !/, [1-6], /.test(text);
+  if (!/\d/.test(text)) return /\w{5}[.!?:]$/.test(text.trimEnd());
+  return /^[^,]*, /.test(text) && !/, [1-6], /.test(text);
 }
 
 /** A single filled cell is a title, and a sentence with a comma has too few cells. */

@@ -44,7 +44,7 @@ export function parseTable(headerColumns: readonly Column[], rows: readonly Row[
   let currentDay = '';
   for (const { line, cells: texts } of rows.filter((row) => !isUnitRow(row.cells))) {
     const cells = columns
-      .map((column, index) => ({ ...column, text: texts[index] ?? '' }))
+      .map(({ role, header, unit }, index) => ({ role, header, unit, text: texts[index] ?? '' }))
       .filter(({ text }) => /[\p{L}\d]/u.test(text));
     const date = getText(cells, 'date').replace(/[ T]\d\d?:\d\d.*/, '') || currentDate;
     const day = getText(cells, 'day').replace(/[.:]$/, '') || currentDay;
@@ -54,7 +54,7 @@ export function parseTable(headerColumns: readonly Column[], rows: readonly Row[
     if (day !== '' && isNextDay) values.push(parseDay(day, columns));
     [currentDate, currentDay] = [date, day];
     values.push(...parseRow(cells, line));
-    statements.push(...values.map((value) => ({ ...value, line })));
+    for (const value of values) statements.push(Object.assign(value, { line }));
   }
   return statements;
 }

@@ -28,5 +28,6 @@ export function splitRawCells(row: string, delimiter: Delimiter): string[] {
       .split('|');
   }
   if (delimiter === '  ') return row.trim().split(/ {2,}/);
+  if (!row.includes('"')) return row.split(delimiter);
   return Papa.parse<string[]>(row, { delimiter, newline: '\n' }).data[0] ?? [];
 }

@@ -1,5 +1,5 @@
 import { MAX_UNITLESS_SET_COUNT, MAX_USUAL_SET_COUNT, type Factor } from './readFactors';
-import { isLoadUnit, type Unit } from './quantity';
+import { isLoadUnit, type Quantity, type Unit } from './quantity';
 import { convertToLoads, convertToTargets, type Scheme } from './scheme';
 
 type Role = 'sets' | 'target' | 'load';
@@ -8,6 +8,12 @@ const MIN_PYRAMID_REPS = 6;
 
 /** Gives each factor of a product its role. Returns null when the product describes no sets. */
 export function interpretProduct(factors: readonly Factor[]): Scheme | null {
+  const count = factors[0]?.[0];
+  const reps = factors[1];
+  // The most common product needs no search for roles.
+  if (factors.length === 2 && count && isUsualSetCount(count) && reps?.[0].unit === 'none') {
+    return { setCount: count.value, targets: convertToTargets(reps) };
+  }
   if (factors.some((factor) => factor[0].unit === 'other')) return null;
   if (factors.length > 3 || isPyramid(factors)) return interpretChain(factors);
   const roles = assignRoles(factors);
@@ -89,7 +95,13 @@ function startsWithRepRange(factors: readonly Factor[]): boolean {
   );
 }
 
-function isCount([{ value }]: Factor): boolean {
+function isUsualSetCount({ value, unit, max }: Quantity): boolean {
+  const isWhole = unit === 'none' && max === undefined && Number.isInteger(value);
+  return isWhole && value >= 1 && value <= MAX_USUAL_SET_COUNT;
+}
+
+function isCount(factor: Factor): boolean {
+  const { value } = factor[0];
   return Number.isInteger(value) && value >= 1 && value <= MAX_UNITLESS_SET_COUNT;
 }
 

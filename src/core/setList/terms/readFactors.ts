@@ -26,12 +26,18 @@ export function readFactors(
   let factor = readFactor(tokens, index, first);
   if (factor === null) return null;
   const factors: NonEmptyArray<Factor> = [factor];
-  while ((factor = readNextFactor(tokens, factor)) !== null) factors.push(factor);
-  // Brackets do not nest, which bounds the recursion.
-  if (tokens[index - 1]?.key !== '(') {
-    factors.push(...readBracketedFactors(tokens, getNextIndex(getLast(factors))));
+  for (;;) {
+    const signIndex = getNextIndex(factor);
+    if (!isSign(tokens, signIndex, factor[0])) return factors;
+    if (tokens[signIndex + 1]?.key === '(') {
+      // Brackets do not nest, which bounds the recursion.
+      const isNested = tokens[index - 1]?.key === '(';
+      return isNested ? factors : [...factors, ...readBracketedFactors(tokens, signIndex + 1)];
+    }
+    factor = readNextFactor(tokens, signIndex + 1, factor[0]);
+    if (factor === null) return factors;
+    factors.push(factor);
   }
-  return factors;
 }
 
 /** Reads a quantity and the list that it starts. A unit on the last item applies to all. */
@@ -41,8 +47,9 @@ export function readFactor(
   first: Quantity | null = readQuantity(tokens, index),
 ): Factor | null {
   if (first === null) return null;
-  const isAfterSign = tokens[index - 1]?.key === 'x';
   const items: Factor = [first];
+  if (!LIST_SEPARATORS.includes(tokens[first.nextIndex]?.key ?? '')) return items;
+  const isAfterSign = tokens[index - 1]?.key === 'x';
   while (continuesList(tokens, first.nextIndex, getNextIndex(items))) {
     const item = readQuantity(tokens, getNextIndex(items) + 1);
     if (item === null || startsOtherTerm(tokens, index, items, item)) break;
@@ -65,32 +72,33 @@ export function readFactor(
 function continuesList(tokens: readonly Token[], firstIndex: number, index: number): boolean {
   const first = tokens[firstIndex];
   const separator = tokens[index];
-  if (separator === undefined || !LIST_SEPARATORS.includes(separator.key)) return false;
-  return separator.key === first?.key && separator.isAttached === first.isAttached;
+  return separator?.key === first?.key && separator?.isAttached === first?.isAttached;
 }
 
-function readNextFactor(tokens: readonly Token[], previous: Factor): Factor | null {
-  const signIndex = getNextIndex(previous);
-  const { unit } = previous[0];
-  const isWordedSign =
-    hasClass(tokens[signIndex], 'of') &&
+/** Detects the "x" of "3x10" or the "of" of "3 sets of 10" at `index`. */
+function isSign(tokens: readonly Token[], index: number, { unit }: Quantity): boolean {
+  const token = tokens[index];
+  if (token?.kind !== 'word') return token?.key === 'x';
+  return (
+    hasClass(token, 'of') &&
     unit !== 'rounds' &&
     unit !== '%' &&
-    !hasClass(tokens[signIndex + 1], 'bodyweight');
-  if (tokens[signIndex]?.key !== 'x' && !isWordedSign) return null;
-
-  const factor = readFactor(
-    tokens,
-    tokens[signIndex + 1]?.key === '~' ? signIndex + 2 : signIndex + 1,
+    !hasClass(tokens[index + 1], 'bodyweight')
   );
-  return factor && endsWithField(tokens, previous[0], factor) ? [factor[0]] : factor;
+}
+
+function readNextFactor(
+  tokens: readonly Token[],
+  index: number,
+  previous: Quantity,
+): Factor | null {
+  const factor = readFactor(tokens, tokens[index]?.key === '~' ? index + 1 : index);
+  return factor?.length === 2 && endsWithField(tokens, previous, factor) ? [factor[0]] : factor;
 }
 
 /** Reads the end of "4 x (12, 10, 8, 6)" or "3 x (8 x 20 kg)". */
-function readBracketedFactors(tokens: readonly Token[], signIndex: number): Factor[] {
-  const hasSign = tokens[signIndex]?.key === 'x' || hasClass(tokens[signIndex], 'of');
-  const factors =
-    hasSign && tokens[signIndex + 1]?.key === '(' && readFactors(tokens, signIndex + 2);
+function readBracketedFactors(tokens: readonly Token[], bracketIndex: number): Factor[] {
+  const factors = readFactors(tokens, bracketIndex + 1);
   if (!factors || tokens[getNextIndex(getLast(factors))]?.key !== ')') return [];
   getLast(getLast(factors)).nextIndex++;
   return factors;
@@ -100,7 +108,7 @@ function readBracketedFactors(tokens: readonly Token[], signIndex: number): Fact
 function endsWithField(tokens: readonly Token[], count: Quantity, factor: Factor): boolean {
   const [first, second] = factor;
   const isSetCount = !isLoadUnit(count.unit) && count.value <= MAX_USUAL_SET_COUNT;
-  if (!isSetCount || second === undefined || factor.length > 2) return false;
+  if (!isSetCount || second === undefined) return false;
   const isLoose = tokens[first.nextIndex]?.key === ',' || !isTight(tokens, first.nextIndex);
   return isLoose && (count.value !== 2 || second.value > first.value * 2);
 }

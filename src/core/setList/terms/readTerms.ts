@@ -59,7 +59,7 @@ export function readTerms(text: string, tokens: readonly Token[] = tokenize(text
 function readTerm(tokens: readonly Token[], index: number, token: Token): Match<TermValue> | null {
   if (token.kind === 'number') return readFromNumber(tokens, index);
   if (token.kind === 'symbol') return readFromSymbol(tokens, index, token.key);
-  const isKeyword = token.key.length === 1 || hasAnyClass(token, KEYWORD_CLASSES);
+  const isKeyword = token.key === 'r' || token.key === 'p' || hasAnyClass(token, KEYWORD_CLASSES);
   return isKeyword ? readFromWord(tokens, index) : null;
 }
 

@@ -28,6 +28,11 @@ export interface Scheme {
   assumption?: Assumption;
 }
 
+/** Copies with every key present, because an interpreter reads objects of one shape faster. */
+export function copyScheme({ setCount, targets, loads, isPerSide, assumption }: Scheme): Scheme {
+  return { setCount, targets, loads, isPerSide, assumption };
+}
+
 /** Returns true when `scheme` is unmistakably sets: "3x10", "3 sets" or "60 kg x 10". */
 export function isComplete({ setCount, targets, loads }: Scheme): boolean {
   return setCount !== undefined || (targets !== undefined && loads !== undefined);

@@ -84,10 +84,12 @@ export function splitTerms(
   isBoundary: (index: number) => boolean,
 ): Term[][] {
   const parts: Term[][] = [];
-  terms.forEach((term, index) => {
-    if (index === 0 || isBoundary(index)) parts.push([term]);
-    else parts[parts.length - 1]?.push(term);
-  });
+  let startIndex = 0;
+  for (let index = 1; index <= terms.length; index++) {
+    if (index < terms.length && !isBoundary(index)) continue;
+    parts.push(terms.slice(startIndex, index));
+    startIndex = index;
+  }
   return parts;
 }
 

@@ -49,7 +49,8 @@ export function stripMarkup(rawLine: string): Layout {
   let text = removeNoise(rawLine.trim()).replace(/^[>\s]+/, '');
 
   const headingMarks = /^#{1,6}(?=\s)|^#{2,6}/.exec(text)?.[0] ?? '';
-  text = text.slice(headingMarks.length).replace(HASHTAG, '').trim();
+  text = text.slice(headingMarks.length);
+  text = (text.includes('#') ? text.replace(HASHTAG, '') : text).trim();
   const [outerMarker, itemText] = splitMarker(text);
   const isBold = /^(?:\*\*[^*]+\*\*|__[^_]+__|==.+==)(?: ?\(.*\))?:?$/.test(itemText);
   const [innerMarker, plainText] = splitMarker(removeEmphasis(itemText));
@@ -71,12 +72,12 @@ export function stripCellMarkup(cell: string): string {
 
 function removeNoise(text: string): string {
   let result = text;
-  if (/[[<&【:]|www/.test(text)) {
+  if (/[[<【]|&\w|:[\w/]|www/.test(text)) {
     result = result.replace(LINK, '$1');
     for (const prefix of CHAT_PREFIXES) result = result.replace(prefix, '');
     for (const pattern of NOISE_PATTERNS) result = result.replace(pattern, ' ');
   }
-  if (!/[^\t -~]/.test(result)) return result;
+  if (!/[©®\u203C-\uFFFF]/.test(result)) return result;
   return result
     .replaceAll('✖', '×')
     .replace(KEYCAP, (_, offset) => (offset < 8 ? '1. ' : ''))
@@ -91,11 +92,12 @@ function removeEmphasis(text: string): string {
     .replace(/[*`\\]|~~|\[\[|\]\]|\b_+|_{1,3}\b/g, '')
     .replaceAll('&amp;', '&')
     .replace(DECORATION, '')
-    .replace(/\s+/g, ' ')
+    .replace(/\s{2,}|\t/g, ' ')
     .trim();
 }
 
 function splitMarker(text: string): [SourceLine['marker'], string] {
+  if (/^[a-z]{2}/i.test(text)) return ['none', text];
   const bullet = findPrefix(text, BULLETS);
   const itemText = text.slice(bullet.length).replace(CHECKBOX, '');
   const numbering = findPrefix(itemText, NUMBERINGS);

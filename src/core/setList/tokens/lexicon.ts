@@ -16,7 +16,8 @@ const MIN_COMPOUND_LENGTH = 8;
 const vocabularies = Object.values(VOCABULARIES);
 const rootNode = buildTrie();
 const exerciseSuffixes = vocabularies.flatMap(({ exerciseSuffixes = [] }) => exerciseSuffixes);
-const compoundPattern = new RegExp(`..(?:${exerciseSuffixes.map(foldWord).join('|')})$`);
+/** The lookbehind tries the suffixes once, instead of at every letter. */
+const compoundPattern = new RegExp(`$(?<=..(?:${exerciseSuffixes.map(foldWord).join('|')}))`);
 const compoundClasses: readonly WordClass[] = ['exercise'];
 const valueByNumberWord = new Map(
   vocabularies

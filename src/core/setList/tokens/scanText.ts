@@ -6,6 +6,9 @@ const NO_CLASSES: readonly WordClass[] = [];
 
 /** Explicit ranges, because `\p{L}` is several times slower without a JIT. */
 const LETTER = /[a-zA-ZÀ-ÖØ-öø-\u1FFF\u3040-\uD7FF]/;
+const ACCENTED_LETTER = /[À-ÖØ-\u1FFF]/;
+const ZERO_CODE = '0'.charCodeAt(0);
+const NINE_CODE = '9'.charCodeAt(0);
 
 const LEXEMES = [
   /\d+(?:\.\d+)?/,
@@ -16,7 +19,6 @@ const LEXEMES = [
   /''|[-=]>|\S/,
 ];
 const LEXEME = new RegExp(LEXEMES.map(({ source }) => source).join('|'), 'g');
-const DIGITS = '0123456789';
 
 const SYMBOL_KEYS = new Map([
   ...['x', '×', '✕', '⨉', '⨯', '╳', 'х'].map((symbol) => [symbol, 'x'] as const),
@@ -32,28 +34,22 @@ const SYMBOL_KEYS = new Map([
 
 /** Splits `text` into numbers, single words and symbols, without word classes. */
 export function scanText(text: string): Token[] {
-  const foldedAscii = /[^ -~]/.test(text) ? undefined : text.toLowerCase();
+  const hasAccents = ACCENTED_LETTER.test(text);
   let end = 0;
   return (text.match(LEXEME) ?? []).map((lexeme) => {
     const start = text.indexOf(lexeme, end);
     const isAttached = start === end && start > 0;
     end = start + lexeme.length;
-    if (DIGITS.includes(lexeme.charAt(0))) {
+    const code = lexeme.charCodeAt(0);
+    if (code >= ZERO_CODE && code <= NINE_CODE) {
       const value = Math.min(Number(lexeme), Number.MAX_SAFE_INTEGER);
       return { kind: 'number', key: lexeme, value, classes: NO_CLASSES, start, end, isAttached };
     }
-    const foldedText = foldedAscii?.slice(start, end) ?? foldWord(lexeme);
+    const foldedText = hasAccents ? foldWord(lexeme) : lexeme.toLowerCase();
     const symbolKey = SYMBOL_KEYS.get(foldedText);
-    const kind =
-      symbolKey === undefined && (lexeme.length > 1 || LETTER.test(lexeme)) ? 'word' : 'symbol';
-    return {
-      kind,
-      key: symbolKey ?? foldedText,
-      value: 0,
-      classes: NO_CLASSES,
-      start,
-      end,
-      isAttached,
-    };
+    const isWord = symbolKey === undefined && (lexeme.length > 1 || LETTER.test(lexeme));
+    const kind = isWord ? 'word' : 'symbol';
+    const key = symbolKey ?? foldedText;
+    return { kind, key, value: 0, classes: NO_CLASSES, start, end, isAttached };
   });
 }

@@ -10,8 +10,8 @@ const PLATE_FRACTIONS = ['5', '25', '75'];
 
 /** Splits a line into numbers, symbols, and words or phrases with their classes. */
 export function tokenize(text: string): Token[] {
-  const tokens = joinPhrases(scanText(text));
-  return (text.includes(',') ? joinDecimalCommas(tokens) : tokens).map(convertNumberWord);
+  const tokens = joinPhrases(scanText(text)).map(convertNumberWord);
+  return text.includes(',') && /\d,\d/.test(text) ? joinDecimalCommas(tokens) : tokens;
 }
 
 export function hasWord(text: string, wordClasses: readonly WordClass[]): boolean {
