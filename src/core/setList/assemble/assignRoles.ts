@@ -64,7 +64,11 @@ function getSharedScheme(item: Item): SharedScheme | undefined {
 
 function applySharedScheme(item: NamedItem, { scheme, lineNumber }: SharedScheme): void {
   const { name, line } = item;
-  const isPlainName = name.kind === 'unknown' && !isStyledAsHeading(line) && !line.startsParagraph;
+  const isPlainName =
+    name.kind === 'unknown' &&
+    !line.text.endsWith('.') &&
+    !isStyledAsHeading(line) &&
+    !line.startsParagraph;
   const isListed = isPlainName && (item.role === 'heading' || line.marker !== 'none');
   if (item.role !== 'unparsed' && item.role !== 'exercise' && !isListed) return;
   item.role = 'exercise';

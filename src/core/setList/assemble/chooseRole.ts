@@ -43,6 +43,7 @@ function chooseForHeadingWord(item: NamedItem, { previous, next }: Neighbors): R
   if (hasChildren(item, next)) return 'heading';
   const isInList = continuesList(item, previous);
   if (!hasAnySets(item) || isNumberedHeading(item)) {
+    if (item.name.wordClass === 'cardio' && item.line.marker !== 'none') return 'unparsed';
     const isListItem = isInList && (item.line.marker !== 'none' || !isListContent(next));
     const isMuscle =
       item.name.kind === 'muscle' ||

@@ -1,24 +1,29 @@
 import { hasCompleteSets, hasRest, isExercise, isHeading, type Item, type NamedItem } from './item';
+import { sumBy } from '../../collections';
 import type { Target } from '../terms/scheme';
+import { LINE_BREAK } from '../text/normalizeText';
 import { hasWord } from '../tokens/tokenize';
 
 /** More reps than this are a size or a count of something else. */
 const MAX_PLAUSIBLE_REPS = 300;
 const LAP_METRES = 25;
+/** Without exercises that are certain, a list fills at least this share of its text's lines. */
+const MIN_LINE_SHARE = 1 / 3;
 
 /** Tells a strength list from other text with numbers, and from an interval description. */
 export function isSetList(items: readonly Item[], text: string): boolean {
   const exercises = items.filter(isExercise);
-  if (exercises.filter(isLaps).length * 2 > exercises.length) return false;
+  if (exercises.some((item) => item.isVerbatim)) return true;
+  if (isIncidental(exercises, text) || getShare(exercises, isLaps) > 0.5) return false;
   if (exercises.some(isConclusive)) return true;
   const candidates = exercises.filter(isStrengthWork);
   if (candidates.length === 0 || isIntervalWorkout(items, candidates, text)) return false;
 
   const withSets = candidates.filter(hasSetStructure);
-  if (withSets.some((item) => item.name.isCertain === true || isBareLift(item))) return true;
-  if (candidates.filter(hasUnusedNumber).length * 2 > candidates.length) return false;
+  if (withSets.some(hasCertainName)) return true;
+  if (getShare(candidates, hasUnusedNumber) > 0.5) return false;
   const known = candidates.filter((item) => isKnown(item) && hasCleanTarget(item));
-  const knownShare = exercises.filter(({ name }) => name.wordClass).length / exercises.length;
+  const knownShare = getShare(exercises, ({ name }) => name.wordClass !== undefined);
   if (known.some((item) => hasCompleteSets(item) && !hasNote(item)) && knownShare > 0.25) {
     return true;
   }
@@ -45,18 +50,38 @@ export function isNameList(items: readonly Item[]): boolean {
   );
 }
 
-/** One quoted exercise, or one such as "Squat 3x5", makes a list. */
+/** Detects a few lines with numbers in a long document that names hardly any exercise. */
+function isIncidental(exercises: readonly NamedItem[], text: string): boolean {
+  const certainCount = exercises.filter(
+    (item) => hasCertainName(item) && hasCleanTarget(item),
+  ).length;
+  if (certainCount > 1 || getShare(exercises, isConclusive) >= 0.5) return false;
+  const lineCount = text.split(LINE_BREAK).filter((line) => /\w/.test(line)).length;
+  return sumBy(exercises, countSetLines) < lineCount * MIN_LINE_SHARE;
+}
+
+/** Counts the line of the name and the lines of sets below it. */
+function countSetLines({ parts }: NamedItem): number {
+  return parts.filter(({ details }, index) => index === 0 || details.schemes.length > 0).length;
+}
+
+/** One exercise such as "Squat 3x5" makes a list. */
 function isConclusive(item: NamedItem): boolean {
-  if (item.isVerbatim) return true;
-  return (
-    (item.name.isCertain === true || isBareLift(item)) && hasCompleteSets(item) && !isTimed(item)
-  );
+  return hasCertainName(item) && hasCompleteSets(item) && !isTimed(item);
+}
+
+function hasCertainName(item: NamedItem): boolean {
+  return item.name.isCertain === true || isBareLift(item);
+}
+
+function getShare(items: readonly NamedItem[], isCounted: (item: NamedItem) => boolean): number {
+  return items.filter(isCounted).length / items.length;
 }
 
 /** Detects a distance in a swimming or running plan, such as "6x150 free". */
 function isLaps(item: NamedItem): boolean {
   const { wordClass } = item.name;
-  if (wordClass === 'exercise' || wordClass === 'hold' || item.isVerbatim) return false;
+  if (wordClass === 'exercise' || wordClass === 'hold') return false;
   return listTargets(item).some(
     ({ unitlessValue = 0 }) => unitlessValue > LAP_METRES && unitlessValue % LAP_METRES === 0,
   );
@@ -81,7 +106,7 @@ function hasTrainingContext(
   text: string,
 ): boolean {
   const cleanCount = exercises.filter((item) => hasCleanTarget(item) && !isNumberList(item)).length;
-  if (cleanCount * 2 <= exercises.length) return false;
+  if (cleanCount * 2 <= items.filter(isExercise).length) return false;
   const hasFocusHeading = items.some(
     (item, index) =>
       isHeading(item) &&
@@ -134,7 +159,8 @@ function hasSetStructure(item: NamedItem): boolean {
 }
 
 function hasCleanTarget(item: NamedItem): boolean {
-  return listTargets(item).length > 0 && !hasUnusedNumber(item);
+  const hasTarget = listTargets(item).some((target) => Object.keys(target).length > 0);
+  return hasTarget && !hasUnusedNumber(item);
 }
 
 function hasUnusedNumber({ parts }: NamedItem): boolean {

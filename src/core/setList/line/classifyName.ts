@@ -33,7 +33,7 @@ const HEADING_CLASSES: WordClass[] = [
   'setType',
 ];
 
-export function createName(terms: readonly Term[], kind: NameKind = classifyName(terms)): Name {
+export function createName(terms: readonly Term[], kind = classifyName(terms)): Name {
   const words = terms.filter((term) => term.kind === 'word');
   const knownWords = words.filter(({ token }) => hasAnyClass(token, NAME_CLASSES));
   const wordClass = NAME_CLASSES.find((nameClass) =>

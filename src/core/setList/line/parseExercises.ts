@@ -21,7 +21,7 @@ import {
 /** Parses the names and sets in `terms`. `isSuperset` is true after a prefix such as "Superset:". */
 export function parseExercises(terms: readonly Term[], isSuperset = false): StatementValue[] {
   return splitExercises(terms).flatMap((segment) => {
-    const exercise = parsePlainExercise(isSymbol(segment[0], ',;/+') ? segment.slice(1) : segment);
+    const exercise = isSymbol(segment[0], ',;/+') ? parsePlainExercise(segment.slice(1)) : null;
     if (exercise !== null) return Object.assign(exercise, { link: getLink(segment, []) });
     const ownTerms = dropIntroduction(segment);
     return parseExercise(ownTerms, splitName(ownTerms), isSuperset);

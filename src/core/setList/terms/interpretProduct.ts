@@ -1,5 +1,5 @@
-import { MAX_UNITLESS_SET_COUNT, MAX_USUAL_SET_COUNT, type Factor } from './readFactors';
 import { isLoadUnit, type Quantity, type Unit } from './quantity';
+import { MAX_UNITLESS_SET_COUNT, MAX_USUAL_SET_COUNT, type Factor } from './readFactors';
 import { convertToLoads, convertToTargets, type Scheme } from './scheme';
 
 type Role = 'sets' | 'target' | 'load';

@@ -1,7 +1,7 @@
 import { interpretProduct } from './interpretProduct';
+import { isLoadUnit, type Quantity, type Unit } from './quantity';
 import { getNextIndex, readFactor, readFactors, type Factor } from './readFactors';
 import { getValueIndex, readPerSide } from './readModifier';
-import { isLoadUnit, type Quantity, type Unit } from './quantity';
 import { readQuantity } from './readQuantity';
 import { convertToLoads, convertToTargets } from './scheme';
 import type { TermValue } from './term';

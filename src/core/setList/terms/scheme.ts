@@ -1,5 +1,5 @@
-import type { Factor } from './readFactors';
 import type { Quantity } from './quantity';
+import type { Factor } from './readFactors';
 import type { Assumption } from '../types';
 
 const MAX_SHARED_DURATION_SEC = 120;

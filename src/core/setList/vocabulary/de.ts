@@ -100,7 +100,9 @@ export const de: Vocabulary = {
     Spaß, Erfolg, Grüße, LG, kannst, achte, achten, gut, sehr, aber, bis morgen, lassen, hat, habe,
     hatte, etwas, wird, kann, sollte, musst, ging, lief, liebe, lieber, Gruß, folgende, schön
   `),
-  conditionWords: splitList('wenn, falls, sobald, steigern, erhöhen, erhöhe, pro Woche, statt'),
+  conditionWords: splitList(`
+    wenn, falls, sobald, steigern, erhöhen, erhöhe, pro Woche, statt, z.B, zum Beispiel
+  `),
   numberWords: {
     ...enumerateList('eins, zwei, drei, vier, fünf, sechs, sieben, acht, neun, zehn, elf, zwölf'),
     eine: 1,

@@ -172,7 +172,7 @@ export const en: Vocabulary = {
   `),
   conditionWords: splitList(`
     if, when, once, unless, until, add, increase, reduce, decrease, deload, aim, hit, instead,
-    per week, a week, per day, a day, next week, last week, last time, next time
+    per week, a week, per day, a day, next week, last week, last time, next time, e.g, for example
   `),
   numberWords: {
     ...enumerateList('one, two, three, four, five, six, seven, eight, nine, ten, eleven, twelve'),

@@ -100,7 +100,9 @@ export const es: Vocabulary = {
     vamos, vale, nos, suerte, buenas, buenos, estoy, fue, hay, tengo, debes, quieres, siguiente,
     siguientes, saludos, bastante, puede
   `),
-  conditionWords: splitList('si, cuando, aumenta, sube, añade, por semana, a la semana'),
+  conditionWords: splitList(`
+    si, cuando, aumenta, sube, añade, por semana, a la semana, por ejemplo
+  `),
   numberWords: {
     ...enumerateList('uno, dos, tres, cuatro, cinco, seis, siete, ocho, nueve, diez, once, doce'),
     una: 1,

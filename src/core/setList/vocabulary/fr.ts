@@ -90,7 +90,7 @@ export const fr: Vocabulary = {
     faut, pense à, suivants, bises, trop, n'oublie, peut, pouvez
   `),
   conditionWords: splitList(`
-    si, quand, dès que, augmente, augmenter, ajoute, ajouter, par semaine
+    si, quand, dès que, augmente, augmenter, ajoute, ajouter, par semaine, par exemple
   `),
   numberWords: {
     ...enumerateList('un, deux, trois, quatre, cinq, six, sept, huit, neuf, dix, onze, douze'),

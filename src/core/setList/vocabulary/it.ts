@@ -90,7 +90,9 @@ export const it: Vocabulary = {
     ciao, grazie, ecco, ti, tuo, tua, che, non, sono, molto, buon, bene, ricorda, mantieni, puoi,
     fammi, raccomando, domani, ho, hai, devi, vuoi, seguenti, saluti, troppo, bravo, può, deve
   `),
-  conditionWords: splitList('se, quando, aumenta, aumentare, aggiungi, a settimana'),
+  conditionWords: splitList(`
+    se, quando, aumenta, aumentare, aggiungi, a settimana, ad esempio, per esempio
+  `),
   numberWords: {
     ...enumerateList(
       'uno, due, tre, quattro, cinque, sei, sette, otto, nove, dieci, undici, dodici',

@@ -97,7 +97,9 @@ export const pl: Vocabulary = {
     hej, siema, dzięki, oto, twój, jest, nie, bardzo, ale, pamiętaj, możesz, daj, powodzenia, jutro,
     było, czuję, trochę, trzeba, musisz, pozdrawiam, dobrze, można, warto, należy
   `),
-  conditionWords: splitList('jeśli, jeżeli, gdy, kiedy, zwiększ, dodaj, dołóż, w tygodniu'),
+  conditionWords: splitList(`
+    jeśli, jeżeli, gdy, kiedy, zwiększ, dodaj, dołóż, w tygodniu, np, na przykład
+  `),
   numberWords: {
     ...enumerateList(
       'jeden, dwa, trzy, cztery, pięć, sześć, siedem, osiem, dziewięć, dziesięć, jedenaście, dwanaście',
