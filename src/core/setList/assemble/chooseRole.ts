@@ -90,9 +90,6 @@ function chooseForUnknownSets(item: NamedItem, neighbors: Neighbors): Role {
   if (countWords(item.name.label) > MAX_UNKNOWN_NAME_WORD_COUNT || item.line.isItalic)
     return 'ignored';
   if (continuesList(item, previous)) return 'exercise';
-  // "About 40 min, with two dumbbells"
-  if (item.details.note !== undefined && item.line.marker === 'none' && isTimedLine(item))
-    return chooseForUnknownText(item, neighbors);
 
   const hasUnit = isTimedLine(item)
     ? isExercise(previous) && !isListContent(next) && !item.details.schemes.some(isWorkoutLength)

@@ -1,18 +1,28 @@
+import {
+  hasCertainName,
+  hasCleanTarget,
+  hasNote,
+  hasSetStructure,
+  hasUnusedNumber,
+  isConclusive,
+  isKnown,
+  isLaps,
+  isNumberList,
+  isStrengthWork,
+  isTimed,
+} from './evidence';
 import { hasCompleteSets, hasRest, isExercise, isHeading, type Item, type NamedItem } from './item';
 import { sumBy } from '../../collections';
-import type { Target } from '../terms/scheme';
 import { LINE_BREAK } from '../text/normalizeText';
 import { hasWord } from '../tokens/tokenize';
 
-/** More reps than this are a size or a count of something else. */
-const MAX_PLAUSIBLE_REPS = 300;
-const LAP_METRES = 25;
 /** Without exercises that are certain, a list fills at least this share of its text's lines. */
 const MIN_LINE_SHARE = 1 / 3;
 
 /** Tells a strength list from other text with numbers, and from an interval description. */
 export function isSetList(items: readonly Item[], text: string): boolean {
   const exercises = items.filter(isExercise);
+  if (exercises.length === 0) return false;
   if (exercises.some((item) => item.isVerbatim)) return true;
   if (isIncidental(exercises, text) || getShare(exercises, isLaps) > 0.5) return false;
   if (exercises.some(isConclusive)) return true;
@@ -65,26 +75,8 @@ function countSetLines({ parts }: NamedItem): number {
   return parts.filter(({ details }, index) => index === 0 || details.schemes.length > 0).length;
 }
 
-/** One exercise such as "Squat 3x5" makes a list. */
-function isConclusive(item: NamedItem): boolean {
-  return hasCertainName(item) && hasCompleteSets(item) && !isTimed(item);
-}
-
-function hasCertainName(item: NamedItem): boolean {
-  return item.name.isCertain === true || isBareLift(item);
-}
-
 function getShare(items: readonly NamedItem[], isCounted: (item: NamedItem) => boolean): number {
   return items.filter(isCounted).length / items.length;
-}
-
-/** Detects a distance in a swimming or running plan, such as "6x150 free". */
-function isLaps(item: NamedItem): boolean {
-  const { wordClass } = item.name;
-  if (wordClass === 'exercise' || wordClass === 'hold') return false;
-  return listTargets(item).some(
-    ({ unitlessValue = 0 }) => unitlessValue > LAP_METRES && unitlessValue % LAP_METRES === 0,
-  );
 }
 
 function isIntervalWorkout(
@@ -114,75 +106,4 @@ function hasTrainingContext(
       hasWord(item.title, ['split', 'muscle', 'session']),
   );
   return hasFocusHeading || exercises.some(hasRest) || hasWord(text, ['set', 'rep', 'effort']);
-}
-
-/** Timed work is strength work when it is a hold, or a known exercise done in sets. */
-function isStrengthWork(item: NamedItem): boolean {
-  const { wordClass } = item.name;
-  if (wordClass === 'cardio') return false;
-  if (listTargets(item).some(({ isDistance }) => isDistance)) return wordClass === 'exercise';
-  if (isTimed(item)) {
-    return wordClass === 'hold' || (wordClass !== undefined && hasSetStructure(item));
-  }
-  return (
-    wordClass === 'exercise' ||
-    listTargets(item).every(({ reps = 0 }) => reps <= MAX_PLAUSIBLE_REPS)
-  );
-}
-
-function isKnown({ name }: NamedItem): boolean {
-  return name.kind === 'exercise' || name.wordClass === 'muscle';
-}
-
-/** Detects an exercise word that is the whole name before its sets, as in "Bench 3x8". */
-function isBareLift(item: NamedItem): boolean {
-  const { wordClass, label } = item.name;
-  return (
-    wordClass === 'exercise' &&
-    !label.includes(' ') &&
-    !item.isNameLast &&
-    (hasCompleteSets(item) || listTargets(item).length > 1)
-  );
-}
-
-function isTimed(item: NamedItem): boolean {
-  const targets = listTargets(item);
-  return targets.length > 0 && targets.every((target) => target.durationSec ?? target.isDistance);
-}
-
-function hasSetStructure(item: NamedItem): boolean {
-  return (
-    hasCompleteSets(item) ||
-    item.sharedScheme?.setCount !== undefined ||
-    listTargets(item).length > 1
-  );
-}
-
-function hasCleanTarget(item: NamedItem): boolean {
-  const hasTarget = listTargets(item).some((target) => Object.keys(target).length > 0);
-  return hasTarget && !hasUnusedNumber(item);
-}
-
-function hasUnusedNumber({ parts }: NamedItem): boolean {
-  return parts.some(({ details }) => details.warnings.length > 0);
-}
-
-/** Detects numbers with no set count and no unit, such as the scores "6-4, 7-5". */
-function isNumberList(item: NamedItem): boolean {
-  const isUnitless = listTargets(item).some(({ unitlessValue }) => unitlessValue);
-  return isUnitless && !hasCompleteSets(item) && !item.sharedScheme && !item.name.wordClass;
-}
-
-/** Words after a scheme can mean that it measures something else, as in "2x4 studs". */
-function hasNote({ parts }: NamedItem): boolean {
-  return parts.some(
-    ({ details: { note } }) =>
-      note !== undefined && !hasWord(note, ['effort', 'remark', 'equipment', 'pause']),
-  );
-}
-
-function listTargets({ parts, sharedScheme }: NamedItem): Target[] {
-  const schemes = parts.flatMap(({ details }) => details.schemes);
-  const targets = schemes.flatMap((scheme) => scheme.targets ?? []);
-  return targets.length > 0 ? targets : (sharedScheme?.targets ?? []);
 }

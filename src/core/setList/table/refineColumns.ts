@@ -2,7 +2,8 @@ import { findColumn, type Column, type ColumnRole } from './matchColumns';
 import { classifyName } from '../line/classifyName';
 import { isDayKind } from '../line/statement';
 import { readTerms } from '../terms/readTerms';
-import { hasExerciseWord, hasWordOf } from '../terms/term';
+import { hasExerciseWord } from '../terms/term';
+import { hasWord } from '../tokens/tokenize';
 
 type Rows = readonly (readonly string[])[];
 
@@ -60,7 +61,7 @@ function refineRole(
   const hasCell = (pattern: RegExp): boolean => cells.some((cell) => pattern.test(cell));
   // The German word for a unit also means a session.
   if (role === 'unit') {
-    return hasCell(UNIT) || !hasWordOf(readTerms(header), ['session']) ? 'unit' : 'day';
+    return hasCell(UNIT) || !hasWord(header, ['session']) ? 'unit' : 'day';
   }
   if (role === 'effort') return hasCell(/%/) ? 'load' : 'effort';
   if (role === 'date' && !findColumn(columns, 'day') && !hasCell(/\d/)) return 'day';

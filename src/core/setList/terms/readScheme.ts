@@ -47,7 +47,7 @@ export function readProduct(
 
 /** Reads "x10" or "x10 x10 x8". */
 export function readMultiplier(tokens: readonly Token[], index: number): Match<TermValue> | null {
-  const factors = tokens[index]?.key === 'x' ? readFactors(tokens, index + 1) : null;
+  const factors = readFactors(tokens, index + 1);
   if (factors === null) return null;
   const nextIndex = getNextIndex(getLast(factors));
   if (factors.some((factor) => factor[0].unit !== 'none')) {
@@ -71,7 +71,6 @@ export function readTempoCode(tokens: readonly Token[], index: number): Match<Te
 
 /** Reads "@ 135" as a load and "@ 8" as an RPE, and leaves "@ 2x24kg" to `readProduct`. */
 export function readAtSign(tokens: readonly Token[], index: number): Match<TermValue> | null {
-  if (tokens[index]?.key !== '@') return null;
   const factor = readFactor(tokens, getValueIndex(tokens, index));
   if (factor === null || (factor[0].value === 2 && tokens[getNextIndex(factor)]?.key === 'x')) {
     return null;

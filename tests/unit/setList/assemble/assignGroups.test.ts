@@ -29,3 +29,15 @@ it('applies a round count below a list', () => {
 
   expect(parseRows(text)).toEqual(['squats | 3x10 g1', 'dips | 3x8 g1']);
 });
+
+it('ends a group at the rest after its members', () => {
+  const text = 'Superset\nCurl 3x10\nDip 3x10\nRest 60s\nSquat 3x5';
+
+  expect(parseRows(text)).toEqual(['Curl | 3x10 g1', 'Dip | 3x10 r60 g1', 'Squat | 3x5']);
+});
+
+it('ends a group at a section prefix', () => {
+  const text = '3 rounds:\nCurl x10\nDip x10\nFinisher: 50 push-ups';
+
+  expect(parseRows(text)).toEqual(['Curl | 3x10 g1', 'Dip | 3x10 g1', 'push-ups | 1x50']);
+});

@@ -35,3 +35,9 @@ it('gives a global rest to the last member of a group', () => {
 
   expect(parseRows(text)).toEqual(['Curl | 3x10 g1', 'Dips | 3x8 r60 g1']);
 });
+
+it('gives a rest below a group heading to the round', () => {
+  const text = 'Superset\nRest 60s\nCurl 3x10\nDip 3x10\n\nSquat 3x5';
+
+  expect(parseRows(text)).toEqual(['Curl | 3x10 g1', 'Dip | 3x10 r60 g1', 'Squat | 3x5']);
+});

@@ -1,6 +1,6 @@
 import { parseSetList } from '@/core/setList/parseSetList';
 
-import { parseEntries } from '../outline';
+import { parseEntries, parseRows } from '../outline';
 
 it('merges identical sets and their notes', () => {
   expect(parseEntries('Squat\n100kg x 5 RPE 7\n100kg x 5 RPE 9')).toMatchObject([
@@ -25,4 +25,22 @@ it('warns on the day about a long name', () => {
   const [day] = parseSetList(`Day 1 ${'a'.repeat(60)}\nSquat 3x5`).days;
 
   expect(day.warnings).toEqual([{ code: 'textTooLong', field: 'name', max: 60 }]);
+});
+
+it('counts a summary and its set lines once', () => {
+  const text = 'Bench 2x8\n60 kg x 8\n60 kg x 7';
+
+  expect(parseRows(text)).toEqual(['Bench | 1x8 @60 kg', 'Bench | 1x7 @60 kg']);
+});
+
+it('reads the number before a logged set as its index', () => {
+  const text = 'Bench\n1 60 kg x 10\n2 70 kg x 8';
+
+  expect(parseRows(text)).toEqual(['Bench | 1x10 @60 kg', 'Bench | 1x8 @70 kg']);
+});
+
+it('reads a distance and its time as one set', () => {
+  const text = 'Squat 3x5\nRunning\nSet 1: 2 km | 12:30';
+
+  expect(parseRows(text)).toEqual(['Squat | 3x5', 'Running | 1x750s']);
 });

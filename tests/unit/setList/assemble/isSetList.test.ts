@@ -18,6 +18,8 @@ it.each([
   '20 minute HIIT with squats and push-ups',
   '10 rounds of 40 seconds burpees and 20 seconds rest',
   'AMRAP 20 min: 5 pull-ups, 10 push-ups',
+  'Tennis\nSet 1: 6-4\nSet 2: 7-5',
+  'Getting started\nSet the path first.\nThen run the installer.\nViewport: 1280x80\nThat is all.',
 ])('rejects %j', (text) => {
   expect(parseOutline(text)).toEqual([]);
 });

@@ -1,4 +1,4 @@
-import { parseRows } from '../outline';
+import { parseOutline, parseRows } from '../outline';
 
 it('drops the introduction of an exercise', () => {
   const text = 'ok so today do front squats 4x6';
@@ -16,4 +16,17 @@ it('keeps a name with one prose word', () => {
   const text = 'Dead stop row 3x8';
 
   expect(parseRows(text)).toEqual(['Dead stop row | 3x8']);
+});
+
+it('ignores a scheme in running text', () => {
+  const text =
+    'Squat 3x5\n\nSo after 4 sets of 5 I might try one more rep before I touch the plates again.';
+
+  expect(parseRows(text)).toEqual(['Squat | 3x5']);
+});
+
+it('reads no sets from a frequency', () => {
+  const text = 'Full body 3x/week\nSquat 3x5';
+
+  expect(parseOutline(text)).toEqual(['# Full body 3x/week', 'Squat | 3x5']);
 });

@@ -29,3 +29,15 @@ it('gives each member of a superset its own reps', () => {
 
   expect(parseRows(text)).toEqual(['Curl | 3x10 g1', 'Dips | 3x15 g1']);
 });
+
+it('splits at a slash beside a scheme', () => {
+  const text = 'Deadlift 1x5/Barbell row 4x5';
+
+  expect(parseRows(text)).toEqual(['Deadlift | 1x5', 'Barbell row | 4x5']);
+});
+
+it('splits before each scheme when names come last', () => {
+  const text = '3x5 squat 3x8 bench';
+
+  expect(parseRows(text)).toEqual(['squat | 3x5', 'bench | 3x8']);
+});

@@ -2,6 +2,8 @@ import { splitName } from '@/core/setList/line/splitName';
 import { readTerms } from '@/core/setList/terms/readTerms';
 import { joinTerms } from '@/core/setList/terms/term';
 
+import { parseRows } from '../outline';
+
 it.each([
   ['90/90 hip switch 2x8', '90/90 hip switch'],
   ['Squat (Barbell) 100kg 3x5', 'Squat (Barbell)'],
@@ -13,4 +15,14 @@ it.each([
   ['2 Bench press 3x10', 'Bench press'],
 ])('finds the name in %j', (text, expectedName) => {
   expect(joinTerms(splitName(readTerms(text)).nameTerms)).toBe(expectedName);
+});
+
+it.each([
+  ['Figure 8 3x10', 'Figure 8 | 3x10'],
+  ['3x10 figure 8s', 'figure 8s | 3x10'],
+  ['Barbell 21s - 2 sets', 'Barbell 21s | 2x'],
+  ['21s\n20 kg x 21', '21s | 1x21 @20 kg'],
+  ['Hip 90/90 2x8', 'Hip 90/90 | 2x8'],
+])('keeps the number that ends the name in %j', (text, row) => {
+  expect(parseRows(text)).toEqual([row]);
 });

@@ -1,4 +1,4 @@
-import { parseOutline } from '../outline';
+import { parseOutline, parseRows } from '../outline';
 
 it('continues a day through its empty cells', () => {
   const text = 'Day,Exercise,Sets,Reps\nPush,Dips,3,8\n,Fly,2,15';
@@ -46,4 +46,22 @@ it('flags a row without sets', () => {
   const text = 'Exercise,Sets,Reps,Rest\nSquat,3,5,\nDips,,,60';
 
   expect(parseOutline(text)).toEqual(['# -', 'Squat | 3x5', '? 3']);
+});
+
+it('reads a pair of dumbbells in a load cell', () => {
+  const text = 'Exercise,Sets,Reps,Weight\nLunge,3,10,2x20';
+
+  expect(parseRows(text)).toEqual(['Lunge | 3x10 @20']);
+});
+
+it('reads a percentage column as the load', () => {
+  const text = 'Exercise,Sets,Reps,%\nSquat,3,5,80';
+
+  expect(parseRows(text)).toEqual(['Squat | 3x5 @80%']);
+});
+
+it('reads a table of fields below a name', () => {
+  const text = '### Bench press\n| Metric | Value |\n|-|-|\n| Sets | 3 |\n| Reps | 10 |';
+
+  expect(parseRows(text)).toEqual(['Bench press | 3x10']);
 });
