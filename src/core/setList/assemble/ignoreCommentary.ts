@@ -1,7 +1,7 @@
 import { hasSetCount, isExercise, isHeading, type Item, type NamedItem } from './item';
 import { groupAdjacent } from '../../collections';
 import { isDayKind, type NameKind } from '../line/statement';
-import { hasSets } from '../terms/scheme';
+import { hasSets, isWorkoutLength } from '../terms/scheme';
 import { BOLD_LEVEL, isStyledAsHeading } from '../text/sourceLine';
 
 /** The kinds of headings whose words do not announce exercises. */
@@ -23,7 +23,8 @@ export function ignoreCommentary(items: readonly Item[]): void {
       isDayKind(nextHeading.name.kind);
     if ((!isPreface && !isNeutralHeading(section[0])) || section.some(isEvident)) return;
     for (const item of section) {
-      if (item.kind === 'named' && item.role !== 'heading') item.role = 'ignored';
+      if (item.kind === 'named' && item.role !== 'heading' && !isListedName(item))
+        item.role = 'ignored';
     }
   });
   items.forEach((item, index) => {
@@ -35,10 +36,18 @@ function isNeutralHeading(item: Item): item is NamedItem {
   return isHeading(item) && NEUTRAL_KINDS.includes(item.name.kind) && isStyledAsHeading(item.line);
 }
 
+/** Detects a list item that is nothing but a known exercise, which stays flagged. */
+function isListedName({ name, line }: NamedItem): boolean {
+  return name.isCertain === true && line.marker !== 'none' && line.text === name.label;
+}
+
+/** Returns false for an unknown name with a bare number, or with a count inside a remark. */
 function isEvident(item: Item): boolean {
   if (!isExercise(item)) return item.kind === 'group';
   const { name, parts, sharedScheme } = item;
   if (name.kind === 'exercise' || sharedScheme !== undefined || hasSetCount(item)) return true;
+  const { note, schemes } = item.details;
+  if (!item.isBareNumber && note === undefined && !schemes.some(isWorkoutLength)) return true;
   return parts.some(({ details }, index) =>
     details.schemes.some((scheme) => hasSets(scheme) && (index > 0 || scheme.loads)),
   );

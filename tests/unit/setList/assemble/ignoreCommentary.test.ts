@@ -7,9 +7,9 @@ it('ignores the counts of a summary', () => {
 });
 
 it('keeps the exercises under a neutral heading', () => {
-  const text = '## Push\nBench 3x8\n## Garage\n- Zottmans 3x10';
+  const text = '## Push\nBench 3x8\n## Garage\n- Zottmans 10 reps';
 
-  expect(parseRows(text)).toEqual(['Bench | 3x8', 'Zottmans | 3x10']);
+  expect(parseRows(text)).toEqual(['Bench | 3x8', 'Zottmans | 1x10']);
 });
 
 it('does not name a day after a section of text', () => {
@@ -22,4 +22,10 @@ it('does not flag a title before the first day', () => {
   const text = 'Squat challenge\n\nMonday\nSquat 3x5';
 
   expect(parseOutline(text)).toEqual(['# Monday', 'Squat | 3x5']);
+});
+
+it('flags a listed exercise under a neutral heading', () => {
+  const text = 'Bench 3x8\n\nAt home:\n- Push-ups';
+
+  expect(parseOutline(text)).toEqual(['# -', 'Bench | 3x8', '? 4']);
 });
