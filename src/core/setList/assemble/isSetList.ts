@@ -62,10 +62,9 @@ export function isNameList(items: readonly Item[]): boolean {
 
 /** Detects a few lines with numbers in a long document that names hardly any exercise. */
 function isIncidental(exercises: readonly NamedItem[], text: string): boolean {
-  const certainCount = exercises.filter(
-    (item) => hasCertainName(item) && hasCleanTarget(item),
-  ).length;
-  if (certainCount > 1 || getShare(exercises, isConclusive) >= 0.5) return false;
+  const isCertain = (item: NamedItem): boolean => hasCertainName(item) && hasCleanTarget(item);
+  const hasTwoCertain = exercises.find(isCertain) !== exercises.findLast(isCertain);
+  if (hasTwoCertain || getShare(exercises, isConclusive) >= 0.5) return false;
   const lineCount = text.split(LINE_BREAK).filter((line) => /\w/.test(line)).length;
   return sumBy(exercises, countSetLines) < lineCount * MIN_LINE_SHARE;
 }

@@ -1,7 +1,7 @@
 import type { NamedItem, Part } from './item';
 import { resolveAmbiguities } from './resolveAmbiguities';
 import { mergeScheme } from '../line/mergeScheme';
-import { copyScheme, hasSets, type Scheme } from '../terms/scheme';
+import { hasSets, type Scheme } from '../terms/scheme';
 
 /** A scheme with the line that started it. */
 export type LocatedScheme = Scheme & { part: Part };
@@ -11,12 +11,14 @@ export function listSchemes(exercise: NamedItem): LocatedScheme[] {
   const { parts, sharedScheme, name } = exercise;
   const merged: LocatedScheme[] = [];
   parts.slice(isSummary(parts) ? 1 : 0).forEach((part) => {
-    part.details.schemes.forEach((scheme, index) => {
-      const located = Object.assign(copyScheme(scheme), { part });
+    part.details.schemes.forEach(({ setCount, targets, loads, assumption }, index) => {
+      const located = { part, setCount, targets, loads, assumption };
       if (index === 0) mergeScheme(merged, located);
       else merged.push(located);
     });
   });
+
+  if (merged.length === 1 && sharedScheme === undefined) return resolveAmbiguities(merged, name);
 
   const schemes = merged.filter(hasSets);
   if (schemes.length === 0) schemes.push(merged[0] ?? { part: parts[0] });

@@ -29,17 +29,13 @@ export function parseLine(line: SourceLine): StatementValue[] {
   if (line.isComment) {
     return [{ kind: 'note', text: line.text.replace(/^(?:\/\/ *|"|@.*)|"$/g, '') }];
   }
-  const tokens = tokenize(line.text);
-  const undatedText = removeDate(
-    line.text,
-    tokens,
-    line.startsParagraph || isStyledAsHeading(line),
-  );
+  const { tag, groupKey, text } = splitTag(line.text);
+  const tokens = tokenize(text);
+  const undatedText = removeDate(text, tokens, line.startsParagraph || isStyledAsHeading(line));
   const isAppHeader = undatedText !== null && tokens.some((token) => hasClass(token, 'app'));
   if (undatedText === '' || isAppHeader) return [{ kind: 'date' }];
 
-  const { tag, groupKey, text } = splitTag(undatedText ?? line.text);
-  const terms = text === line.text ? readTerms(text, tokens) : readTerms(text);
+  const terms = undatedText === null ? readTerms(text, tokens) : readTerms(undatedText);
   const statements = parseTerms(terms);
   markRunningText(statements, terms, line);
   const first = statements[0];

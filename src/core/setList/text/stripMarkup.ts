@@ -5,7 +5,7 @@ type Layout = Omit<SourceLine, 'lineNumber' | 'startsParagraph'>;
 const TAB_WIDTH = 4;
 
 /** A line that starts with a word and has no character that markup or a link needs. */
-const PLAIN_LINE = /^[a-z]{2}(?: ?(?:[a-z\d@%,()+]|[-./:](?=[\d ])))*$/i;
+const PLAIN_LINE = /^[a-z][a-z\d](?: ?(?:[a-z\d@%,()+]|[-./:](?=[\d ])))*$/i;
 
 /** The timestamp and sender that messengers put before a copied message. */
 const CHAT_PREFIXES = [

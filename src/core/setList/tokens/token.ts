@@ -28,7 +28,7 @@ export function hasAnyClass(token: Token | undefined, wordClasses: readonly Word
   if (token === undefined) return false;
   // The parser's most frequent call; an index loop allocates nothing.
   const { classes } = token;
-  for (let index = classes.length - 1; index >= 0; index--) {
+  for (let index = 0, count = classes.length; index < count; index++) {
     const wordClass = classes[index];
     if (wordClass !== undefined && wordClasses.includes(wordClass)) return true;
   }

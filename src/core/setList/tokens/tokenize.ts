@@ -18,22 +18,25 @@ export function hasWord(text: string, wordClasses: readonly WordClass[]): boolea
   return tokenize(text).some((token) => hasAnyClass(token, wordClasses));
 }
 
-function joinPhrases(tokens: Token[]): Token[] {
-  let nextIndex = 0;
-  return tokens.filter((token, index) => {
-    if (index < nextIndex) return false;
+function joinPhrases(tokens: readonly Token[]): Token[] {
+  const joinedTokens: Token[] = [];
+  let index = 0;
+  for (let token = tokens[0]; token !== undefined; token = tokens[index]) {
+    joinedTokens.push(token);
     const match = token.kind === 'symbol' ? null : matchPhrase(tokens, index);
-    if (match !== null && !isQuantity(tokens, index, match.nextIndex)) {
-      // "about 45 s" reads as "~45 s".
-      const isTilde = tokens[match.nextIndex]?.kind === 'number' && match.value.includes('about');
-      token.kind = isTilde ? 'symbol' : 'word';
-      if (isTilde) token.key = '~';
-      nextIndex = match.nextIndex;
-      token.classes = match.value;
-      token.end = tokens[nextIndex - 1]?.end ?? token.end;
+    if (match === null || isQuantity(tokens, index, match.nextIndex)) {
+      index++;
+      continue;
     }
-    return true;
-  });
+    index = match.nextIndex;
+    token.classes = match.value;
+    token.end = tokens[index - 1]?.end ?? token.end;
+    // "about 45 s" reads as "~45 s".
+    const isTilde = tokens[index]?.kind === 'number' && match.value.includes('about');
+    token.kind = isTilde ? 'symbol' : 'word';
+    if (isTilde) token.key = '~';
+  }
+  return joinedTokens;
 }
 
 /** Tells the quantities of "Plank 21s" and "Squat 90/90/85" from the names "21s" and "90/90". */
