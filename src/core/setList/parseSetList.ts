@@ -5,6 +5,7 @@ import { attachDetails } from './assemble/attachDetails';
 import { buildEntries } from './assemble/buildEntries';
 import { findNameWarnings } from './assemble/findLimitWarnings';
 import { ignoreCommentary } from './assemble/ignoreCommentary';
+import { ignoreSignature } from './assemble/ignoreSignature';
 import { isNameList, isSetList } from './assemble/isSetList';
 import { isExercise } from './assemble/item';
 import { linkExercises } from './assemble/linkExercises';
@@ -30,6 +31,7 @@ export function parseSetList(text: string): SetList {
   const items = attachDetails(statements);
   assignRoles(items);
   ignoreCommentary(items);
+  ignoreSignature(items, statements);
   linkExercises(items);
   const allDays = splitDays(items);
   assignGroups(allDays);

@@ -20,6 +20,7 @@ const MAX_HEADING_NUMBER = 6;
 /** Decides from its words, its sets and its neighbors what a named line is. */
 export function chooseRole(item: NamedItem, neighbors: Neighbors): Role {
   if (item.isExplicit) return hasAnySets(item) ? 'exercise' : 'unparsed';
+  if (isClosingRemark(item, neighbors)) return 'ignored';
   switch (item.name.kind) {
     case 'focusDay':
     case 'muscle':
@@ -36,6 +37,13 @@ export function chooseRole(item: NamedItem, neighbors: Neighbors): Role {
     default:
       return 'heading';
   }
+}
+
+/** Detects the last line of a log entry, such as "Weak day", when it names no exercise. */
+function isClosingRemark(item: NamedItem, { previous, next }: Neighbors): boolean {
+  const endsEntry = next?.kind === 'date' && next.line.startsParagraph;
+  if (!endsEntry || item.name.wordClass || item.line.marker !== 'none') return false;
+  return !hasAnySets(item) && continuesList(item, previous);
 }
 
 /** "Calves" or "Cool-down" is a heading above exercises, and an exercise where it has the sets. */
@@ -72,6 +80,8 @@ function chooseForKnownName(item: NamedItem, { next }: Neighbors): Role {
   if (!hasAnySets(item)) {
     // "Good morning!" is a greeting.
     if (!item.name.isCertain && /\w\w ?[!?]|,$/.test(line.text)) return 'ignored';
+    // "Squats tomorrow? I'm free" is a message.
+    if (/\? \w/.test(line.text)) return 'ignored';
     const isAboveDate = line.startsParagraph && next?.kind === 'date' && !next.line.startsParagraph;
     return hasChildren(item, next) || isAboveDate ? 'heading' : 'unparsed';
   }

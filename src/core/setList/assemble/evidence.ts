@@ -1,10 +1,13 @@
 import { hasCompleteSets, type NamedItem } from './item';
-import type { Target } from '../terms/scheme';
+import { isBlockLength, type Scheme, type Target } from '../terms/scheme';
 import { hasWord } from '../tokens/tokenize';
 
 /** More reps than this are a size or a count of something else. */
 const MAX_PLAUSIBLE_REPS = 300;
+/** A unitless "A x B" is a size rather than load × reps from this B on. */
+const MIN_SIZE = 40;
 const LAP_METRES = 25;
+const CURRENCY = /[$£€]|\d ?zł/i;
 
 /** One exercise such as "Squat 3x5" makes a list. */
 export function isConclusive(item: NamedItem): boolean {
@@ -15,22 +18,41 @@ export function hasCertainName(item: NamedItem): boolean {
   return item.name.isCertain === true || isBareLift(item);
 }
 
-/** Detects a distance in a swimming or running plan, such as "6x150 free". */
-export function isLaps(item: NamedItem): boolean {
+export function hasPrice({ line }: NamedItem): boolean {
+  return CURRENCY.test(line.text);
+}
+
+/** Detects a lap ("6x150 free") or a size ("Bench 120x40") beside a name that is not certain. */
+export function hasOtherMeasure(item: NamedItem): boolean {
+  if (item.name.isCertain) return false;
+  return item.details.schemes.some(isSize) || hasLaps(item);
+}
+
+function isSize({ setCount, targets, loads }: Scheme): boolean {
+  const value = targets?.[0]?.unitlessValue ?? 0;
+  return setCount === undefined && Number(loads?.[0]) > 0 && value >= MIN_SIZE;
+}
+
+/** An exercise word such as "kick" names a stroke only after a product, as in "8x50 kick". */
+function hasLaps(item: NamedItem): boolean {
   const { wordClass } = item.name;
-  if (wordClass === 'exercise' || wordClass === 'hold') return false;
+  const isLift = wordClass === 'exercise' && !(item.isNameLast && hasCompleteSets(item));
+  if (isLift || wordClass === 'hold') return false;
   return listTargets(item).some(
     ({ unitlessValue = 0 }) => unitlessValue > LAP_METRES && unitlessValue % LAP_METRES === 0,
   );
 }
 
-/** Timed work is strength work when it is a hold, or a known exercise done in sets. */
+/** Timed work is strength work when it is a hold, or a known exercise done in short sets. */
 export function isStrengthWork(item: NamedItem): boolean {
   const { wordClass } = item.name;
   if (wordClass === 'cardio') return false;
   if (listTargets(item).some(({ isDistance }) => isDistance)) return wordClass === 'exercise';
   if (isTimed(item)) {
-    return wordClass === 'hold' || (wordClass !== undefined && hasSetStructure(item));
+    const isEndurance = !item.name.isCertain && item.details.schemes.some(isBlockLength);
+    return (
+      !isEndurance && (wordClass === 'hold' || (wordClass !== undefined && hasSetStructure(item)))
+    );
   }
   return (
     wordClass === 'exercise' ||
@@ -79,6 +101,19 @@ export function hasUnusedNumber({ parts }: NamedItem): boolean {
 export function isNumberList(item: NamedItem): boolean {
   const isUnitless = listTargets(item).some(({ unitlessValue }) => unitlessValue);
   return isUnitless && !hasCompleteSets(item) && !item.sharedScheme && !item.name.wordClass;
+}
+
+/** Returns false for a count with a comment, and for a girth such as "Chest 102". */
+export function isPlainCount(item: NamedItem): boolean {
+  const { name, isBareNumber, isNameLast } = item;
+  const isGirth =
+    name.wordClass === 'muscle' && isBareNumber && !isNameLast && !hasSetStructure(item);
+  return !isGirth && !hasNote(item);
+}
+
+/** Detects sets that are only asked about, as in "Is bench 3x10 enough?". */
+export function isInQuestion({ line }: NamedItem): boolean {
+  return line.text.endsWith('?') && hasWord(line.text, ['prose']);
 }
 
 /** Words after a scheme can mean that it measures something else, as in "2x4 studs". */

@@ -2,12 +2,15 @@ import {
   hasCertainName,
   hasCleanTarget,
   hasNote,
+  hasOtherMeasure,
+  hasPrice,
   hasSetStructure,
   hasUnusedNumber,
   isConclusive,
+  isInQuestion,
   isKnown,
-  isLaps,
   isNumberList,
+  isPlainCount,
   isStrengthWork,
   isTimed,
 } from './evidence';
@@ -24,7 +27,8 @@ export function isSetList(items: readonly Item[], text: string): boolean {
   const exercises = items.filter(isExercise);
   if (exercises.length === 0) return false;
   if (exercises.some((item) => item.isVerbatim)) return true;
-  if (isIncidental(exercises, text) || getShare(exercises, isLaps) > 0.5) return false;
+  if (isIncidental(exercises, text) || measuresOtherThings(exercises)) return false;
+  if (exercises.length === 1 && exercises.every(isInQuestion)) return false;
   if (exercises.some(isConclusive)) return true;
   const candidates = exercises.filter(isStrengthWork);
   if (candidates.length === 0 || isIntervalWorkout(items, candidates, text)) return false;
@@ -39,7 +43,7 @@ export function isSetList(items: readonly Item[], text: string): boolean {
   }
   // Counts without sets, such as "20 squats", need more evidence than one everyday word.
   const isConfirmed =
-    known.some(({ name }) => name.isCertain) || known.filter((item) => !hasNote(item)).length > 1;
+    known.some(({ name }) => name.isCertain) || known.filter(isPlainCount).length > 1;
   return (isConfirmed && knownShare >= 0.5) || hasTrainingContext(items, withSets, text);
 }
 
@@ -67,6 +71,13 @@ function isIncidental(exercises: readonly NamedItem[], text: string): boolean {
   if (hasTwoCertain || getShare(exercises, isConclusive) >= 0.5) return false;
   const lineCount = text.split(LINE_BREAK).filter((line) => /\w/.test(line)).length;
   return sumBy(exercises, countSetLines) < lineCount * MIN_LINE_SHARE;
+}
+
+/** Detects a majority of prices, or of laps and sizes unless every name has an exercise word. */
+function measuresOtherThings(exercises: readonly NamedItem[]): boolean {
+  if (getShare(exercises, hasPrice) > 0.5) return true;
+  const hasOtherName = exercises.some(({ name }) => name.wordClass !== 'exercise');
+  return hasOtherName && getShare(exercises, hasOtherMeasure) > 0.5;
 }
 
 /** Counts the line of the name and the lines of sets below it. */
@@ -104,5 +115,19 @@ function hasTrainingContext(
       index < items.length - 1 &&
       hasWord(item.title, ['split', 'muscle', 'session']),
   );
-  return hasFocusHeading || exercises.some(hasRest) || hasWord(text, ['set', 'rep', 'effort']);
+  if (hasFocusHeading || exercises.some(hasRest)) return true;
+  return hasWord(getListText(items, text), ['set', 'rep', 'effort']);
+}
+
+/** Returns the lines of the exercises and headings, or all of `text` for a table with its header. */
+function getListText(items: readonly Item[], text: string): string {
+  const listItems = items.filter((item) => isExercise(item) || isHeading(item));
+  if (listItems.some((item) => item.isExplicit)) return text;
+  const lineNumbers = new Set(
+    listItems.flatMap(({ parts }) => parts.map((part) => part.lineNumber)),
+  );
+  return text
+    .split(LINE_BREAK)
+    .filter((_, index) => lineNumbers.has(index + 1))
+    .join('\n');
 }

@@ -43,7 +43,8 @@ function isRoundCount(countTerm: Term, terms: readonly Term[]): boolean {
   if (countTerm.kind === 'rounds') {
     return !hasName || isSection || !hasTarget || kind === 'sentence' || countTerm === terms[0];
   }
-  if (hasTarget) return false;
+  // "Do each exercise for 40 s. Repeat 3 times."
+  if (hasTarget) return hasWordOf(terms, ['repeat']) && hasWordOf(terms, ['movement']);
   const introducesList =
     isSymbol(terms.at(-1), ':') && !hasName && !hasWordOf(terms, ['each', 'all']);
   return (

@@ -18,6 +18,9 @@ import { countWords, PLAIN_LEVEL, type SourceLine } from '../text/sourceLine';
 /** A line with this many words for each of its exercises is running text. */
 const MIN_PARAGRAPH_WORD_COUNT = 11;
 
+const PHONE_NUMBER = /\d{3}\W{1,2}\d{3,4}\W?\d{3}| [+0]\d[\d ]{8}/;
+const TIME_OF_DAY = /^ (?:[5-9]|[012]\d):\d\d$/;
+
 /** Marks the names in running text as sentences, except where they evidently are exercises. */
 export function markRunningText(
   statements: readonly StatementValue[],
@@ -59,17 +62,32 @@ export function getKindInLine(
 ): NameKind {
   const { schemes, note } = details;
   if (schemes.some(({ setCount }) => setCount) || terms.some(isFullScheme)) {
+    if (name.kind !== 'sentence') return name.kind;
+    // A name that starts with an exercise word can be as long as a sentence.
+    const isLongName = isWordOf(terms[0], ['exercise']) && !isWordOf(terms[0], ['everyday']);
+    if (isLongName && !hasWordOf(terms, ['prose', 'condition'])) return 'exercise';
     // Two words before a scheme are a name even if they are also a greeting.
     const isShortName =
       !isNameLast && !note && countWords(name.label) === 2 && !hasWordOf(terms, ['condition']);
-    return name.kind === 'sentence' && isShortName ? 'unknown' : name.kind;
+    return isShortName ? 'unknown' : 'sentence';
   }
+  if (name.kind === 'unknown' && !name.wordClass && hasContactDetail(terms)) return 'sentence';
   if (name.kind !== 'exercise' && (isBareNumber || !schemes.some(hasSets))) {
     return classifyName(terms);
   }
   const isSettled =
     isDayKind(name.kind) || (name.isCertain && !isNameLast && schemes.some(hasSets));
   return !isSettled && isAdvice(terms) ? 'sentence' : name.kind;
+}
+
+/** Detects a phone number, or a time of day such as "at 17:30". */
+function hasContactDetail(terms: readonly Term[]): boolean {
+  return (
+    PHONE_NUMBER.test(joinTerms(terms)) ||
+    terms.some(
+      (term, index) => isWordOf(terms[index - 1], ['clock']) && TIME_OF_DAY.test(term.text),
+    )
+  );
 }
 
 /** Detects a sentence around a number, such as "Running 10 min late". */

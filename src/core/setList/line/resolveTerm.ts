@@ -1,3 +1,4 @@
+import { isNameWord } from './nameWords';
 import { WORKOUT_LIMITS } from '../../workout/limits';
 import { MAX_UNITLESS_SET_COUNT, MAX_USUAL_SET_COUNT, type Factor } from '../terms/readFactors';
 import {
@@ -7,7 +8,7 @@ import {
   isComplete,
   type Scheme,
 } from '../terms/scheme';
-import { isFullScheme, isWordOf, type Term } from '../terms/term';
+import { isFullScheme, isSymbol, isWordOf, type Term } from '../terms/term';
 
 /** What surrounds a term in its line. */
 export interface TermContext {
@@ -28,7 +29,7 @@ export function resolveTerm(term: Term, context: TermContext): Scheme | null {
     case 'scheme':
       return resolveScheme(term.scheme, term, context);
     case 'number':
-      return resolveNumber(term.factor, context);
+      return resolveNumber(term.factor, term.isBracketed, context);
     case 'multiplier':
       return resolveMultiplier(term.factor, context);
     case 'rounds':
@@ -60,11 +61,13 @@ export function isDumbbellPair(scheme: Scheme, term: Term): boolean {
   return isRepsByLoad && /^\D*2 ?[x×]/i.test(term.text);
 }
 
-function resolveNumber(factor: Factor, context: TermContext): Scheme | null {
+function resolveNumber(factor: Factor, isBracketed: boolean, context: TermContext): Scheme | null {
   const { current, previous, next, nextValue } = context;
   const { value } = factor[0];
   if (value > WORKOUT_LIMITS.reps) return null;
+  if (isLoadOfPair(factor, context)) return { loads: convertToLoads(factor) };
   if (current.targets === undefined) {
+    if (!hasSets(current) && factor.length === 1 && isBetweenWords(context)) return null;
     if (current.setCount !== undefined || !givesTarget(nextValue)) {
       return Number.isInteger(value)
         ? { targets: convertToTargets(factor) }
@@ -82,15 +85,33 @@ function resolveNumber(factor: Factor, context: TermContext): Scheme | null {
   const isInComment = previous?.kind === 'word' && !isWordOf(previous, ['with', 'and', 'leadIn']);
   if (isInComment || (next?.kind === 'word' && value <= MAX_UNITLESS_SET_COUNT)) return null;
   if (current.setCount === undefined && value <= (current.targets.at(-1)?.reps ?? 0) * 2) {
-    return {
-      targets: convertToTargets(factor),
-      loads: next?.kind === 'scheme' ? undefined : current.loads,
-    };
+    // The 8 of "100 kg x 5 (8)" is not another set.
+    if (isBracketed) return null;
+    const hasOwnLoad =
+      next?.kind === 'scheme' ||
+      (isSymbol(next, '(') && ['scheme', 'number'].includes(nextValue?.kind ?? ''));
+    return { targets: convertToTargets(factor), loads: hasOwnLoad ? undefined : current.loads };
   }
   const isLoggedReps = factor.length > 1 && value <= MAX_UNITLESS_SET_COUNT;
-  const isLoad =
-    current.loads === undefined && !isLoggedReps && (value > 10 || !Number.isInteger(value));
+  // The 135 of "95x8, 135 3x5" is the load of the sets after it.
+  const lacksLoad = current.loads === undefined || isFullScheme(next);
+  const isLoad = lacksLoad && !isLoggedReps && (value > 10 || !Number.isInteger(value));
   return isLoad ? { loads: convertToLoads(factor) } : null;
+}
+
+/** Detects the first number of "135-10", "135/10" or "135(10)". */
+function isLoadOfPair(factor: Factor, { current, next, nextValue }: TermContext): boolean {
+  if (factor.length > 1 || nextValue?.kind !== 'number' || current.setCount !== undefined)
+    return false;
+  const isJoined = isSymbol(next, '-/(') && next?.token.isAttached === true;
+  return (
+    isJoined && factor[0].value > Math.max(MAX_UNITLESS_SET_COUNT, nextValue.factor[0].value * 2)
+  );
+}
+
+/** Detects a number within a remark, as in "Squat - keep 2 fingers on the bar". */
+function isBetweenWords({ previous, next }: TermContext): boolean {
+  return previous !== undefined && next !== undefined && isNameWord(previous) && isNameWord(next);
 }
 
 function isBareSetCount(factor: Factor, nextValue: Term | undefined): boolean {
@@ -102,7 +123,7 @@ function isBareSetCount(factor: Factor, nextValue: Term | undefined): boolean {
 
 function resolveMultiplier(
   factor: Factor,
-  { current, previous, nextValue }: TermContext,
+  { current, previous, next, nextValue }: TermContext,
 ): Scheme | null {
   const { value } = factor[0];
   if (current.setCount !== undefined && current.targets !== undefined) return null;
@@ -113,7 +134,10 @@ function resolveMultiplier(
     isFullScheme(nextValue)
   )
     return null;
-  const isListed = previous?.token.key === ',' && current.targets?.[0]?.unitlessValue !== undefined;
+  // The multipliers of "60x8, x6" and "bar x10, 95x8" are the reps of one set in a list.
+  const isListed = hasSets(current)
+    ? isSymbol(previous, ',') && current.targets?.[0]?.unitlessValue !== undefined
+    : isSymbol(next, ',') && isFullScheme(nextValue);
   const hasTarget =
     current.targets !== undefined || (givesTarget(nextValue) && nextValue?.kind !== 'multiplier');
   const isSets = current.setCount === undefined && hasTarget && !isListed && factor.length === 1;

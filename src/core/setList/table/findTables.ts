@@ -1,5 +1,6 @@
 import { matchColumns, type Column } from './matchColumns';
 import type { Row } from './parseTable';
+import { readStackedTable } from './readStackedTable';
 import { inferColumns } from './refineColumns';
 import { DELIMITERS, hasOpenQuote, splitCells, type Delimiter } from './splitCells';
 import { PLAIN_LEVEL, type SourceLine } from '../text/sourceLine';
@@ -39,6 +40,11 @@ export function findTables(lines: readonly string[]): Block[] {
   for (let index = 0; index < lines.length; index++) {
     const text = lines[index] ?? '';
     if (!HAS_CONTENT.test(text)) continue;
+    const stackedLineCount = addStackedTable(blocks, lines, index);
+    if (stackedLineCount > 0) {
+      index += stackedLineCount - 1;
+      continue;
+    }
     const line = createRowLine(lines, index);
     const { lineNumber, startsParagraph } = line;
     if (!HAS_DELIMITER.test(text)) {
@@ -66,6 +72,25 @@ export function findTables(lines: readonly string[]): Block[] {
     }
   }
   return blocks;
+}
+
+/** Adds the table with one cell per line that starts at `index`, and returns its line count. */
+function addStackedTable(blocks: Block[], lines: readonly string[], index: number): number {
+  const table = readStackedTable(lines, index);
+  if (table === null) return 0;
+  const { columns } = table;
+  const createLine = (offset: number): SourceLine => createRowLine(lines, index + offset);
+  const rows = table.rows.map((cells, rowIndex) => ({
+    cells,
+    line: createLine((rowIndex + 1) * columns.length),
+  }));
+  const lineCount = (rows.length + 1) * columns.length;
+  // A header without columns marks the line of each cell as used.
+  for (let offset = 0; offset < lineCount; offset++) {
+    blocks.push({ kind: 'header', line: createLine(offset), columns: [] });
+  }
+  blocks.push({ kind: 'table', columns, delimiter: '\t', rows });
+  return lineCount;
 }
 
 function findTable(text: string, getColumns: (cells: string[]) => Column[] | null): Table | null {

@@ -3,7 +3,7 @@ import { isLoadUnit, type Quantity, type Unit } from './quantity';
 import { getNextIndex, readFactor, readFactors, type Factor } from './readFactors';
 import { getValueIndex, readPerSide } from './readModifier';
 import { readQuantity } from './readQuantity';
-import { convertToLoads, convertToTargets } from './scheme';
+import { convertToLoads, convertToTargets, type Scheme } from './scheme';
 import type { TermValue } from './term';
 import { getLast, type NonEmptyArray } from '../../collections';
 import { hasAnyClass, hasClass, isAttachedKey, type Match, type Token } from '../tokens/token';
@@ -54,8 +54,16 @@ export function readMultiplier(tokens: readonly Token[], index: number): Match<T
     return { value: convertFactors(factors), nextIndex };
   }
   if (factors.length === 1) return { value: { kind: 'multiplier', factor: factors[0] }, nextIndex };
+  return { value: { kind: 'scheme', scheme: interpretMultipliers(factors) }, nextIndex };
+}
+
+/** "x10 x8" lists the reps of each set, but the much smaller 3 of "x20 x3" counts sets. */
+function interpretMultipliers(factors: readonly Factor[]): Scheme {
   const targets = factors.flatMap(convertToTargets);
-  return { value: { kind: 'scheme', scheme: { targets } }, nextIndex };
+  const [reps = 0, setCount = 0] = targets.map((target) => target.reps);
+  if (targets.length !== 2 || setCount === 0 || reps < setCount * 3) return { targets };
+  const assumption = { code: 'factorOrderAssumed', reps, setCount } as const;
+  return { setCount, targets: targets.slice(0, 1), assumption };
 }
 
 /** Reads the tempo in "@30X1", which would otherwise be a load. */

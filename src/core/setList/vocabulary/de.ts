@@ -117,6 +117,6 @@ export const de: Vocabulary = {
   unitWords: splitList('Einheit'),
   indexWords: splitList('Nr, Nummer'),
   totalWords: splitList('Gesamt, insgesamt'),
-  everydayWords: splitList('Drücken, halten, Hängen'),
+  everydayWords: splitList('Drücken, halten, Hängen, Butterfly, Käfer, Umsetzen'),
   halfWords: splitList('einhalb'),
 };

@@ -35,7 +35,7 @@ export const en: Vocabulary = {
     barbell, dumbbell, kettlebell, cable, machine, band, banded, smith, bar, ez, db, bb, kb, trx,
     ring, rope, plate, ball, box, landmine, seated, standing, lying, incline, decline, flat, grip,
     weighted, assisted, reverse, lateral, hammer, goblet, sumo, romanian, bulgarian, overhead,
-    hanging, preacher
+    hanging, preacher, 1 1/2, 1 1/4
   `),
   muscleWords: splitList(`
     chest, back, shoulder, arm, bicep, tricep, bis, tris, glute, quad, hamstring, hams, calf,
@@ -86,7 +86,7 @@ export const en: Vocabulary = {
   eachWords: splitList('each, per, ea, every, on each, for each, in each, both'),
   sideWords: splitList('side, sides, leg, legs, arm, arms, direction, way, foot'),
   handWords: splitList('hand, dumbbell, db'),
-  perSideWords: splitList('e/s, l/r, r/l, left/right, left and right, a side, e/l, e/a, e.s'),
+  perSideWords: splitList('e/s, l/r, r/l, left/right, left and right, a side, e/l, e/a, e.s, p/s'),
   setTypeWords: splitList(`
     top, back off, backoff, drop, dropset, warm up, warmup, working, work, work up to, ramp up, fsl,
     working set, working sets, work sets, straight sets, hard sets
@@ -108,7 +108,8 @@ export const en: Vocabulary = {
   leadInWords: splitList(`
     then, next, first, finally, lastly, also, do, did, perform, complete, start with,
     starting with, begin with, finish with, finish off with, finished with, end with, followed by,
-    after that, plus, today, some
+    after that, plus, today, some, work up to, worked up to, working up to, build up to, build to,
+    built to, ramp to, ramp up to
   `),
   supersetWords: splitList(`
     superset, supersets, super set, supersetted, ss, pair, paired, triset, tri set, triplet,

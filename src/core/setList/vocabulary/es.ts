@@ -38,7 +38,7 @@ export const es: Vocabulary = {
   durationWords: splitList('tiempo, duración'),
   restWords: splitList('descanso, descansos, descansa, descansar, desc, recuperación'),
   pauseWords: splitList('pausa'),
-  effortWords: splitList('nivel, intensidad, repeticiones en reserva'),
+  effortWords: splitList('nivel, zona, intensidad, repeticiones en reserva'),
   movementWords: splitList('ejercicio, ejercicios'),
   amrapWords: splitList(`
     fallo, al fallo, hasta el fallo, máximo, máximas, al máximo, máximo de, máximo número de,

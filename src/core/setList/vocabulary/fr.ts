@@ -107,7 +107,8 @@ export const fr: Vocabulary = {
   indexWords: splitList('numéro, ordre'),
   totalWords: splitList('total'),
   everydayWords: splitList(`
-    presse, pont, tirage, tirages, relevé, chaise, chaises, planche, planches, roulette
+    presse, pont, tirage, tirages, relevé, chaise, chaises, planche, planches, roulette, pompe,
+    suspension
   `),
   halfWords: splitList('et demie'),
 };

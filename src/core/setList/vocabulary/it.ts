@@ -35,7 +35,7 @@ export const it: Vocabulary = {
   durationWords: splitList('durata'),
   restWords: splitList('recupero, recuperi, rec, riposo, recupera'),
   pauseWords: splitList('pausa'),
-  effortWords: splitList('livello, buffer, intensità, ripetizioni di margine'),
+  effortWords: splitList('livello, zona, buffer, intensità, ripetizioni di margine'),
   movementWords: splitList('esercizio, esercizi'),
   amrapWords: splitList(`
     cedimento, a cedimento, al cedimento, fino a cedimento, a esaurimento, ad esaurimento, massimo,
@@ -108,6 +108,6 @@ export const it: Vocabulary = {
   unitWords: splitList('unità'),
   indexWords: splitList('numero, ordine'),
   totalWords: splitList('totale'),
-  everydayWords: splitList('ponte, sedia'),
+  everydayWords: splitList('ponte, sedia, panca, pressa, tenuta, aperture, salite'),
   halfWords: splitList('e mezzo'),
 };

@@ -41,7 +41,7 @@ export const pl: Vocabulary = {
   durationWords: splitList('czas'),
   restWords: splitList('przerwa, przerwy, przerwę, odpoczynek, odpoczynku, odpocznij'),
   pauseWords: splitList('pauza'),
-  effortWords: splitList('poziom, intensywność, powtórzenia w zapasie'),
+  effortWords: splitList('poziom, strefa, intensywność, powtórzenia w zapasie'),
   movementWords: splitList('ćwiczenie, ćwiczenia, ćwiczeń, ćwiczeniami, ćwiczeniu'),
   amrapWords: splitList(`
     maks, maksimum, do upadku, do upadku mięśniowego, do załamania, do oporu, do odmowy, na maksa,

@@ -6,12 +6,23 @@ it.each([
   'Zottmans 3x10 rest 60s',
   'Arms\nZottmans 3x10',
   'Squats\nLunges',
+  'Rows 3x50',
+  '50 rows\n50 presses',
+  'Leg press 200x40',
+  'Panca 4x8',
+  'Butterfly 3x12',
 ])('accepts %j', (text) => {
   expect(parseOutline(text)).not.toEqual([]);
 });
 
 it.each([
   'Zottmans 3x10',
+  '8x50 kick\n4x100 free\n4x25 fly',
+  'Squat rack £450 x 1\nLeg press £900 x 2',
+  'Bench 120x40\nTable 180x90',
+  'Chest 102\nArms 38',
+  'Intro 10 min\nSlides 3x15 min',
+  'multiply 3x3\ninvert 4x4\nThis set is the slowest',
   'Press 1 for sales\nPress 2 for support',
   'Jeep 4x4 for sale, 2 sets of tires',
   'Clean the bathroom\nBuy milk',

@@ -1,0 +1,18 @@
+import { parseDayNames, parseOutline, parseRows } from '../outline';
+
+it.each(['Ci vediamo alle 19:00', 'Studio 555-123-4567', 'Tel. +48 600 12 34 56'])(
+  'reads no sets from %j',
+  (line) => {
+    expect(parseRows(`Squat 3x5\n${line}\nDips 3x8`)).toEqual(['Squat | 3x5', 'Dips | 3x8']);
+  },
+);
+
+it('flags an exercise whose only number is inside a remark', () => {
+  expect(parseOutline('Dips 3x8\nFront squat - only 2 fingers on the bar')).toContain('? 2');
+});
+
+it('names no day after the remark that ends a log entry', () => {
+  const text = '2026-03-02\nSquat 3x5\nWeak day\n\n2026-03-04\nDips 3x8';
+
+  expect(parseDayNames(text)).toEqual([null, null]);
+});
