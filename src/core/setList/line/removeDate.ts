@@ -31,7 +31,9 @@ export function removeDate(
   const before = text.slice(0, tokens[firstIndex]?.start);
   const after = text.slice(tokens[lastIndex]?.end);
   const isAfterScheme = tokens.slice(0, firstIndex).some((token) => token.key === 'x');
-  return isAfterScheme || (before !== '' && after !== '') ? null : (before + after).trim();
+  if (isAfterScheme || (before !== '' && after !== '')) return null;
+  // The opening bracket of "2026-04-02 (legs)" went with the date.
+  return (before + after.replace(/^([^()]*)\)/, '$1')).trim();
 }
 
 function findNumericDate(text: string, tokens: readonly Token[], isHeading: boolean): Span | null {

@@ -36,7 +36,8 @@ const MAX_ABBREVIATED_SET_COUNT = 6;
 export function readNumber(tokens: readonly Token[], index: number): Quantity {
   const value = tokens[index]?.value ?? 0;
   const letterUnit = getLetterUnit(tokens, index);
-  if (letterUnit !== undefined) return { value, unit: letterUnit, nextIndex: index + 2 };
+  if (letterUnit !== undefined)
+    return { value, unit: letterUnit, nextIndex: skipWord(tokens, index + 1) };
   const duration = readDuration(tokens, index);
   if (duration !== null) {
     return { value: duration.value, unit: 'seconds', nextIndex: duration.nextIndex };
@@ -66,15 +67,17 @@ export function readNumber(tokens: readonly Token[], index: number): Quantity {
 /** Returns the units of "4s x 10r", whose letters mean seconds and rest in "Hold 4s x 10 r90". */
 function getLetterUnit(tokens: readonly Token[], index: number): Unit | undefined {
   const letter = tokens[index + 1];
-  if (!letter?.isAttached) return undefined;
+  const isAbbreviation = letter?.key === 's' && isAttachedKey(tokens[index + 2], '.');
+  if (letter === undefined || (!letter.isAttached && !isAbbreviation)) return undefined;
   if (letter.key === 'r' || letter.key === 'p') {
     return hasNumberNext(tokens, index + 1) ? undefined : 'reps';
   }
   if (letter.key !== 's' || (tokens[index]?.value ?? 0) > MAX_ABBREVIATED_SET_COUNT)
     return undefined;
-  const next = tokens[index + 2];
+  const nextIndex = skipWord(tokens, index + 1);
+  const next = tokens[nextIndex];
   const precedesReps =
-    next?.key === 'x' || (next?.kind === 'number' && tokens[index + 3]?.key !== 'x');
+    next?.key === 'x' || (next?.kind === 'number' && tokens[nextIndex + 1]?.key !== 'x');
   const isFirstNumber = tokens.findIndex(({ kind }) => kind === 'number') === index;
   return precedesReps && isFirstNumber && !tokens.some((token) => hasClass(token, 'hold'))
     ? 'sets'

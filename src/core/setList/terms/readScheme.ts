@@ -106,11 +106,13 @@ export function readField(tokens: readonly Token[], index: number): Match<TermVa
   }
   const factor = factors[0];
   let nextIndex = getNextIndex(getLast(factors));
-  // In "Sets: 4 Reps: 8" the word after the value names the next field.
+  // In "Sets: 4 Reps: 8" the word after the value names the next field, unlike "Set: 8 reps 20 kg".
+  const nextValueIndex = getValueIndex(tokens, nextIndex - 1);
   const hasNextField =
     ['sets', 'reps'].includes(factor[0].unit) &&
     factor[0].unit !== unit &&
-    tokens[getValueIndex(tokens, nextIndex - 1)]?.kind === 'number';
+    tokens[nextValueIndex]?.kind === 'number' &&
+    !isLoadUnit(readQuantity(tokens, nextValueIndex)?.unit ?? 'none');
   if (factors.length === 1 && (hasNextField || factor[0].unit === 'none')) {
     if (hasNextField) nextIndex--;
     // "Sets: 12/10/8" lists the reps of each set.

@@ -37,7 +37,7 @@ export const de: Vocabulary = {
   poundWords: splitList('Pfund'),
   distanceWords: splitList('Metern, Bahnen, Distanz, Strecke'),
   otherUnitWords: splitList('Uhr, Std, Stunde, Stunden, Tage, Wochen, Grad, Stück, täglich'),
-  loadWords: splitList('Gewicht, Zusatzgewicht'),
+  loadWords: splitList('Gewicht, Zusatzgewicht, Startgewicht, Arbeitsgewicht'),
   durationWords: splitList('Zeit, Dauer, halten'),
   restWords: splitList('Satzpause, Satzpausen, Pausen, Pausenzeit, Erholung, Ruhe, pausieren'),
   pauseWords: splitList('Pause'),

@@ -62,7 +62,7 @@ export const en: Vocabulary = {
     degree, degrees, deg, h, hr, hrs, hour, hours, days, week, weeks, months, years, pm, daily,
     weekly
   `),
-  loadWords: splitList('weight, weights, load, wt'),
+  loadWords: splitList('weight, weights, load, wt, starting weight, working weight'),
   durationWords: splitList('time, duration, hold'),
   restWords: splitList(`
     rest, rests, resting, rest time, rest period, rest periods, recovery, recover, break

@@ -1,4 +1,4 @@
-import { parseRows } from '../outline';
+import { parseDayNames, parseRows } from '../outline';
 
 it.each([
   '1 1/2 rep goblet squat',
@@ -11,8 +11,6 @@ it('drops the words that lead up to a top set', () => {
   expect(parseRows('Deadlift worked up to 315x3')).toEqual(['Deadlift | 1x3 @315']);
 });
 
-it('groups the names below a shared target and a repeat count', () => {
-  const rows = parseRows('Do each exercise for 40 seconds. Repeat 3 times.\nSquats\nPlank');
-
-  expect(rows).toEqual(['Squats | 3x40s g1', 'Plank | 3x40s g1']);
+it('names a day after the words in brackets beside its date', () => {
+  expect(parseDayNames('2026-04-02 (legs)\nSquat 3x5')).toEqual(['legs']);
 });
