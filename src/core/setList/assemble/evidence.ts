@@ -88,9 +88,12 @@ export function hasSetStructure(item: NamedItem): boolean {
   );
 }
 
+export function hasTarget(item: NamedItem): boolean {
+  return listTargets(item).some((target) => Object.keys(target).length > 0);
+}
+
 export function hasCleanTarget(item: NamedItem): boolean {
-  const hasTarget = listTargets(item).some((target) => Object.keys(target).length > 0);
-  return hasTarget && !hasUnusedNumber(item);
+  return hasTarget(item) && !hasUnusedNumber(item);
 }
 
 export function hasUnusedNumber({ parts }: NamedItem): boolean {

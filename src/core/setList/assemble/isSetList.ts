@@ -5,6 +5,7 @@ import {
   hasOtherMeasure,
   hasPrice,
   hasSetStructure,
+  hasTarget,
   hasUnusedNumber,
   isConclusive,
   isInQuestion,
@@ -29,15 +30,19 @@ export function isSetList(items: readonly Item[], text: string): boolean {
   if (exercises.some((item) => item.isVerbatim)) return true;
   if (isIncidental(exercises, text) || measuresOtherThings(exercises)) return false;
   if (exercises.length === 1 && exercises.every(isInQuestion)) return false;
-  if (exercises.some(isConclusive)) return true;
-  const candidates = exercises.filter(isStrengthWork);
+  const knownShare = getShare(exercises, ({ name }) => name.wordClass !== undefined);
+  // Among unknown names, an everyday word without a target ("Hinges, 2 sets") is no evidence.
+  const rows = exercises.filter(
+    (item) => knownShare > 0.25 || item.name.isCertain || hasTarget(item),
+  );
+  if (rows.some(isConclusive)) return true;
+  const candidates = rows.filter(isStrengthWork);
   if (candidates.length === 0 || isIntervalWorkout(items, candidates, text)) return false;
 
   const withSets = candidates.filter(hasSetStructure);
   if (withSets.some(hasCertainName)) return true;
   if (getShare(candidates, hasUnusedNumber) > 0.5) return false;
   const known = candidates.filter((item) => isKnown(item) && hasCleanTarget(item));
-  const knownShare = getShare(exercises, ({ name }) => name.wordClass !== undefined);
   if (known.some((item) => hasCompleteSets(item) && !hasNote(item)) && knownShare > 0.25) {
     return true;
   }
@@ -107,8 +112,8 @@ function hasTrainingContext(
   exercises: readonly NamedItem[],
   text: string,
 ): boolean {
-  const cleanCount = exercises.filter((item) => hasCleanTarget(item) && !isNumberList(item)).length;
-  if (cleanCount * 2 <= items.filter(isExercise).length) return false;
+  const cleanExercises = exercises.filter((item) => hasCleanTarget(item) && !isNumberList(item));
+  if (cleanExercises.length * 2 <= items.filter(isExercise).length) return false;
   const hasFocusHeading = items.some(
     (item, index) =>
       isHeading(item) &&
@@ -116,18 +121,18 @@ function hasTrainingContext(
       hasWord(item.title, ['split', 'muscle', 'session']),
   );
   if (hasFocusHeading || exercises.some(hasRest)) return true;
-  return hasWord(getListText(items, text), ['set', 'rep', 'effort']);
+  const listItems = [...cleanExercises, ...items.filter(isHeading)];
+  return hasWord(getOwnText(listItems, text), ['set', 'rep', 'effort']);
 }
 
-/** Returns the lines of the exercises and headings, or all of `text` for a table with its header. */
-function getListText(items: readonly Item[], text: string): string {
-  const listItems = items.filter((item) => isExercise(item) || isHeading(item));
-  if (listItems.some((item) => item.isExplicit)) return text;
-  const lineNumbers = new Set(
-    listItems.flatMap(({ parts }) => parts.map((part) => part.lineNumber)),
-  );
-  return text
-    .split(LINE_BREAK)
-    .filter((_, index) => lineNumbers.has(index + 1))
+/** Returns the words of `items` and their attached lines, or all of `text` for a table's header. */
+function getOwnText(items: readonly NamedItem[], text: string): string {
+  if (items.some((item) => item.isExplicit)) return text;
+  const lines = text.split(LINE_BREAK);
+  return items
+    .flatMap(({ title, parts }) => [
+      title,
+      ...parts.slice(1).map((part) => lines[part.lineNumber - 1]),
+    ])
     .join('\n');
 }

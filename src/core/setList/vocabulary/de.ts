@@ -98,7 +98,8 @@ export const de: Vocabulary = {
   proseWords: splitList(`
     ich, wir, dir, dich, dein, deine, ist, sind, war, hier, nicht, bitte, danke, hallo, moin, viel,
     Spaß, Erfolg, Grüße, LG, kannst, achte, achten, gut, sehr, aber, bis morgen, lassen, hat, habe,
-    hatte, etwas, wird, kann, sollte, musst, ging, lief, liebe, lieber, Gruß, folgende, schön
+    hatte, etwas, wird, kann, sollte, musst, ging, lief, liebe, lieber, Gruß, folgende, schön,
+    bin, Alter, Größe
   `),
   conditionWords: splitList(`
     wenn, falls, sobald, steigern, erhöhen, erhöhe, pro Woche, statt, z.B, zum Beispiel

@@ -169,7 +169,7 @@ export const en: Vocabulary = {
     try, want, need, needed, remember, avoid, stop, drink, eat, go, got, see, save, follow,
     focus on, tomorrow, late, sorry, tired, sore, i did, i do, i am, dear, regards, welcome, gave,
     went, took, think, know, maybe, pretty, still, always, never, too, bit, good job, well done,
-    following, below, about, tight, pain, hurt, hurts, done, squeeze, brace
+    following, below, about, tight, pain, hurt, hurts, done, squeeze, brace, age
   `),
   conditionWords: splitList(`
     if, when, once, unless, until, add, increase, reduce, decrease, deload, aim, hit, instead,

@@ -88,7 +88,8 @@ export const it: Vocabulary = {
   appWords: splitList('inviato da'),
   proseWords: splitList(`
     ciao, grazie, ecco, ti, tuo, tua, che, non, sono, molto, buon, bene, ricorda, mantieni, puoi,
-    fammi, raccomando, domani, ho, hai, devi, vuoi, seguenti, saluti, troppo, bravo, può, deve
+    fammi, raccomando, domani, ho, hai, devi, vuoi, seguenti, saluti, troppo, bravo, può, deve,
+    per favore, età
   `),
   conditionWords: splitList(`
     se, quando, aumenta, aumentare, aggiungi, a settimana, ad esempio, per esempio

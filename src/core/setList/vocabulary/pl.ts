@@ -95,7 +95,8 @@ export const pl: Vocabulary = {
   appWords: splitList('wysłane z'),
   proseWords: splitList(`
     hej, siema, dzięki, oto, twój, jest, nie, bardzo, ale, pamiętaj, możesz, daj, powodzenia, jutro,
-    było, czuję, trochę, trzeba, musisz, pozdrawiam, dobrze, można, warto, należy
+    było, czuję, trochę, trzeba, musisz, pozdrawiam, dobrze, można, warto, należy, proszę, mam,
+    wiek, wzrost, staż
   `),
   conditionWords: splitList(`
     jeśli, jeżeli, gdy, kiedy, zwiększ, dodaj, dołóż, w tygodniu, np, na przykład

@@ -7,6 +7,9 @@ it.each([
   'Arms\nZottmans 3x10',
   'Squats\nLunges',
   'Rows 3x50',
+  'Bench 3 sets\nRows 3 sets',
+  'Zottmans 3 sets of 10, keep it slow',
+  'Zottmans\nSets: 3\nReps: 10',
   '50 rows\n50 presses',
   'Leg press 200x40',
   'Panca 4x8',
@@ -17,6 +20,8 @@ it.each([
 
 it.each([
   'Zottmans 3x10',
+  'Joists 2x8\nPlywood 4x8\nPosts 4x4\nHinges, 2 sets',
+  'Tengo 3 series a medias: la de médicos por el 2x08, la policiaca por el 4x10',
   '8x50 kick\n4x100 free\n4x25 fly',
   'Squat rack £450 x 1\nLeg press £900 x 2',
   'Bench 120x40\nTable 180x90',

@@ -16,3 +16,11 @@ it('names no day after the remark that ends a log entry', () => {
 
   expect(parseDayNames(text)).toEqual([null, null]);
 });
+
+it.each([
+  'Cześć, proszę o ocenę. Wiek 27, waga 81 kg, staż 1,5 roku.',
+  'Alter 31, Gewicht 78 kg',
+  'Age 27, weight 81 kg',
+])('reads no sets from the introduction %j', (line) => {
+  expect(parseRows(`${line}\n\nSquat 3x5`)).toEqual(['Squat | 3x5']);
+});
