@@ -35,8 +35,9 @@ export function parsePrefixed(terms: readonly Term[], separators: string): State
   const tail = terms.slice(separatorIndex + 1);
   const headKind = classifyName(head);
   if (headKind === 'exercise' || head.every(({ kind }) => kind === 'filler')) return null;
-  // "Day 2 - Rest or a 30 min walk" has no sets.
-  if (isDayKind(headKind) && isWordOf(tail[0], ['rest', 'program'])) {
+  // "Day 2 - Rest or a 30 min walk" has no sets, unlike "Day 2: Split jerk 6x2".
+  const isDayDescription = isWordOf(tail[0], ['rest', 'program']) && !tail.some(isFullScheme);
+  if (isDayKind(headKind) && isDayDescription) {
     return [createHeading(formatTitle(terms), headKind)];
   }
   return parseField(head, tail, headKind) ?? parseIntroducedList(head, tail, headKind);
