@@ -1,3 +1,4 @@
+import { truncateText } from '../text';
 import { omitUndefined } from './omitUndefined';
 import type { SetListDay, SetListEntry } from './types';
 import { WORKOUT_LIMITS } from '../workout/limits';
@@ -63,13 +64,4 @@ function convertEntry(entry: SetListEntry, fallbackRestSec: number): StepContent
 
 function clampValue(value: number | undefined, max: number): number | undefined {
   return value === undefined ? undefined : Math.min(value, max);
-}
-
-function truncateText(text: string, maxLength: number): string {
-  if (text.length <= maxLength) return text;
-  // A cut inside a surrogate pair would leave its first half.
-  return text
-    .slice(0, maxLength)
-    .replace(/[\uD800-\uDBFF]$/, '')
-    .trimEnd();
 }

@@ -1,3 +1,4 @@
+import { truncateText } from '../text';
 import { WORKOUT_LIMITS } from './limits';
 import { createStepContent, isRoundKind, type StepContent } from './step';
 import type { Workout, WorkoutContent, WorkoutSource, WorkoutType } from './workout';
@@ -56,9 +57,7 @@ export function createNumberedName(
 ): string {
   for (let number = 2; ; number++) {
     const suffix = ` ${number}`;
-    // The cut must not leave the first half of a surrogate pair.
-    const prefix = name.slice(0, maxLength - suffix.length).replace(/[\ud800-\udbff]$/, '');
-    const candidate = prefix + suffix;
+    const candidate = truncateText(name, maxLength - suffix.length) + suffix;
     if (!existingNames.includes(candidate)) return candidate;
   }
 }

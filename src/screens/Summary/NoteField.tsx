@@ -5,6 +5,7 @@ import { FieldError, getLengthError } from '@/components/FieldError';
 import { Icon } from '@/components/Icon';
 import { ThemedInput } from '@/components/ThemedInput';
 import { MAX_SESSION_NOTE_LENGTH, type Session } from '@/core/history/session';
+import { truncateText } from '@/core/text';
 import { t } from '@/i18n';
 import { useAppStore } from '@/state/AppModelContext';
 
@@ -18,7 +19,7 @@ export function NoteField({ session }: { session: Session }): ReactNode {
 
   function changeText(newText: string): void {
     setText(newText);
-    void saveSession({ ...session, note: newText.trim().slice(0, MAX_SESSION_NOTE_LENGTH) });
+    void saveSession({ ...session, note: truncateText(newText.trim(), MAX_SESSION_NOTE_LENGTH) });
   }
 
   return (
