@@ -1,6 +1,6 @@
 import { sumBy } from '../collections';
 import { countRepetitions, groupIntoExercises } from './blocks';
-import { expandWorkout } from './expandWorkout';
+import { expandWorkout, type Segment } from './expandWorkout';
 import { WORKOUT_LIMITS } from './limits';
 import type { StepContent } from './step';
 
@@ -22,12 +22,21 @@ export function getWorkoutTotals(steps: readonly StepContent[]): WorkoutTotals {
   const setExercises = groupIntoExercises(steps).filter(([step]) => step.kind === 'set');
   return {
     totalSec: sumBy(segments, (segment) => segment.durationSec ?? 0),
-    hasRepSets: steps.some((step) => step.durationSec === null),
+    hasRepSets: hasRepSets(steps),
     segmentCount: segments.length,
     exerciseCount: setExercises.length,
     setCount: sumBy(setExercises, countRepetitions),
-    roundCount: new Set(segments.flatMap((segment) => segment.roundIndex ?? [])).size,
+    roundCount: countRounds(segments),
   };
+}
+
+/** Returns true if any step waits for Done, so that the finish time is unknown. */
+export function hasRepSets(steps: readonly StepContent[]): boolean {
+  return steps.some((step) => step.durationSec === null);
+}
+
+export function countRounds(segments: readonly Segment[]): number {
+  return new Set(segments.flatMap((segment) => segment.roundIndex ?? [])).size;
 }
 
 /** Returns the name of the whole-workout limit that `totals` exceeds, or null. */

@@ -8,6 +8,7 @@ import { formatDuration } from '@/core/duration';
 import { getExercisePosition, listProgressStatuses } from '@/core/run/progress';
 import type { RunState } from '@/core/run/runState';
 import { getTotalElapsedMs, getTotalRemainingMs } from '@/core/run/selectors';
+import { hasRepSets } from '@/core/workout/totals';
 import { t } from '@/i18n';
 import { joinDetails } from '@/i18n/formatWorkout';
 import { useClockValue } from '@/state/deviceHooks';
@@ -57,16 +58,16 @@ export function RunHeader({ runState, isLocked, onEnd, onLock }: RunHeaderProps)
 
 /** Shows the time left or, when rep sets make that unknown, the time so far. */
 function RunTime({ runState }: { runState: RunState }): ReactNode {
-  const hasRepSets = runState.plan.steps.some((step) => step.durationSec === null);
+  const isOpenEnded = hasRepSets(runState.plan.steps);
   const seconds = useClockValue((nowMs) =>
-    hasRepSets
+    isOpenEnded
       ? Math.floor(getTotalElapsedMs(runState, nowMs) / 1_000)
       : Math.ceil(getTotalRemainingMs(runState, nowMs) / 1_000),
   );
   const duration = formatDuration(seconds);
   return (
     <ThemedText variant="detail" color="textMuted" isCentered maxFontSizeMultiplier={1.3}>
-      {hasRepSets
+      {isOpenEnded
         ? joinDetails([t('run.exercisePosition', getExercisePosition(runState)), duration])
         : t('run.timeLeft', { duration })}
     </ThemedText>

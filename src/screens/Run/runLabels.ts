@@ -2,6 +2,7 @@ import type { RunState } from '@/core/run/runState';
 import { getCurrentSegment } from '@/core/run/selectors';
 import type { Segment } from '@/core/workout/expandWorkout';
 import { isRestKind } from '@/core/workout/step';
+import { countRounds } from '@/core/workout/totals';
 import { t } from '@/i18n';
 import { formatTarget } from '@/i18n/formatWorkout';
 import type { ColorName } from '@/theme/palettes';
@@ -27,7 +28,7 @@ export function formatCounter(runState: RunState): string | undefined {
   if (!segment) return undefined;
   if (segment.durationSec === null) return formatRepUnit(segment);
   if (segment.roundIndex !== null) {
-    const roundCount = Math.max(...runState.segments.map(({ roundIndex }) => roundIndex ?? 0)) + 1;
+    const roundCount = countRounds(runState.segments);
     return t('run.roundCounter', { number: segment.roundIndex + 1, total: roundCount });
   }
   if (!isRestKind(segment.kind) || segment.step.kind !== 'set') return undefined;
