@@ -5,6 +5,7 @@ import { hasBackgroundCues } from '@/core/settings';
 import { formatRunPosition } from '@/i18n/formatWorkout';
 
 import type { StoreDependencies } from '../storeDependencies';
+import { createCuePlayer, type ComboOptions } from './cuePlayer';
 import { listRunNotifications } from './runNotifications';
 
 const TICK_INTERVAL_MS = 50;
@@ -12,16 +13,18 @@ const TICK_INTERVAL_MS = 50;
 const SET_ANNOUNCEMENT_MS = 10_000;
 
 export interface RunDriver {
-  /** Brings the audio session and the pending notifications in line with `runState`. */
+  /** Updates the audio session and the pending notifications, then plays the cues that are due. */
   syncDevice: (runState: RunState, nowMs: number) => void;
   stop: () => void;
 }
 
 /** Connects one run to the device: it supplies the ticks, in the foreground and while locked. */
 export function startRunDriver(
-  { services, getSettings }: StoreDependencies,
+  dependencies: StoreDependencies,
   dispatch: (command: RunCommand) => void,
+  comboOptions: ComboOptions,
 ): RunDriver {
+  const { services, getSettings } = dependencies;
   const { audio, lifecycle, notifications, speech } = services;
   const dispatchTick = (): void => dispatch({ type: 'tick' });
   const isInBackground = (): boolean => lifecycle.getStatus() === 'background';
@@ -38,24 +41,27 @@ export function startRunDriver(
     onResumeRequest: () => dispatch({ type: 'resume' }),
   });
 
+  const playDueCues = createCuePlayer(dependencies, comboOptions);
   let syncedState: RunState | undefined;
+
+  function applyStateChange(runState: RunState): void {
+    syncedState = runState;
+    audioSession.setNowPlaying({
+      title: runState.plan.workoutName,
+      subtitle: formatRunPosition(runState),
+    });
+    if (runState.pausedAtMs !== null || runState.outcome?.status === 'ended_early') speech.stop();
+
+    // A run that completes in the background still owes the athlete its finish notification.
+    if (runState.outcome?.status === 'completed' && isInBackground()) return;
+    notifications.replaceScheduled('run', listRunNotifications(runState, getSettings()));
+  }
 
   return {
     syncDevice: (runState, nowMs) => {
-      const settings = getSettings();
-      audioSession.setLooping(hasBackgroundCues(settings) && hasPendingCues(runState, nowMs));
-      if (runState === syncedState) return;
-      syncedState = runState;
-
-      audioSession.setNowPlaying({
-        title: runState.plan.workoutName,
-        subtitle: formatRunPosition(runState),
-      });
-      if (runState.pausedAtMs !== null || runState.outcome?.status === 'ended_early') speech.stop();
-
-      // A run that completes in the background still owes the athlete its finish notification.
-      if (runState.outcome?.status === 'completed' && isInBackground()) return;
-      notifications.replaceScheduled('run', listRunNotifications(runState, settings));
+      audioSession.setLooping(hasBackgroundCues(getSettings()) && hasPendingCues(runState, nowMs));
+      if (runState !== syncedState) applyStateChange(runState);
+      playDueCues(runState, nowMs);
     },
 
     stop: () => {

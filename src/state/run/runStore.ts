@@ -7,7 +7,6 @@ import { createRunState, restoreRunState, type RunPlan, type RunState } from '@/
 import { summarizeRun } from '@/core/run/summarizeRun';
 
 import type { StoreDependencies } from '../storeDependencies';
-import { createCuePlayer } from './cuePlayer';
 import { startRunDriver, type RunDriver } from './runDriver';
 
 export interface RunStoreState {
@@ -40,11 +39,9 @@ export function createRunStore(
 
   return createStore<RunStoreState>((set, get) => {
     let driver: RunDriver | undefined;
-    let playDueCues: ((runState: RunState, nowMs: number) => void) | undefined;
 
     function connectToDevice(): void {
-      driver = startRunDriver(dependencies, dispatch);
-      playDueCues = createCuePlayer(dependencies, {
+      driver = startRunDriver(dependencies, dispatch, {
         combos: getCombos(),
         onComboCall: (currentCombo) => set({ currentCombo }),
       });
@@ -53,7 +50,6 @@ export function createRunStore(
     function disconnectFromDevice(): void {
       driver?.stop();
       driver = undefined;
-      playDueCues = undefined;
     }
 
     function dispatch(command: RunCommand): void {
@@ -69,7 +65,6 @@ export function createRunStore(
         set({ runState, isInterrupted: false, currentCombo });
       }
       driver?.syncDevice(runState, nowMs);
-      playDueCues?.(runState, nowMs);
 
       // Ticks need no checkpoint: replaying the clock from the last one gives the same state.
       if (command.type !== 'tick') void saveRecord(repositories.checkpoints, runState);
@@ -108,7 +103,6 @@ export function createRunStore(
         set({ runState, isInterrupted: false, result: null, currentCombo: null });
         connectToDevice();
         driver?.syncDevice(runState, runState.startedAtMs);
-        playDueCues?.(runState, runState.startedAtMs);
         void saveRecord(repositories.checkpoints, runState);
         trackEvent({ name: 'workout_started', type: plan.workoutType });
         return true;
