@@ -21,7 +21,7 @@ export const analyticsEventSchema = z.discriminatedUnion('name', [
   }),
   z.strictObject({
     name: z.literal('generation_failed'),
-    reason: z.enum([...API_ERROR_REASONS, 'offline']),
+    reason: z.enum(API_ERROR_REASONS),
   }),
   z.strictObject({
     name: z.literal('dictation_finished'),

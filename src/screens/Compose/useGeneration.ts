@@ -63,6 +63,6 @@ export function useGeneration(
   };
 }
 
-function getRequestFailure(error: unknown): RequestFailure {
+function getRequestFailure(error: unknown): Exclude<RequestFailure, 'offline'> {
   return error instanceof ApiError && error.reason !== 'cancelled' ? error.reason : 'network';
 }
