@@ -8,6 +8,11 @@ const MIN_HOLD_SEC = 15;
 /** "10x40, 8x50, 8x55" is reps × load from this many pairs, with loads from this value. */
 const MIN_PAIR_COUNT = 3;
 const MIN_PAIR_LOAD = 20;
+/** "60s x 10" is dumbbells × reps from this many reps, after a name in `DUMBBELL_LIFT`. */
+const MIN_DUMBBELL_REPS = 5;
+/** The plural of a weight is an English idiom, so these words are not in the vocabularies. */
+const DUMBBELL_LIFT =
+  /\b(?:db|dumbbell|bench|incline|curl|fl[yi]e?s?\b|shrug|lateral raise|shoulder press)/i;
 
 /** Applies the readings that depend on the exercise's name or on all of its schemes. */
 export function resolveAmbiguities<S extends Scheme>(schemes: S[], name: Name): S[] {
@@ -20,6 +25,7 @@ export function resolveAmbiguities<S extends Scheme>(schemes: S[], name: Name): 
       assumption: { code: 'repsByLoadAssumed' },
     }));
   }
+  if (schemes.some(hasDumbbellReps) && isDumbbellLift(name)) return schemes.map(resolveDumbbells);
   return schemes.map((scheme) =>
     name.wordClass === 'hold' ? resolveHold(scheme) : resolveRange(scheme),
   );
@@ -39,6 +45,20 @@ function isRepsByLoad(schemes: readonly Scheme[]): boolean {
 function getUnitlessValue({ setCount, targets, loads }: Scheme): number {
   const isPair = setCount !== undefined && loads === undefined && targets?.length === 1;
   return isPair ? (targets[0]?.unitlessValue ?? 0) : 0;
+}
+
+function hasDumbbellReps({ targets }: Scheme): boolean {
+  return (targets?.[0]?.dumbbellScheme?.targets?.[0]?.reps ?? 0) >= MIN_DUMBBELL_REPS;
+}
+
+function isDumbbellLift({ label, wordClass }: Name): boolean {
+  return wordClass !== 'hold' && wordClass !== 'cardio' && DUMBBELL_LIFT.test(label);
+}
+
+function resolveDumbbells<S extends Scheme>(scheme: S): S {
+  const dumbbellScheme = scheme.targets?.[0]?.dumbbellScheme;
+  if (dumbbellScheme?.targets === undefined) return scheme;
+  return { ...scheme, assumption: { code: 'repsByLoadAssumed' }, ...dumbbellScheme };
 }
 
 function resolveHold<S extends Scheme>(scheme: S): S {

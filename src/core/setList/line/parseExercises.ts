@@ -1,9 +1,9 @@
 import { createName } from './classifyName';
 import { cleanName } from './cleanName';
 import { collectDetails } from './collectDetails';
+import { convertLeadingPair } from './dumbbellLoads';
 import { parsePlainExercise } from './parsePlainExercise';
 import { dropIntroduction, getKindInLine } from './prose';
-import { isDumbbellPair } from './resolveTerm';
 import { splitExercises, splitMembers } from './splitExercises';
 import { splitName, type NameSplit } from './splitName';
 import type { Details, NamedStatement, StatementValue } from './statement';
@@ -86,17 +86,6 @@ function parseExercise(
     details: getMemberDetails(details, index, members.length),
     link: index > 0 ? 'previous' : undefined,
   }));
-}
-
-/** Reads the "2x24kg" of "2x24kg 3x10" as a load. */
-function convertLeadingPair(terms: readonly Term[]): readonly Term[] {
-  const [first, second] = terms.filter((term) => term.kind === 'scheme');
-  if (!first || !isDumbbellPair(first.scheme, first) || second?.scheme.setCount === undefined) {
-    return terms;
-  }
-  return terms.map((term) =>
-    term === first ? { ...first, scheme: { loads: first.scheme.loads } } : term,
-  );
 }
 
 function getLink(terms: readonly Term[], nameTerms: readonly Term[]): NamedStatement['link'] {

@@ -1,3 +1,4 @@
+import { resolvePluralLoads } from './dumbbellLoads';
 import { parsePlainExercise, parsePlainSets } from './parsePlainExercise';
 import { parsePrefixed } from './parsePrefixed';
 import { parseUnprefixed } from './parseUnprefixed';
@@ -36,6 +37,7 @@ export function parseLine(line: SourceLine): StatementValue[] {
   if (undatedText === '' || isAppHeader) return [{ kind: 'date' }];
 
   const terms = undatedText === null ? readTerms(text, tokens) : readTerms(undatedText);
+  resolvePluralLoads(terms);
   const statements = parseTerms(terms);
   markRunningText(statements, terms, line);
   const first = statements[0];

@@ -1,3 +1,4 @@
+import { isDumbbellPair } from './dumbbellLoads';
 import { isNameWord } from './nameWords';
 import { WORKOUT_LIMITS } from '../../workout/limits';
 import { MAX_UNITLESS_SET_COUNT, MAX_USUAL_SET_COUNT, type Factor } from '../terms/readFactors';
@@ -8,7 +9,7 @@ import {
   isComplete,
   type Scheme,
 } from '../terms/scheme';
-import { isFullScheme, isSymbol, isWordOf, type Term } from '../terms/term';
+import { isFullScheme, isSymbol, isWordOf, type SchemeTerm, type Term } from '../terms/term';
 
 /** What surrounds a term in its line. */
 export interface TermContext {
@@ -27,7 +28,7 @@ const MAX_BARE_SET_COUNT = 6;
 export function resolveTerm(term: Term, context: TermContext): Scheme | null {
   switch (term.kind) {
     case 'scheme':
-      return resolveScheme(term.scheme, term, context);
+      return resolveScheme(term, context);
     case 'number':
       return resolveNumber(term.factor, term.isBracketed, context);
     case 'multiplier':
@@ -39,10 +40,11 @@ export function resolveTerm(term: Term, context: TermContext): Scheme | null {
   }
 }
 
-function resolveScheme(scheme: Scheme, term: Term, { current, next }: TermContext): Scheme | null {
+function resolveScheme(term: SchemeTerm, { current, next }: TermContext): Scheme | null {
+  const { scheme } = term;
   if (!hasSets(scheme)) return term.isBracketed && current.loads ? null : scheme;
   if (current.targets === undefined) return scheme;
-  if (current.setCount !== undefined && isDumbbellPair(scheme, term)) {
+  if (current.setCount !== undefined && isDumbbellPair(term)) {
     return { loads: scheme.loads };
   }
   if (scheme.targets === undefined && current.setCount === undefined) return scheme;
@@ -53,12 +55,6 @@ function resolveScheme(scheme: Scheme, term: Term, { current, next }: TermContex
     !scheme.targets[0]?.isDistance &&
     'reps' in (scheme.targets[0] ?? {}) === 'reps' in (current.targets[0] ?? {});
   return current.setCount === undefined && isSameMeasure && next?.kind !== 'word' ? scheme : null;
-}
-
-/** Detects "2x24kg", which names two dumbbells. */
-export function isDumbbellPair(scheme: Scheme, term: Term): boolean {
-  const isRepsByLoad = scheme.setCount === undefined && scheme.loads !== undefined;
-  return isRepsByLoad && /^\D*2 ?[x×]/i.test(term.text);
 }
 
 function resolveNumber(factor: Factor, isBracketed: boolean, context: TermContext): Scheme | null {

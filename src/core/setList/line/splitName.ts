@@ -1,6 +1,6 @@
 import { cleanName } from './cleanName';
+import { isDumbbellPair } from './dumbbellLoads';
 import { isAdjective, isNameWord } from './nameWords';
-import { isDumbbellPair } from './resolveTerm';
 import { hasSets, isComplete, isLoneDuration } from '../terms/scheme';
 import { givesSets, hasExerciseWord, isFullScheme, isSymbol, type Term } from '../terms/term';
 
@@ -58,7 +58,7 @@ function rankTerm(term: Term, previous: Term | undefined, next: Term | undefined
   // "Max push-ups" gives sets, but "Max height jump" is a name.
   const startsWithAmrap = previous === undefined && term.token.classes.includes('amrap');
   if (startsWithAmrap && precedesName && !hasExerciseWord([next])) return RANKS.none;
-  if (term.kind === 'scheme' && isComplete(term.scheme) && !isDumbbellPair(term.scheme, term)) {
+  if (term.kind === 'scheme' && isComplete(term.scheme) && !isDumbbellPair(term)) {
     return term.isBracketed ? RANKS.value : RANKS.completeScheme;
   }
   return term.isBracketed ? RANKS.bracketedValue : RANKS.value;

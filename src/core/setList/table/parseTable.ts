@@ -20,8 +20,8 @@ export interface Row {
 /** A non-empty cell with its column. */
 type Cell = Column & { text: string };
 
-/** The start of a load such as "2x20", which names two dumbbells. */
-const PAIR_PREFIX = /^2 ?[x×] ?/i;
+/** What makes a load a pair of dumbbells: the start of "2x20" or the end of "20s". */
+const PAIR_AFFIX = /^2 ?[x×] ?|(?<=\d)'?s$/i;
 
 /** Parses a header, whose first cell can name the day, as in "Workout 1 | Sets | Reps". */
 export function parseHeader(columns: readonly Column[], line: SourceLine): Statement[] {
@@ -130,7 +130,7 @@ function formatFields(cells: readonly Cell[]): string {
     ...select('load')
       .slice(0, 1)
       .map(
-        (cell) => `load: ${addUnit({ ...cell, text: cell.text.replace(PAIR_PREFIX, '') }, unit)}`,
+        (cell) => `load: ${addUnit({ ...cell, text: cell.text.replace(PAIR_AFFIX, '') }, unit)}`,
       ),
     ...select('rest')
       .slice(0, 1)

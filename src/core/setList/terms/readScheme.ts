@@ -12,6 +12,11 @@ import type { WordClass } from '../vocabulary/vocabulary';
 /** A unitless number after "@" is an RPE up to this value, and a load above it. */
 const MAX_RPE = 10;
 
+/** A smaller number before "s", as in "Pause squat 3s", is always seconds. */
+const MIN_DUMBBELL_LOAD = 10;
+/** "21s" is the name of an exercise. */
+const CURL_VARIATION_NUMBER = 21;
+
 /** The seconds of the four phases of a rep, such as "3010" or "31X1". */
 const TEMPO_CODE = /^[1-5][0-3][0-3x][0-2]$/;
 
@@ -42,7 +47,23 @@ export function readProduct(
       return { value: { kind: 'word' }, nextIndex };
     }
   }
-  return { value: convertFactors(factors), nextIndex };
+  const value = convertFactors(factors);
+  const target =
+    factor[0].unit === 'seconds' && value.kind === 'scheme' && value.scheme.targets?.[0];
+  if (target) target.dumbbellScheme = readDumbbellScheme(tokens, index, factors);
+  return { value, nextIndex };
+}
+
+/** Reads the product at `index` again with a first factor such as "35s" as its load. */
+function readDumbbellScheme(
+  tokens: readonly Token[],
+  index: number,
+  [first, ...others]: NonEmptyArray<Factor>,
+): Scheme | undefined {
+  const value = tokens[index]?.value ?? 0;
+  const isPlural = isAttachedKey(tokens[index + 1], 's') && getNextIndex(first) <= index + 3;
+  if (!isPlural || value < MIN_DUMBBELL_LOAD || value === CURL_VARIATION_NUMBER) return undefined;
+  return interpretProduct([[{ ...first[0], value, unit: 'load' }], ...others]) ?? undefined;
 }
 
 /** Reads "x10" or "x10 x10 x8". */

@@ -16,6 +16,8 @@ export interface Target {
   /** The number as typed, when no unit said that it counts reps. */
   unitlessValue?: number;
   isDistance?: boolean;
+  /** The other reading of the seconds in "35s" or "35s x 10": a pair of dumbbells of that weight. */
+  dumbbellScheme?: Scheme;
 }
 
 /** Any part of "3 × 10 @ 60 kg". A list has one item for all sets, or one per set. */

@@ -31,6 +31,8 @@ export type Term = TermValue & {
   isBracketed: boolean;
 };
 
+export type SchemeTerm = Extract<Term, { kind: 'scheme' }>;
+
 const EXERCISE_CLASSES: WordClass[] = ['exercise', 'hold', 'cardio'];
 
 export function joinTerms(terms: readonly Term[]): string {

@@ -11,7 +11,8 @@ const ZERO_CODE = '0'.charCodeAt(0);
 const NINE_CODE = '9'.charCodeAt(0);
 
 const LEXEMES = [
-  /\d+(?:\.\d+)?/,
+  // The apostrophe of "25's" does not mean minutes.
+  /\d+(?:\.\d+)?(?:'(?=[sS]\b))?/,
   // The sign of "3xmax" and the unit of "60kgx8" end before the next letter.
   /[xX](?<=\d ?.)/,
   /(?:kg|KG|lbs?|LBS?|bw|BW|s)(?=[xX] ?\d)/,
@@ -42,7 +43,7 @@ export function scanText(text: string): Token[] {
     end = start + lexeme.length;
     const code = lexeme.charCodeAt(0);
     if (code >= ZERO_CODE && code <= NINE_CODE) {
-      const value = Math.min(Number(lexeme), Number.MAX_SAFE_INTEGER);
+      const value = Math.min(parseFloat(lexeme), Number.MAX_SAFE_INTEGER);
       return { kind: 'number', key: lexeme, value, classes: NO_CLASSES, start, end, isAttached };
     }
     const foldedText = hasAccents ? foldWord(lexeme) : lexeme.toLowerCase();

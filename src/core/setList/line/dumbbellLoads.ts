@@ -1,0 +1,58 @@
+import { isNameWord } from './nameWords';
+import {
+  hasWordOf,
+  isFullScheme,
+  isSymbol,
+  isWordOf,
+  type SchemeTerm,
+  type Term,
+} from '../terms/term';
+
+/** "3x5 @ 90s" is as likely a rest as a load, so these values stay flagged. */
+const USUAL_RESTS_SEC = [30, 45, 60, 90, 120, 150, 180];
+
+/** Detects "2x24kg", which names two dumbbells. */
+export function isDumbbellPair({ scheme, text }: SchemeTerm): boolean {
+  return scheme.setCount === undefined && scheme.loads !== undefined && /^\D*2 ?[x×]/i.test(text);
+}
+
+/** Reads the "2x24kg" of "2x24kg 3x10" as a load. */
+export function convertLeadingPair(terms: readonly Term[]): readonly Term[] {
+  const [first, second] = terms.filter((term) => term.kind === 'scheme');
+  if (!first || !isDumbbellPair(first) || second?.scheme.setCount === undefined) return terms;
+  return terms.map((term) =>
+    term === first ? { ...first, scheme: { loads: first.scheme.loads } } : term,
+  );
+}
+
+/** Changes the "25s" of "Curls 25s 3x10" or "Curls 3x10 with the 25s" from seconds to a load. */
+export function resolvePluralLoads(terms: readonly Term[]): void {
+  let isTimedExercise: boolean | undefined;
+  terms.forEach((term, index) => {
+    if (term.kind !== 'scheme') return;
+    const scheme = term.scheme.targets?.[0]?.dumbbellScheme;
+    if (scheme === undefined || scheme.targets || !isLoadPosition(terms, index, term)) return;
+    isTimedExercise ??= hasWordOf(terms, ['hold', 'cardio']);
+    if (!isTimedExercise) term.scheme = scheme;
+  });
+}
+
+/** A load follows "@" or "with", or stands between a name and reps. */
+function isLoadPosition(terms: readonly Term[], index: number, { token }: Term): boolean {
+  if (terms[index + 1]?.kind === 'word') return false;
+  const connector = terms[terms[index - 1]?.token.key === 'the' ? index - 2 : index - 1];
+  if (isSymbol(connector, '@') && USUAL_RESTS_SEC.includes(token.value)) return false;
+  if (isSymbol(connector, '@') || isWordOf(connector, ['with'])) {
+    return terms.slice(Math.max(0, index - 4), index + 3).some(givesReps);
+  }
+  const previous = terms[terms[index - 1]?.kind === 'symbol' ? index - 2 : index - 1];
+  const next = terms[terms[index + 1]?.kind === 'symbol' ? index + 2 : index + 1];
+  // In "Burpees 30s, 3x10 squats" the reps belong to the next name.
+  const startsNextExercise =
+    isSymbol(terms[index + 1], ',;+/') && terms[index + 3]?.kind === 'word';
+  return (previous === undefined || isNameWord(previous)) && givesReps(next) && !startsNextExercise;
+}
+
+function givesReps(term: Term | undefined): boolean {
+  return isFullScheme(term) || (term?.kind === 'number' && term.factor.length > 1);
+}
