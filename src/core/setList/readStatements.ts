@@ -2,7 +2,7 @@ import { collectDetails } from './line/collectDetails';
 import { parseLine } from './line/parseLine';
 import { splitTag } from './line/splitTag';
 import { createHeading, type Statement, type StatementValue } from './line/statement';
-import { findTables, type TextBlock } from './table/findTables';
+import { findTables, type Block, type TextBlock } from './table/findTables';
 import { parseHeader, parseTable } from './table/parseTable';
 import { readTerms } from './terms/readTerms';
 import { normalizeText } from './text/normalizeText';
@@ -16,10 +16,20 @@ export function readStatements(rawLines: readonly string[]): Statement[] {
   // Quoted fields are verbatim, so they are taken out before normalization.
   const lines = rawLines.map(extractQuotedFields);
   const texts = lines.map(({ remainder }) => normalizeText(remainder));
-  return findTables(removeFrontMatter(texts)).flatMap((block): Statement[] => {
+  const fieldsByLine = lines.map(({ fields }) => fields);
+  return parseBlocks(findTables(removeFrontMatter(texts)), fieldsByLine);
+}
+
+function parseBlocks(blocks: readonly Block[], fieldsByLine: readonly QuotedFields[]): Statement[] {
+  return blocks.flatMap((block): Statement[] => {
+    if (block.kind === 'text')
+      return parseTextBlock(block, fieldsByLine[block.lineNumber - 1] ?? {});
     if (block.kind === 'header') return parseHeader(block.columns, block.line);
     if (block.kind === 'table') return parseTable(block.columns, block.rows);
-    return parseTextBlock(block, lines[block.lineNumber - 1]?.fields ?? {});
+    return block.days.flatMap(({ title, lines }) => [
+      { ...createHeading(title, 'numberedDay'), line: block.line },
+      ...parseBlocks(findTables(lines, block.line.lineNumber + 1), []),
+    ]);
   });
 }
 

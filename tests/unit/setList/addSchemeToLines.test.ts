@@ -27,3 +27,11 @@ it.each([
 ])('writes into the columns of %s', (header, row, expectedRow) => {
   expect(addSchemeToLines(`${header}\n${row}`, [2], SCHEME)).toBe(`${header}\n${expectedRow}`);
 });
+
+it('writes into the day column that has no sets', () => {
+  const table = 'Mon;Wed;Fri\nBench 3x8;Rest;Row 4x6';
+
+  expect(addSchemeToLines(`${table}\nDips;Rest;Curl 3x12`, [3], SCHEME)).toBe(
+    `${table}\nDips 3x10;Rest;Curl 3x12`,
+  );
+});

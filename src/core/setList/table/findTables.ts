@@ -1,8 +1,9 @@
 import { matchColumns, type Column } from './matchColumns';
 import type { Row } from './parseTable';
-import { readStackedTable } from './readStackedTable';
+import { readDayColumns, type DayTable } from './readDayColumns';
+import { readStackedTable, type StackedTable } from './readStackedTable';
 import { inferColumns } from './refineColumns';
-import { DELIMITERS, hasOpenQuote, splitCells, type Delimiter } from './splitCells';
+import { DELIMITERS, hasOpenQuote, OUTER_PIPE, splitCells, type Delimiter } from './splitCells';
 import { PLAIN_LEVEL, type SourceLine } from '../text/sourceLine';
 
 /** A line that is not a table row. */
@@ -19,7 +20,11 @@ interface TableBlock extends Table {
   rows: Row[];
 }
 
-type Block = TextBlock | TableBlock | { kind: 'header'; line: SourceLine; columns: Column[] };
+export type Block =
+  | TextBlock
+  | TableBlock
+  | ({ kind: 'days'; line: SourceLine } & DayTable)
+  | { kind: 'header'; line: SourceLine; columns: Column[] };
 
 export interface Table {
   delimiter: Delimiter;
@@ -29,26 +34,31 @@ export interface Table {
 const MAX_LINES_PER_ROW = 8;
 const HAS_CONTENT = /[\p{L}\d]/u;
 const HAS_DELIMITER = /[|\t;,<]|\S {2}/;
-const OUTER_PIPE = /^\s*\|/;
 const MARKDOWN_RULER = /^[\s|:]*-[\s|:-]*$/;
 
 /** Splits normalized lines into tables and text, dropping lines without letters or digits. */
-export function findTables(lines: readonly string[]): Block[] {
+export function findTables(lines: readonly string[], firstLineNumber = 1): Block[] {
   const blocks: Block[] = [];
   let table: Table | null = null;
   let hasOuterPipes = false;
   for (let index = 0; index < lines.length; index++) {
     const text = lines[index] ?? '';
     if (!HAS_CONTENT.test(text)) continue;
-    const stackedLineCount = addStackedTable(blocks, lines, index);
-    if (stackedLineCount > 0) {
-      index += stackedLineCount - 1;
+    const line = createRowLine(firstLineNumber + index, lines[index - 1]);
+    const stackedTable = readStackedTable(lines, index);
+    if (stackedTable !== null) {
+      index += addStackedTable(blocks, stackedTable, line) - 1;
       continue;
     }
-    const line = createRowLine(lines, index);
     const { lineNumber, startsParagraph } = line;
     if (!HAS_DELIMITER.test(text)) {
       blocks.push({ kind: 'text', lineNumber, startsParagraph, text });
+      continue;
+    }
+    const dayTable = readDayColumns(lines, index);
+    if (dayTable !== null) {
+      blocks.push({ kind: 'days', line, ...dayTable });
+      index += dayTable.rowCount;
       continue;
     }
     const header = findTable(text, matchColumns);
@@ -74,12 +84,14 @@ export function findTables(lines: readonly string[]): Block[] {
   return blocks;
 }
 
-/** Adds the table with one cell per line that starts at `index`, and returns its line count. */
-function addStackedTable(blocks: Block[], lines: readonly string[], index: number): number {
-  const table = readStackedTable(lines, index);
-  if (table === null) return 0;
+/** Adds a table with one cell per line that starts at `firstLine`, and returns its line count. */
+function addStackedTable(blocks: Block[], table: StackedTable, firstLine: SourceLine): number {
   const { columns } = table;
-  const createLine = (offset: number): SourceLine => createRowLine(lines, index + offset);
+  const createLine = (offset: number): SourceLine => ({
+    ...firstLine,
+    lineNumber: firstLine.lineNumber + offset,
+    startsParagraph: false,
+  });
   const rows = table.rows.map((cells, rowIndex) => ({
     cells,
     line: createLine((rowIndex + 1) * columns.length),
@@ -148,16 +160,15 @@ function addRow(blocks: Block[], { columns, delimiter }: Table, row: Row): void 
   else blocks.push({ kind: 'table', columns, delimiter, rows: [row] });
 }
 
-function createRowLine(lines: readonly string[], index: number): SourceLine {
-  const previous = lines[index - 1];
+function createRowLine(lineNumber: number, previousText = ''): SourceLine {
   return {
-    lineNumber: index + 1,
+    lineNumber,
     text: '',
     indent: 0,
     marker: 'none',
     level: PLAIN_LEVEL,
     isComment: false,
-    startsParagraph: !HAS_CONTENT.test(previous ?? '') && !isRuler(previous),
+    startsParagraph: !HAS_CONTENT.test(previousText) && !isRuler(previousText),
   };
 }
 

@@ -90,7 +90,7 @@ export function findColumn(columns: readonly Column[], role: ColumnRole): Column
   return columns.find((column) => column.role === role);
 }
 
-function matchColumn(header: string): Column {
+export function matchColumn(header: string): Column {
   const tokens = tokenize(header.replaceAll('_', ' ').replace(/([a-z])([A-Z][a-z])/g, '$1 $2'));
   const unit = UNIT_BY_CLASS.find(([wordClass]) => hasToken(tokens, [wordClass]))?.[1] ?? '';
   if (header.includes('%')) return { role: 'load', header, unit: unit || '%' };

@@ -2,7 +2,7 @@ import { matchColumns, type Column } from './matchColumns';
 import { stripCellMarkup } from '../text/stripMarkup';
 import { hasWord } from '../tokens/tokenize';
 
-interface StackedTable {
+export interface StackedTable {
   columns: Column[];
   rows: string[][];
 }
@@ -10,7 +10,7 @@ interface StackedTable {
 const MAX_COLUMN_COUNT = 8;
 const HEADER_CELL = /^\D{3,20}$/;
 /** A number with at most a short unit. */
-const VALUE_CELL = /^\d(?!.*\p{L}{5})/u;
+export const VALUE_CELL = /^\d(?!.*\p{L}{5})/u;
 
 /**
  * Reads a table with one cell per line, as copied from a web page, whose header starts at `index`.

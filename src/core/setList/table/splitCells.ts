@@ -7,6 +7,8 @@ export const DELIMITERS = ['|', '\t', ';', ',', '  '] as const;
 
 export type Delimiter = (typeof DELIMITERS)[number];
 
+export const OUTER_PIPE = /^\s*\|/;
+
 /** Splits a row into cells without markup. */
 export function splitCells(row: string, delimiter: Delimiter): string[] {
   return splitRawCells(row, delimiter).map((cell) =>
