@@ -6,6 +6,7 @@ import { hasWord } from '../tokens/tokenize';
 const MAX_PLAUSIBLE_REPS = 300;
 /** A unitless "A x B" is a size rather than load × reps from this B on. */
 const MIN_SIZE = 40;
+const MAX_PIECE_COUNT = 4;
 const LAP_METRES = 25;
 const CURRENCY = /[$£€]|\d ?zł/i;
 
@@ -23,9 +24,19 @@ export function hasPrice({ line }: NamedItem): boolean {
 }
 
 /** Detects a lap ("6x150 free") or a size ("Bench 120x40") beside a name that is not certain. */
-export function hasOtherMeasure(item: NamedItem): boolean {
+export function hasLapOrSize(item: NamedItem): boolean {
   if (item.name.isCertain) return false;
   return item.details.schemes.some(isSize) || hasLaps(item);
+}
+
+/** Detects a lone count of equipment ("6x barbell"), or one too small for reps ("1x leg press"). */
+export function countsPieces({ name, details, parts, line }: NamedItem): boolean {
+  const scheme = details.schemes[0];
+  if (!scheme || scheme.setCount || details.schemes.length > 1 || parts.length > 1) return false;
+  const count = scheme.targets?.length === 1 ? scheme.targets[0]?.unitlessValue : undefined;
+  if (count === undefined) return false;
+  const isEquipment = name.wordClass === 'equipment' && /^\d+ ?[x×] /i.test(line.text);
+  return isEquipment || (count <= MAX_PIECE_COUNT && !scheme.loads);
 }
 
 function isSize({ setCount, targets, loads }: Scheme): boolean {

@@ -1,8 +1,9 @@
 import {
+  countsPieces,
   hasCertainName,
   hasCleanTarget,
+  hasLapOrSize,
   hasNote,
-  hasOtherMeasure,
   hasPrice,
   hasSetStructure,
   hasTarget,
@@ -78,11 +79,12 @@ function isIncidental(exercises: readonly NamedItem[], text: string): boolean {
   return sumBy(exercises, countSetLines) < lineCount * MIN_LINE_SHARE;
 }
 
-/** Detects a majority of prices, or of laps and sizes unless every name has an exercise word. */
+/** Detects a majority of prices, pieces, laps and sizes. Among lifts only, a size is a set. */
 function measuresOtherThings(exercises: readonly NamedItem[]): boolean {
-  if (getShare(exercises, hasPrice) > 0.5) return true;
   const hasOtherName = exercises.some(({ name }) => name.wordClass !== 'exercise');
-  return hasOtherName && getShare(exercises, hasOtherMeasure) > 0.5;
+  const isOtherMeasure = (item: NamedItem): boolean =>
+    hasPrice(item) || countsPieces(item) || (hasOtherName && hasLapOrSize(item));
+  return getShare(exercises, isOtherMeasure) > 0.5;
 }
 
 /** Counts the line of the name and the lines of sets below it. */

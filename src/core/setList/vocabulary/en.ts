@@ -35,7 +35,8 @@ export const en: Vocabulary = {
     barbell, dumbbell, kettlebell, cable, machine, band, banded, smith, bar, ez, db, bb, kb, trx,
     ring, rope, plate, ball, box, landmine, seated, standing, lying, incline, decline, flat, grip,
     weighted, assisted, reverse, lateral, hammer, goblet, sumo, romanian, bulgarian, overhead,
-    hanging, preacher, 1 1/2, 1 1/4
+    hanging, preacher, 1 1/2, 1 1/4, squat rack, squat stand, pull up bar, dip bar, dip station,
+    weight bench
   `),
   muscleWords: splitList(`
     chest, back, shoulder, arm, bicep, tricep, bis, tris, glute, quad, hamstring, hams, calf,

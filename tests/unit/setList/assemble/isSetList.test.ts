@@ -14,6 +14,10 @@ it.each([
   'Leg press 200x40',
   'Panca 4x8',
   'Butterfly 3x12',
+  '10x push-ups\n20x squats',
+  'Squat 200 kg x 1',
+  '5 rounds\n1 clean\n2 front squats',
+  'Sumo 180x3\nIncline 80x5\nSquat 3x5',
 ])('accepts %j', (text) => {
   expect(parseOutline(text)).not.toEqual([]);
 });
@@ -25,6 +29,9 @@ it.each([
   '8x50 kick\n4x100 free\n4x25 fly',
   'Squat rack £450 x 1\nLeg press £900 x 2',
   'Bench 120x40\nTable 180x90',
+  '2x squat rack',
+  '6x squat rack\n12x barbell 20kg',
+  '1x leg press\n2x flat bench',
   'Chest 102\nArms 38',
   'Intro 10 min\nSlides 3x15 min',
   'multiply 3x3\ninvert 4x4\nThis set is the slowest',
