@@ -126,9 +126,11 @@ function startsOtherTerm(
   if (isTight(tokens, getNextIndex(items))) return false;
   const isAddition = tokens[getNextIndex(items)]?.key === '+' && next?.kind === 'word';
   if (next?.key === 'x' || isAddition) return true;
-  // The 155 of "135-10, 155-8" or "135x10, 155 3x5" is the next load.
+  // The 155 of "135-10, 155-8", "135 for 10, 155 for 8" or "135x10, 155 3x5" is the next load.
   const precedesReps =
-    next?.kind === 'number' || (next?.key !== ',' && isTight(tokens, item.nextIndex));
+    next?.kind === 'number' ||
+    hasClass(next, 'of') ||
+    (next?.key !== ',' && isTight(tokens, item.nextIndex));
   const isLoad =
     item.unit === 'none' && item.value > Math.max(MAX_UNITLESS_SET_COUNT, items[0].value * 2);
   if (precedesReps && isLoad) return true;

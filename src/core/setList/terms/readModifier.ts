@@ -2,7 +2,14 @@ import type { Quantity } from './quantity';
 import { readQuantity } from './readQuantity';
 import { MIN_PAUSE_SEC } from './readRest';
 import type { TermValue } from './term';
-import { hasAnyClass, hasClass, skipWord, type Match, type Token } from '../tokens/token';
+import {
+  hasAnyClass,
+  hasClass,
+  isAttachedKey,
+  skipWord,
+  type Match,
+  type Token,
+} from '../tokens/token';
 
 /** Reads "each leg", "/side", "x lato", "e/s" or "per hand". */
 export function readPerSide(tokens: readonly Token[], index: number): Match<TermValue> | null {
@@ -11,9 +18,10 @@ export function readPerSide(tokens: readonly Token[], index: number): Match<Term
   if (hasClass(token, 'perSide')) return createPerSide(false, index + 1);
   const isSign = token?.kind === 'symbol';
   if (!isSign && !hasClass(token, 'each')) return null;
-  // In "Lunge / Leg press" the word starts a name.
-  const isAfterCount = token?.isAttached === true && tokens[index - 1]?.kind === 'number';
-  const startsName = isSign && !isAfterCount && hasClass(tokens[index + 2], 'exercise');
+  // In "Lunge / Leg press" and "10x leg raises" the word starts a name, unlike in "10/leg lunges".
+  const isAfterCount = isAttachedKey(token, '/') && tokens[index - 1]?.kind === 'number';
+  const startsName =
+    isSign && !isAfterCount && hasAnyClass(tokens[index + 2], ['exercise', 'hold']);
   if (hasClass(next, 'side') && !startsName)
     return createPerSide(false, skipWord(tokens, index + 1));
   const isAfterLoad = hasAnyClass(tokens[index - 1], ['kilogram', 'pound']);

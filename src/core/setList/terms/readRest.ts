@@ -62,7 +62,7 @@ export function readRestBeforeTime(
 
   const gapIndex = scope?.nextIndex ?? scopeIndex;
   let timeIndex = gapIndex;
-  while (timeIndex < gapIndex + MAX_GAP_LENGTH && isGapToken(tokens[timeIndex])) timeIndex++;
+  while (timeIndex < gapIndex + MAX_GAP_LENGTH && isGapToken(tokens, timeIndex)) timeIndex++;
   const hasWordInGap = tokens
     .slice(gapIndex, timeIndex)
     .some((token) => token.kind === 'word' && !hasAnyClass(token, ['second', 'minute']));
@@ -97,9 +97,12 @@ export function readRestAfterTime(
   return addScope(tokens, skipWord(tokens, wordIndex), convertToRestSec(time));
 }
 
-function isGapToken(token: Token | undefined): boolean {
+function isGapToken(tokens: readonly Token[], index: number): boolean {
+  const token = tokens[index];
   if (token?.kind !== 'word') return GAP_SYMBOLS.includes(token?.key ?? '');
-  return !hasAnyClass(token, GAP_ENDING_CLASSES);
+  // The period of "rest. Warm up 5 min" ends a sentence, unlike that of "rec. completo 3 min".
+  const startsSentence = tokens[index - 1]?.key === '.' && (tokens[index - 2]?.key.length ?? 0) > 3;
+  return !startsSentence && !hasAnyClass(token, GAP_ENDING_CLASSES);
 }
 
 function isRestTime(tokens: readonly Token[], time: Quantity, word: Token | undefined): boolean {

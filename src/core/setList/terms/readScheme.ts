@@ -38,20 +38,21 @@ export function readProduct(
   const factors = readFactors(tokens, index, first);
   if (factors === null) return null;
   const factor = factors[0];
-  const nextIndex = getNextIndex(getLast(factors));
-  if (factors.length === 1 && factor[0].unit === 'none') {
-    if (tokens[nextIndex]?.key === 'x' && !readPerSide(tokens, nextIndex)) {
-      return { value: { kind: 'multiplier', factor }, nextIndex: nextIndex + 1 };
+  if (factor[0].unit === 'none') {
+    const signIndex = getNextIndex(factor);
+    const hasSign = tokens[signIndex]?.key === 'x';
+    if (hasSign && factors.length === 1 && !readPerSide(tokens, signIndex)) {
+      return { value: { kind: 'multiplier', factor }, nextIndex: signIndex + 1 };
     }
-    if (isPartOfWord(tokens, index, nextIndex)) {
-      return { value: { kind: 'word' }, nextIndex };
+    if (!hasSign && isPartOfWord(tokens, index, signIndex)) {
+      return { value: { kind: 'word' }, nextIndex: signIndex };
     }
   }
   const value = convertFactors(factors);
   const target =
     factor[0].unit === 'seconds' && value.kind === 'scheme' && value.scheme.targets?.[0];
   if (target) target.dumbbellScheme = readDumbbellScheme(tokens, index, factors);
-  return { value, nextIndex };
+  return { value, nextIndex: getNextIndex(getLast(factors)) };
 }
 
 /** Reads the product at `index` again with a first factor such as "35s" as its load. */
