@@ -1,6 +1,6 @@
 import { resolvePluralLoads } from './dumbbellLoads';
 import { parsePlainExercise, parsePlainSets } from './parsePlainExercise';
-import { parsePrefixed } from './parsePrefixed';
+import { parseLeadingDay, parsePrefixed } from './parsePrefixed';
 import { parseUnprefixed } from './parseUnprefixed';
 import { markRunningText } from './prose';
 import { removeDate } from './removeDate';
@@ -75,7 +75,12 @@ function parseTerms(terms: readonly Term[]): StatementValue[] {
     return [createHeading(joinTerms(terms.slice(0, 1)), 'focusDay')];
   }
   if (isColumnHeader(terms)) return [{ kind: 'layout' }];
-  return parsePrefixed(terms, ':') ?? parsePrefixed(terms, '-→|') ?? parseUnprefixed(terms);
+  return (
+    parsePrefixed(terms, ':') ??
+    parsePrefixed(terms, '-→|') ??
+    parseLeadingDay(terms) ??
+    parseUnprefixed(terms)
+  );
 }
 
 /** Detects "Exercise Sets Reps", the header of a table that lost its delimiters. */

@@ -19,6 +19,7 @@ import {
   isSymbol,
   isWordOf,
   joinTerms,
+  trimTerms,
   type Term,
 } from '../terms/term';
 
@@ -41,6 +42,22 @@ export function parsePrefixed(terms: readonly Term[], separators: string): State
     return [createHeading(formatTitle(terms), headKind)];
   }
   return parseField(head, tail, headKind) ?? parseIntroducedList(head, tail, headKind);
+}
+
+/** Parses "Monday squat 3x5" or "Leg day. Squat 3x5", where no colon or dash ends the day. */
+export function parseLeadingDay(terms: readonly Term[]): StatementValue[] | null {
+  const dayIndex = terms.slice(0, 2).findLastIndex((term) => isWordOf(term, ['day', 'weekday']));
+  if (dayIndex < 0) return null;
+  const words = terms.slice(0, Math.max(0, terms.findIndex(isFullScheme)));
+  const headLength =
+    Math.max(
+      dayIndex,
+      words.findIndex((term) => isSymbol(term, '.,')),
+    ) + 1;
+  const head = trimTerms(words.slice(0, headLength), ({ kind }) => kind === 'symbol');
+  const headKind = classifyName(head);
+  if (!isDayKind(headKind) || classifyName(words.slice(headLength)) !== 'exercise') return null;
+  return parseIntroducedList(head, terms.slice(headLength), headKind);
 }
 
 /** Parses "Title: Push day", "Tip: brace hard" or "Goal: strength". */

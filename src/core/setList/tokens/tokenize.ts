@@ -1,16 +1,17 @@
-import { getNumberWordValue, matchPhrase } from './lexicon';
+import { convertNumberWords } from './convertNumberWords';
+import { matchPhrase } from './lexicon';
 import { scanText } from './scanText';
-import { hasAnyClass, hasClass, isAttachedKey, type Token } from './token';
+import { hasAnyClass, isAttachedKey, type Token } from './token';
 import type { WordClass } from '../vocabulary/vocabulary';
 
-const COUNTED_CLASSES: WordClass[] = ['set', 'rep', 'round', 'times', 'second', 'minute'];
 const FRACTIONAL_UNITS: WordClass[] = ['kilogram', 'pound', 'minute', 'distance', 'otherUnit'];
 const NAME_CLASSES: WordClass[] = ['exercise', 'equipment', 'muscle'];
 const PLATE_FRACTIONS = ['5', '25', '75'];
 
 /** Splits a line into numbers, symbols, and words or phrases with their classes. */
 export function tokenize(text: string): Token[] {
-  const tokens = joinPhrases(scanText(text)).map(convertNumberWord);
+  const tokens = joinPhrases(scanText(text));
+  convertNumberWords(tokens);
   return text.includes(',') && /\d,\d/.test(text) ? joinDecimalCommas(tokens) : tokens;
 }
 
@@ -94,13 +95,4 @@ function isDecimalComma(tokens: readonly Token[], index: number, fraction: Token
   // "8x12,5" is reps × load, but "100x8,5" lists the reps of two sets.
   const firstFactor = tokens[index - 2];
   return next?.key !== 'x' && firstFactor?.kind === 'number' && firstFactor.value <= 20;
-}
-
-/** A spelled number counts only beside a unit, so that "One-arm row" stays a name. */
-function convertNumberWord(token: Token, index: number, tokens: readonly Token[]): Token {
-  const value = token.kind === 'word' ? getNumberWordValue(token.key) : undefined;
-  if (value === undefined || hasClass(tokens[index - 1], 'between')) return token;
-  const isAfterSets = hasClass(tokens[index - 1], 'of') && hasClass(tokens[index - 2], 'set');
-  if (!isAfterSets && !hasAnyClass(tokens[index + 1], COUNTED_CLASSES)) return token;
-  return { ...token, kind: 'number', value, classes: [] };
 }

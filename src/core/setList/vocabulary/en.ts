@@ -110,7 +110,7 @@ export const en: Vocabulary = {
     then, next, first, finally, lastly, also, do, did, perform, complete, start with,
     starting with, begin with, finish with, finish off with, finished with, end with, followed by,
     after that, plus, today, some, work up to, worked up to, working up to, build up to, build to,
-    built to, ramp to, ramp up to
+    built to, ramp to, ramp up to, doing
   `),
   supersetWords: splitList(`
     superset, supersets, super set, supersetted, ss, pair, paired, triset, tri set, triplet,
@@ -170,7 +170,8 @@ export const en: Vocabulary = {
     try, want, need, needed, remember, avoid, stop, drink, eat, go, got, see, save, follow,
     focus on, tomorrow, late, sorry, tired, sore, i did, i do, i am, dear, regards, welcome, gave,
     went, took, think, know, maybe, pretty, still, always, never, too, bit, good job, well done,
-    following, below, about, tight, pain, hurt, hurts, done, squeeze, brace, age
+    following, below, about, tight, pain, hurt, hurts, done, squeeze, brace, age, takes, i'm,
+    we're, you're
   `),
   conditionWords: splitList(`
     if, when, once, unless, until, add, increase, reduce, decrease, deload, aim, hit, instead,
@@ -179,12 +180,7 @@ export const en: Vocabulary = {
   numberWords: {
     ...enumerateList('one, two, three, four, five, six, seven, eight, nine, ten, eleven, twelve'),
     fifteen: 15,
-    twenty: 20,
-    thirty: 30,
-    forty: 40,
-    fifty: 50,
-    sixty: 60,
-    ninety: 90,
+    ...enumerateList('ten, twenty, thirty, forty, fifty, sixty, seventy, eighty, ninety', 10),
   },
   noRestWords: splitList('no rest, without rest'),
   topicWords: splitList(`

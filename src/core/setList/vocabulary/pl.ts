@@ -108,7 +108,10 @@ export const pl: Vocabulary = {
     jedna: 1,
     dwie: 2,
     piętnaście: 15,
-    dwadzieścia: 20,
+    ...enumerateList(
+      'dziesięć, dwadzieścia, trzydzieści, czterdzieści, pięćdziesiąt, sześćdziesiąt',
+      10,
+    ),
   },
   noRestWords: splitList('bez przerwy'),
   topicWords: splitList('siła, brzuch, mobilność, kondycja'),

@@ -94,7 +94,7 @@ export function splitList(list: string): string[] {
   return list.split(',').map((phrase) => phrase.trim());
 }
 
-/** Maps each word of a comma-separated list to its 1-based position. */
-export function enumerateList(list: string): Record<string, number> {
-  return Object.fromEntries(splitList(list).map((word, index) => [word, index + 1]));
+/** Maps each word of a comma-separated list to its 1-based position times `step`. */
+export function enumerateList(list: string, step = 1): Record<string, number> {
+  return Object.fromEntries(splitList(list).map((word, index) => [word, (index + 1) * step]));
 }

@@ -23,3 +23,11 @@ it('ignores a figure about the workout', () => {
 
   expect(parseOutline(text)).toEqual(['# -', 'Squat | 3x5']);
 });
+
+it.each([
+  ['Monday Squat 3x5', 'Monday'],
+  ['Day 1, Squat 3x5', 'Day 1'],
+  ['Leg day. Squat 3x5', 'Leg day'],
+])('reads the day of %j without a colon', (text, expectedName) => {
+  expect(parseOutline(text)).toEqual([`# ${expectedName}`, 'Squat | 3x5']);
+});

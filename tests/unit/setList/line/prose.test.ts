@@ -30,3 +30,7 @@ it('reads no sets from a frequency', () => {
 
   expect(parseOutline(text)).toEqual(['# Full body 3x/week', 'Squat | 3x5']);
 });
+
+it.each(["I'm doing", "today we're doing"])('drops all of the introduction %j', (introduction) => {
+  expect(parseRows(`${introduction} squats 4x8`)).toEqual(['squats | 4x8']);
+});
