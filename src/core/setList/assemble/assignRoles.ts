@@ -1,7 +1,7 @@
 import { chooseRole } from './chooseRole';
 import { hasCompleteSets, isExercise, isHeading, type Item, type NamedItem } from './item';
 import { createDetails, isDayKind } from '../line/statement';
-import { hasSets, isComplete, type Scheme } from '../terms/scheme';
+import { hasSets, type Scheme } from '../terms/scheme';
 import { BOLD_LEVEL, isStyledAsHeading } from '../text/sourceLine';
 
 /** A scheme that one line gives to the names around it, as in "Main workout (all 3x12)". */
@@ -59,7 +59,9 @@ function getSharedScheme(item: Item): SharedScheme | undefined {
   if (item.kind === 'group') {
     return scheme.targets && { scheme: { targets: scheme.targets }, lineNumber };
   }
-  return item.kind === 'details' || isComplete(scheme) ? { scheme, lineNumber } : undefined;
+  // A load without a set count, as in "27M, 5'10, 172 lbs", is rather the writer's weight.
+  const isForNames = item.kind === 'details' && (item.isShared || scheme.loads === undefined);
+  return isForNames || scheme.setCount !== undefined ? { scheme, lineNumber } : undefined;
 }
 
 function applySharedScheme(item: NamedItem, { scheme, lineNumber }: SharedScheme): void {

@@ -3,14 +3,16 @@ import { cleanName } from './cleanName';
 import { collectDetails } from './collectDetails';
 import { convertLeadingPair } from './dumbbellLoads';
 import { parsePlainExercise } from './parsePlainExercise';
-import { dropIntroduction, getKindInLine } from './prose';
+import { dropIntroduction, getKindInLine, isListInSentence } from './prose';
 import { splitExercises, splitMembers } from './splitExercises';
 import { splitName, type NameSplit } from './splitName';
 import type { Details, NamedStatement, StatementValue } from './statement';
 import { hasSets, isBlockLength } from '../terms/scheme';
 import {
+  givesSets,
   hasExerciseWord,
   hasWordOf,
+  isCompleteScheme,
   isSymbol,
   isWordOf,
   joinTerms,
@@ -20,10 +22,14 @@ import {
 
 /** Parses the names and sets in `terms`. `isSuperset` is true after a prefix such as "Superset:". */
 export function parseExercises(terms: readonly Term[], isSuperset = false): StatementValue[] {
-  return splitExercises(terms).flatMap((segment) => {
+  const segments = splitExercises(terms);
+  const isCountList = segments.length > 1 && !terms.some(isCompleteScheme);
+  if (isCountList && isListInSentence(terms)) return [{ kind: 'prose' }];
+  return segments.flatMap((segment) => {
     const exercise = isSymbol(segment[0], ',;/+') ? parsePlainExercise(segment.slice(1)) : null;
     if (exercise !== null) return Object.assign(exercise, { link: getLink(segment, []) });
-    const ownTerms = dropIntroduction(segment);
+    const schemeIndex = segment.findIndex(isCountList ? givesSets : isCompleteScheme);
+    const ownTerms = dropIntroduction(segment, schemeIndex);
     return parseExercise(ownTerms, splitName(ownTerms), isSuperset);
   });
 }

@@ -38,7 +38,7 @@ export function parseLine(line: SourceLine): StatementValue[] {
 
   const terms = undatedText === null ? readTerms(text, tokens) : readTerms(undatedText);
   resolvePluralLoads(terms);
-  const statements = parseTerms(terms);
+  const statements = parseTerms(terms, line);
   markRunningText(statements, terms, line);
   const first = statements[0];
   if (first?.kind === 'named') {
@@ -60,7 +60,7 @@ export function parseLine(line: SourceLine): StatementValue[] {
   return undatedText !== null && isContent ? [{ kind: 'date' }, ...statements] : statements;
 }
 
-function parseTerms(terms: readonly Term[]): StatementValue[] {
+function parseTerms(terms: readonly Term[], line: SourceLine): StatementValue[] {
   const plainStatement = parsePlainExercise(terms) ?? parsePlainSets(terms);
   if (plainStatement !== null) return [plainStatement];
   const first = terms[0];
@@ -78,7 +78,7 @@ function parseTerms(terms: readonly Term[]): StatementValue[] {
   return (
     parsePrefixed(terms, ':') ??
     parsePrefixed(terms, '-→|') ??
-    parseLeadingDay(terms) ??
+    (isStyledAsHeading(line) ? null : parseLeadingDay(terms)) ??
     parseUnprefixed(terms)
   );
 }

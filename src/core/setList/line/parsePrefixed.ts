@@ -19,7 +19,6 @@ import {
   isSymbol,
   isWordOf,
   joinTerms,
-  trimTerms,
   type Term,
 } from '../terms/term';
 
@@ -47,17 +46,12 @@ export function parsePrefixed(terms: readonly Term[], separators: string): State
 /** Parses "Monday squat 3x5" or "Leg day. Squat 3x5", where no colon or dash ends the day. */
 export function parseLeadingDay(terms: readonly Term[]): StatementValue[] | null {
   const dayIndex = terms.slice(0, 2).findLastIndex((term) => isWordOf(term, ['day', 'weekday']));
-  if (dayIndex < 0) return null;
+  if (dayIndex < 0 || !isDayKind(classifyName(terms.slice(0, dayIndex + 2)))) return null;
   const words = terms.slice(0, Math.max(0, terms.findIndex(isFullScheme)));
-  const headLength =
-    Math.max(
-      dayIndex,
-      words.findIndex((term) => isSymbol(term, '.,')),
-    ) + 1;
-  const head = trimTerms(words.slice(0, headLength), ({ kind }) => kind === 'symbol');
-  const headKind = classifyName(head);
-  if (!isDayKind(headKind) || classifyName(words.slice(headLength)) !== 'exercise') return null;
-  return parseIntroducedList(head, terms.slice(headLength), headKind);
+  const separatorIndex = words.findIndex((_, index) => isSeparator(words, index));
+  const head = terms.slice(0, Math.max(dayIndex + 1, separatorIndex));
+  if (!hasExerciseWord(words.slice(head.length))) return null;
+  return parseIntroducedList(head, terms.slice(head.length), classifyName(head));
 }
 
 /** Parses "Title: Push day", "Tip: brace hard" or "Goal: strength". */

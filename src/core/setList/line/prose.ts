@@ -61,7 +61,12 @@ export function getKindInLine(
   terms: readonly Term[],
 ): NameKind {
   const { schemes, note } = details;
-  if (schemes.some(({ setCount }) => setCount) || terms.some(isFullScheme)) {
+  const hasSetCount = schemes.some(({ setCount }) => setCount) || terms.some(isFullScheme);
+  // Bare numbers can give a set count by chance, as in "Tel 01 555 0142".
+  const hasScheme = hasSetCount && !isBareNumber;
+  if (name.kind === 'unknown' && !name.wordClass && !hasScheme && hasContactDetail(terms))
+    return 'sentence';
+  if (hasSetCount) {
     if (name.kind !== 'sentence') return name.kind;
     // A name that starts with an exercise word can be as long as a sentence.
     const isLongName = isWordOf(terms[0], ['exercise']) && !isWordOf(terms[0], ['everyday']);
@@ -71,7 +76,6 @@ export function getKindInLine(
       !isNameLast && !note && countWords(name.label) === 2 && !hasWordOf(terms, ['condition']);
     return isShortName ? 'unknown' : 'sentence';
   }
-  if (name.kind === 'unknown' && !name.wordClass && hasContactDetail(terms)) return 'sentence';
   if (name.kind !== 'exercise' && (isBareNumber || !schemes.some(hasSets))) {
     return classifyName(terms);
   }
@@ -110,9 +114,15 @@ function isAdvice(terms: readonly Term[]): boolean {
   );
 }
 
+/** Detects numbers that a sentence lists, as in "My maxes are 205 bench, 275 squat". */
+export function isListInSentence(terms: readonly Term[]): boolean {
+  const before = terms.slice(0, terms.findIndex(givesSets));
+  const clause = before.slice(before.findLastIndex((_, index) => isSeparator(terms, index)) + 1);
+  return isSentence(clause) && !hasWordOf(clause, ['leadIn']);
+}
+
 /** Drops the start of "Hey Sam, today we do squats 4x8", which is not part of the name. */
-export function dropIntroduction(terms: readonly Term[]): readonly Term[] {
-  const schemeIndex = terms.findIndex((term) => term.kind === 'scheme' && isComplete(term.scheme));
+export function dropIntroduction(terms: readonly Term[], schemeIndex: number): readonly Term[] {
   const before = terms.slice(0, Math.max(0, schemeIndex));
   const words = before.filter((term) => !term.isBracketed);
   if (!hasWordOf(words, ['prose', 'leadIn']) || hasWordOf(words, ['condition'])) return terms;

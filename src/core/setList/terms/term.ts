@@ -57,6 +57,10 @@ export function givesSets(term: Term): boolean {
   return term.kind === 'number' || term.kind === 'multiplier';
 }
 
+export function isCompleteScheme(term: Term): boolean {
+  return term.kind === 'scheme' && isComplete(term.scheme);
+}
+
 /** Returns true for a target with a set count or a load: "3x10" or "60 kg x 10". */
 export function isFullScheme(term: Term | undefined): boolean {
   return term?.kind === 'scheme' && isComplete(term.scheme) && term.scheme.targets !== undefined;

@@ -171,7 +171,7 @@ export const en: Vocabulary = {
     focus on, tomorrow, late, sorry, tired, sore, i did, i do, i am, dear, regards, welcome, gave,
     went, took, think, know, maybe, pretty, still, always, never, too, bit, good job, well done,
     following, below, about, tight, pain, hurt, hurts, done, squeeze, brace, age, takes, i'm,
-    we're, you're
+    we're, you're, can do
   `),
   conditionWords: splitList(`
     if, when, once, unless, until, add, increase, reduce, decrease, deload, aim, hit, instead,

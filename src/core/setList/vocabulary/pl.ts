@@ -94,7 +94,7 @@ export const pl: Vocabulary = {
   `),
   appWords: splitList('wysłane z'),
   proseWords: splitList(`
-    hej, siema, dzięki, oto, twój, jest, nie, bardzo, ale, pamiętaj, możesz, daj, powodzenia, jutro,
+    trwa, hej, siema, dzięki, oto, twój, jest, nie, bardzo, ale, pamiętaj, możesz, daj, powodzenia, jutro,
     było, czuję, trochę, trzeba, musisz, pozdrawiam, dobrze, można, warto, należy, proszę, mam,
     wiek, wzrost, staż
   `),

@@ -31,3 +31,9 @@ it.each([
 ])('reads the day of %j without a colon', (text, expectedName) => {
   expect(parseOutline(text)).toEqual([`# ${expectedName}`, 'Squat | 3x5']);
 });
+
+it('keeps an exercise in a Markdown day heading as its name', () => {
+  const text = '## Monday Squat 5x5\n- Squat 5x5';
+
+  expect(parseOutline(text)).toEqual(['# Monday Squat 5x5', 'Squat | 5x5']);
+});

@@ -34,3 +34,9 @@ it('reads no sets from a frequency', () => {
 it.each(["I'm doing", "today we're doing"])('drops all of the introduction %j', (introduction) => {
   expect(parseRows(`${introduction} squats 4x8`)).toEqual(['squats | 4x8']);
 });
+
+it('keeps the first exercise of an introduced list of counts', () => {
+  const text = 'Today we have 20 push ups and 30 squats';
+
+  expect(parseRows(text)).toEqual(['push ups | 1x20', 'squats | 1x30']);
+});
