@@ -1,21 +1,20 @@
-import { addSchemeToDays, addSchemeToRow, type AddedScheme } from './table/addSchemeToRow';
-import { findTables, type Block } from './table/findTables';
+import { addSchemeToRow } from './table/addSchemeToRow';
+import { findTables } from './table/findTables';
 import { LINE_BREAK, normalizeText } from './text/normalizeText';
 
 /** Returns `text` with a scheme such as "3x10" added to each of the 1-based `lineNumbers`. */
 export function addSchemeToLines(
   text: string,
   lineNumbers: readonly number[],
-  scheme: AddedScheme,
+  scheme: { setCount: number; reps: number },
 ): string {
   const lines = text.split(LINE_BREAK);
-  const blocks = findTables(lines.map(normalizeText));
+  const tables = findTables(lines.map(normalizeText)).filter((block) => 'rows' in block);
   const changedLines = lines.map((line, index) => {
     const lineNumber = index + 1;
     if (!lineNumbers.includes(lineNumber)) return line;
-    const table = blocks.find((block) => hasRow(block, lineNumber));
-    if (table?.kind === 'table') return addSchemeToRow(line, table, scheme);
-    if (table?.kind === 'days') return addSchemeToDays(line, table, scheme);
+    const table = tables.find(({ rows }) => rows.some((row) => row.line.lineNumber === lineNumber));
+    if (table !== undefined) return addSchemeToRow(line, table, scheme);
     // The scheme goes before closing punctuation and the empty cells of a spreadsheet row.
     return line.replace(
       /([^\s|;,.])([\s|;,.]*)$/,
@@ -23,11 +22,4 @@ export function addSchemeToLines(
     );
   });
   return changedLines.join(LINE_BREAK.exec(text)?.[0] ?? '\n');
-}
-
-function hasRow(block: Block, lineNumber: number): boolean {
-  if (block.kind === 'table') return block.rows.some(({ line }) => line.lineNumber === lineNumber);
-  if (block.kind !== 'days') return false;
-  const rowNumber = lineNumber - block.line.lineNumber;
-  return rowNumber >= 1 && rowNumber <= block.rowCount;
 }

@@ -2,7 +2,7 @@ import { collectDetails } from './line/collectDetails';
 import { parseLine } from './line/parseLine';
 import { splitTag } from './line/splitTag';
 import { createHeading, type Statement, type StatementValue } from './line/statement';
-import { findTables, type Block, type TextBlock } from './table/findTables';
+import { findTables, type Block } from './table/findTables';
 import { parseHeader, parseTable } from './table/parseTable';
 import { readTerms } from './terms/readTerms';
 import { normalizeText } from './text/normalizeText';
@@ -22,8 +22,10 @@ export function readStatements(rawLines: readonly string[]): Statement[] {
 
 function parseBlocks(blocks: readonly Block[], fieldsByLine: readonly QuotedFields[]): Statement[] {
   return blocks.flatMap((block): Statement[] => {
-    if (block.kind === 'text')
-      return parseTextBlock(block, fieldsByLine[block.lineNumber - 1] ?? {});
+    if (block.kind === 'text') {
+      const line = Object.assign(block.line, stripMarkup(block.text));
+      return parseTextLine(line, fieldsByLine[line.lineNumber - 1] ?? {});
+    }
     if (block.kind === 'header') return parseHeader(block.columns, block.line);
     if (block.kind === 'table') return parseTable(block.columns, block.rows);
     return block.days.flatMap(({ title, lines }) => [
@@ -33,11 +35,7 @@ function parseBlocks(blocks: readonly Block[], fieldsByLine: readonly QuotedFiel
   });
 }
 
-function parseTextBlock(
-  { text, lineNumber, startsParagraph }: TextBlock,
-  fields: QuotedFields,
-): Statement[] {
-  const line: SourceLine = { lineNumber, startsParagraph, ...stripMarkup(text) };
+function parseTextLine(line: SourceLine, fields: QuotedFields): Statement[] {
   const hasQuotedDetails = fields.load !== undefined || fields.note !== undefined;
   return parseValues(line, fields).map((value) => {
     if (hasQuotedDetails && 'details' in value) {
@@ -57,13 +55,6 @@ function parseValues(line: SourceLine, { workout, exercise }: QuotedFields): Sta
   if (exercise === undefined) return parseLine(line);
   const { groupKey, text } = splitTag(line.text);
   const details = collectDetails(readTerms(text.replace(/^exercise/i, '')));
-  return [
-    {
-      ...createHeading(exercise, 'exercise'),
-      details,
-      groupKey,
-      isExplicit: true,
-      isVerbatim: true,
-    },
-  ];
+  const heading = createHeading(exercise, 'exercise');
+  return [{ ...heading, details, groupKey, isExplicit: true, isVerbatim: true }];
 }

@@ -43,11 +43,11 @@ function isLinked(previous: NamedItem, current: NamedItem, isPreviousJoined: boo
   if (current.groupKey !== undefined) return current.groupKey === previous.groupKey;
   if (current.link === 'previous' || previous.link === 'next') return true;
   // "(superset with dips)" points back if it names the exercise above, and forward otherwise.
-  if (current.link === 'either' && mentions(current, previous)) return true;
+  if (current.link === 'either' && mentionsName(current, previous)) return true;
   return previous.link === 'either' && !isPreviousJoined;
 }
 
-function mentions(item: NamedItem, other: NamedItem): boolean {
+function mentionsName(item: NamedItem, other: NamedItem): boolean {
   const note = item.details.note?.toLowerCase() ?? '';
   const words = other.name.label.toLowerCase().split(' ');
   return words.some((word) => word.length > 2 && note.includes(word.replace(/s$/, '')));
@@ -107,13 +107,9 @@ function listMembersAbove(items: readonly Item[], index: number): NamedItem[] {
     if (item?.kind === 'rest') continue;
     if (!isExercise(item) || hasSetCount(item)) break;
     members.push(item);
-    if (
-      item.line.startsParagraph &&
-      item.line.marker !== 'number' &&
-      items[itemIndex - 1]?.line !== item.line
-    ) {
-      break;
-    }
+    const { line } = item;
+    const startsLine = items[itemIndex - 1]?.line !== line;
+    if (startsLine && line.startsParagraph && line.marker !== 'number') break;
   }
   return members.reverse();
 }
@@ -129,10 +125,7 @@ function applyHeading({ details, line }: GroupItem, members: readonly NamedItem[
   for (const member of members) {
     if (setCount !== undefined) member.sharedScheme = { ...member.sharedScheme, setCount };
     const rests = member === members.at(-1) && roundRests.length > 0 ? roundRests : memberRests;
-    const unscopedRests = rests.map(({ restSec }) => ({ restSec }));
-    member.parts.push({
-      details: createDetails({ rests: unscopedRests }),
-      lineNumber: line.lineNumber,
-    });
+    const restDetails = createDetails({ rests: rests.map(({ restSec }) => ({ restSec })) });
+    member.parts.push({ details: restDetails, lineNumber: line.lineNumber });
   }
 }

@@ -31,11 +31,10 @@ const MAX_DISTANCE = 20;
 
 /** Gives each rest line and each rest in a heading to the exercises that it applies to. */
 export function assignRests(days: readonly DayItems[]): void {
-  if (!days.some(({ items }) => items.some(hasLooseRest))) return;
-  const allExercises = days.flatMap((day) => day.items.filter(isExercise));
-  const restLineCount = days.flatMap((day) =>
-    day.items.filter(({ kind }) => kind === 'rest'),
-  ).length;
+  if (!days.some(({ items }) => items.some(hasUnassignedRest))) return;
+  const allItems = days.flatMap(({ items }) => items);
+  const allExercises = allItems.filter(isExercise);
+  const restLineCount = allItems.filter(({ kind }) => kind === 'rest').length;
   const hasOtherRests =
     restLineCount > 1 || allExercises.some((item) => hasRest(item) || item.groupNumber);
   const finalExercise = hasOtherRests ? undefined : allExercises.at(-1);
@@ -58,45 +57,38 @@ export function assignRests(days: readonly DayItems[]): void {
 }
 
 /** Detects a rest that is not yet part of an exercise or a group. */
-function hasLooseRest(item: Item | undefined): item is ItemOf<'rest' | 'details' | 'named'> {
-  const isLoose = item?.kind === 'rest' || item?.kind === 'details' || isHeading(item);
-  return isLoose && item.details.rests.length > 0;
+function hasUnassignedRest(item: Item | undefined): item is ItemOf<'rest' | 'details' | 'named'> {
+  const isUnassigned = item?.kind === 'rest' || item?.kind === 'details' || isHeading(item);
+  return isUnassigned && item.details.rests.length > 0;
 }
 
 /** Attaches the rest of the item at `index` to its exercise or group, or returns its range. */
 function assignRest(day: DayContext, index: number): SharedRest | null {
   const { items, exercises } = day;
   const item = items[index];
-  if (!hasLooseRest(item)) return null;
+  if (!hasUnassignedRest(item)) return null;
   const { rests, warnings } = item.details;
 
   const part = { details: createDetails({ rests, warnings }), lineNumber: item.line.lineNumber };
-  const opener = item.kind === 'rest' ? items[index - 1] : item;
+  const introduction = item.kind === 'rest' ? items[index - 1] : item;
   const opensSection =
-    opener?.kind === 'group' ||
-    opener?.kind === 'details' ||
-    (isHeading(opener) && opener !== day.heading);
+    introduction?.kind === 'group' ||
+    introduction?.kind === 'details' ||
+    (isHeading(introduction) && introduction !== day.heading);
   const section = opensSection ? listSection(items, index) : [];
   const exerciseAbove = findExerciseAbove(items, index);
   const { groupNumber } = section[0] ?? exerciseAbove ?? items.find(isExercise) ?? {};
   const isWordedForGroup =
     hasScope(item.details, ['rounds', 'exercises']) && !hasScope(item.details, ['sets']);
-  if (groupNumber !== undefined && (opener?.kind === 'group' || isWordedForGroup)) {
-    assignGroupRest(
-      part,
-      exercises.filter((exercise) => exercise.groupNumber === groupNumber),
-    );
+  if (groupNumber !== undefined && (introduction?.kind === 'group' || isWordedForGroup)) {
+    const members = exercises.filter((exercise) => exercise.groupNumber === groupNumber);
+    assignGroupRest(part, members);
     return null;
   }
   if (section.length > 0) return { part, exercises: section };
-  if (
-    item.kind !== 'rest' ||
-    !exerciseAbove ||
-    isHeading(opener) ||
-    isGlobal(item, day, exerciseAbove)
-  ) {
-    return { part, exercises };
-  }
+  const followsExercise =
+    item.kind === 'rest' && exerciseAbove !== undefined && !isHeading(introduction);
+  if (!followsExercise || isGlobal(item, day, exerciseAbove)) return { part, exercises };
   if (hasScope(item.details, ['sets'])) {
     return { part, exercises: listExercisesAbove(items, index) };
   }
@@ -145,13 +137,9 @@ function hasScope({ rests }: Details, scopes: readonly RestScope[]): boolean {
 /** Lists the exercises after `index` up to the next heading or shared scheme. */
 function listSection(items: readonly Item[], index: number): NamedItem[] {
   let endIndex = index + 1;
-  while (
-    endIndex < items.length &&
-    !isHeading(items[endIndex]) &&
-    items[endIndex]?.kind !== 'details'
-  ) {
-    endIndex++;
-  }
+  const isInSection = (item?: Item): boolean =>
+    !!item && !isHeading(item) && item.kind !== 'details';
+  while (isInSection(items[endIndex])) endIndex++;
   return items.slice(index, endIndex).filter(isExercise);
 }
 

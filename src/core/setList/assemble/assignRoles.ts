@@ -35,11 +35,8 @@ export function assignRoles(items: readonly Item[]): void {
 
 /** A plain "Notes" before any exercise may be only the title that a notes app adds. */
 function startsAdvice({ role, name, line }: NamedItem, hasExercises: boolean): boolean {
-  return (
-    role === 'heading' &&
-    name.kind === 'advice' &&
-    (hasExercises || name.label.includes(' ') || (isStyledAsHeading(line) && line.level > 1))
-  );
+  if (role !== 'heading' || name.kind !== 'advice') return false;
+  return hasExercises || name.label.includes(' ') || (isStyledAsHeading(line) && line.level > 1);
 }
 
 /** Tips can mention schemes, so under a Markdown heading they last until the next heading. */

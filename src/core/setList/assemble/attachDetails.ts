@@ -70,7 +70,7 @@ function getOwnedDetails(
       return ownsRest(owner, statement, next) ? statement.details : undefined;
     case 'group':
       // "3 rounds of 30 s" below "Plank"
-      return awaitsSets(owner) && statement.details.schemes[0]?.targets
+      return lacksSets(owner) && statement.details.schemes[0]?.targets
         ? statement.details
         : undefined;
     case 'note':
@@ -91,7 +91,7 @@ function ownsDetails(
   next: Statement | undefined,
 ): boolean {
   if (isShared) return false;
-  if (awaitsSets(owner)) return true;
+  if (lacksSets(owner)) return true;
   const precedesNames =
     next?.kind === 'named' && next.name.kind === 'exercise' && isNestedUnder(next.line, owner.line);
   if (line.text.endsWith(':') || (!hasAnySets(owner) && precedesNames)) return false;
@@ -109,7 +109,7 @@ function ownsRest(
   next: Statement | undefined,
 ): boolean {
   if (isGlobal || details.rests.some(({ scope }) => scope === 'rounds')) return false;
-  if (awaitsSets(owner)) return next !== undefined && next.kind !== 'named';
+  if (lacksSets(owner)) return next !== undefined && next.kind !== 'named';
   // "Rest: 90 s" after "Sets: 3" and "Reps: 8" is one more field.
   const isField = owner.parts
     .slice(1, 4)
@@ -126,8 +126,7 @@ function isContinuation(statement: NamedLine, owner: NamedItem): boolean {
   const isNested = isNestedUnder(line, owner.line);
   const isListedName = isNested && owner.line.marker === 'number' && owner.name.kind === 'unknown';
   const hasSetLines =
-    !owner.details.schemes.some(hasSets) &&
-    (awaitsSets(owner) || hasAnySets(owner) || isListedName);
+    !owner.details.schemes.some(hasSets) && (lacksSets(owner) || hasAnySets(owner) || isListedName);
   if (name.kind === 'section') {
     return (
       (hasSetLines || (hasCompleteSets(owner) && isNested)) && details.schemes.some(isComplete)
@@ -138,11 +137,8 @@ function isContinuation(statement: NamedLine, owner: NamedItem): boolean {
   // "bar x 10", or a field with an unknown name such as "Scheme: 3x10"
   const isField = !name.wordClass && isNested && line.text.startsWith(`${name.label}:`);
   const isOneWord = name.kind === 'unknown' && !name.label.includes(' ');
-  return (
-    owner.name.wordClass === 'exercise' &&
-    isOneWord &&
-    (isField || (name.wordClass === 'equipment' && !details.schemes.some(isComplete)))
-  );
+  const isEquipment = name.wordClass === 'equipment' && !details.schemes.some(isComplete);
+  return owner.name.wordClass === 'exercise' && isOneWord && (isField || isEquipment);
 }
 
 /** Detects a remark nested under an exercise, such as "- elbows in". */
@@ -157,7 +153,7 @@ function isCue({ name, details, line, isExplicit }: NamedLine, owner: NamedItem)
     return (
       owner.name.kind === 'exercise' &&
       !isKnownName &&
-      (!hasCount || (awaitsSets(owner) && owner.name.wordClass === 'exercise'))
+      (!hasCount || (lacksSets(owner) && owner.name.wordClass === 'exercise'))
     );
   }
   if (line.startsParagraph) {
@@ -173,12 +169,12 @@ function hasRowNumber({ isBareNumber, isNameLast }: NamedItem): boolean {
   return isBareNumber === true && isNameLast === true;
 }
 
-function awaitsSets(owner: NamedItem): boolean {
+function lacksSets(owner: NamedItem): boolean {
   return (owner.name.kind === 'exercise' || owner.isExplicit === true) && !hasAnySets(owner);
 }
 
 /** A remark on its own line is a note if it fits one, and is otherwise listed as ignored. */
 function createNote(note: string): Details | undefined {
-  const isFitting = note !== '' && note.length <= WORKOUT_LIMITS.noteLength;
-  return isFitting ? createDetails({ note }) : undefined;
+  const isWithinLimit = note !== '' && note.length <= WORKOUT_LIMITS.noteLength;
+  return isWithinLimit ? createDetails({ note }) : undefined;
 }

@@ -144,11 +144,9 @@ function chooseForUnknownText(item: NamedItem, { previous, next }: Neighbors): R
 /** Detects "StrongLifts 5x5" at the top of the text or as a heading. */
 function isProgramTitle(item: NamedItem, { previous, next }: Neighbors): boolean {
   if (item.name.wordClass !== undefined || next === undefined) return false;
-  const standsAlone = !previous && (next.line.startsParagraph || !isListContent(next));
-  return (
-    (standsAlone && item.line.marker === 'none') ||
-    (isStyledAsHeading(item.line) && hasChildren(item, next))
-  );
+  const isStandalone = !previous && (next.line.startsParagraph || !isListContent(next));
+  if (isStandalone && item.line.marker === 'none') return true;
+  return isStyledAsHeading(item.line) && hasChildren(item, next);
 }
 
 /** Tells an unknown name from a remark such as "elbows tucked, touch low". */
@@ -156,11 +154,8 @@ function isNameLike({ name, details }: NamedItem): boolean {
   const wordCount = countWords(name.label);
   if (name.label.includes(',')) return false;
   if (name.wordClass !== undefined) return wordCount <= MAX_UNKNOWN_NAME_WORD_COUNT;
-  return (
-    /^\D{3,}$/.test(name.label) &&
-    wordCount <= MAX_SHORT_NAME_WORD_COUNT &&
-    details.note === undefined
-  );
+  const isShort = wordCount <= MAX_SHORT_NAME_WORD_COUNT;
+  return isShort && /^\D{3,}$/.test(name.label) && details.note === undefined;
 }
 
 function isNumberedHeading({ details, isBareNumber, isNameLast }: NamedItem): boolean {

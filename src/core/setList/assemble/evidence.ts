@@ -15,8 +15,12 @@ export function isConclusive(item: NamedItem): boolean {
   return hasCertainName(item) && hasCompleteSets(item) && !isTimed(item);
 }
 
+/** An everyday word is certain too as the whole name before its sets, as in "Bench 3x8". */
 export function hasCertainName(item: NamedItem): boolean {
-  return item.name.isCertain === true || isBareLift(item);
+  const { isCertain, wordClass, label } = item.name;
+  if (isCertain) return true;
+  const isOneExerciseWord = wordClass === 'exercise' && !label.includes(' ') && !item.isNameLast;
+  return isOneExerciseWord && (hasCompleteSets(item) || listTargets(item).length > 1);
 }
 
 export function hasPrice({ line }: NamedItem): boolean {
@@ -58,32 +62,17 @@ function hasLaps(item: NamedItem): boolean {
 export function isStrengthWork(item: NamedItem): boolean {
   const { wordClass } = item.name;
   if (wordClass === 'cardio') return false;
-  if (listTargets(item).some(({ isDistance }) => isDistance)) return wordClass === 'exercise';
-  if (isTimed(item)) {
-    const isEndurance = !item.name.isCertain && item.details.schemes.some(isBlockLength);
-    return (
-      !isEndurance && (wordClass === 'hold' || (wordClass !== undefined && hasSetStructure(item)))
-    );
+  const targets = listTargets(item);
+  if (targets.some(({ isDistance }) => isDistance)) return wordClass === 'exercise';
+  if (!isTimed(item)) {
+    return wordClass === 'exercise' || targets.every(({ reps = 0 }) => reps <= MAX_PLAUSIBLE_REPS);
   }
-  return (
-    wordClass === 'exercise' ||
-    listTargets(item).every(({ reps = 0 }) => reps <= MAX_PLAUSIBLE_REPS)
-  );
+  if (!item.name.isCertain && item.details.schemes.some(isBlockLength)) return false;
+  return wordClass === 'hold' || (wordClass !== undefined && hasSetStructure(item));
 }
 
 export function isKnown({ name }: NamedItem): boolean {
   return name.kind === 'exercise' || name.wordClass === 'muscle';
-}
-
-/** Detects an exercise word that is the whole name before its sets, as in "Bench 3x8". */
-function isBareLift(item: NamedItem): boolean {
-  const { wordClass, label } = item.name;
-  return (
-    wordClass === 'exercise' &&
-    !label.includes(' ') &&
-    !item.isNameLast &&
-    (hasCompleteSets(item) || listTargets(item).length > 1)
-  );
 }
 
 export function isTimed(item: NamedItem): boolean {

@@ -9,19 +9,16 @@ const NEUTRAL_KINDS: NameKind[] = ['unknown', 'program', 'advice'];
 
 /**
  * Ignores the sections that only talk about the plan, such as a glossary or a volume summary:
- * those with no evident exercise that have a neutral heading or precede the first day.
+ * those with no likely exercise that have a neutral heading or precede the first day.
  */
 export function ignoreCommentary(items: readonly Item[]): void {
-  if (!items.some(isHeading) || !items.some(isEvident)) return;
+  if (!items.some(isHeading) || !items.some(isLikelyExercise)) return;
   const sections = groupAdjacent(items, (_, item) => !isHeading(item) && item.kind !== 'date');
   sections.forEach((section, index) => {
     const nextHeading = sections[index + 1]?.[0];
-    const isPreface =
-      index === 0 &&
-      !isHeading(section[0]) &&
-      isHeading(nextHeading) &&
-      isDayKind(nextHeading.name.kind);
-    if ((!isPreface && !isNeutralHeading(section[0])) || section.some(isEvident)) return;
+    const precedesDay = isHeading(nextHeading) && isDayKind(nextHeading.name.kind);
+    const isPreface = index === 0 && !isHeading(section[0]) && precedesDay;
+    if ((!isPreface && !isNeutralHeading(section[0])) || section.some(isLikelyExercise)) return;
     for (const item of section) {
       if (item.kind === 'named' && item.role !== 'heading' && !isListedName(item))
         item.role = 'ignored';
@@ -42,7 +39,7 @@ function isListedName({ name, line }: NamedItem): boolean {
 }
 
 /** Returns false for an unknown name with a bare number, or with a count inside a remark. */
-function isEvident(item: Item): boolean {
+function isLikelyExercise(item: Item): boolean {
   if (!isExercise(item)) return item.kind === 'group';
   const { name, parts, sharedScheme } = item;
   if (name.kind === 'exercise' || sharedScheme !== undefined || hasSetCount(item)) return true;

@@ -23,8 +23,6 @@ export function ignoreSignature(items: readonly Item[], statements: readonly Sta
 function canBeSignature(item: NamedItem): boolean {
   const { name, line, isExplicit, isBareNumber } = item;
   if (name.wordClass || isExplicit || line.marker !== 'none') return false;
-  return (
-    item.role !== 'exercise' ||
-    (isBareNumber === true && !item.isNameLast && !hasCompleteSets(item))
-  );
+  const endsWithNumber = isBareNumber === true && !item.isNameLast && !hasCompleteSets(item);
+  return item.role !== 'exercise' || endsWithNumber;
 }

@@ -22,19 +22,19 @@ import { LINE_BREAK } from '../text/normalizeText';
 import { hasWord } from '../tokens/tokenize';
 
 /** Without exercises that are certain, a list fills at least this share of its text's lines. */
-const MIN_LINE_SHARE = 1 / 3;
+const MIN_LINE_FRACTION = 1 / 3;
 
 /** Tells a strength list from other text with numbers, and from an interval description. */
 export function isSetList(items: readonly Item[], text: string): boolean {
   const exercises = items.filter(isExercise);
   if (exercises.length === 0) return false;
   if (exercises.some((item) => item.isVerbatim)) return true;
-  if (isIncidental(exercises, text) || measuresOtherThings(exercises)) return false;
+  if (isSparse(exercises, text) || hasMostlyOtherMeasures(exercises)) return false;
   if (exercises.length === 1 && exercises.every(isInQuestion)) return false;
-  const knownShare = getShare(exercises, ({ name }) => name.wordClass !== undefined);
+  const knownFraction = getFraction(exercises, ({ name }) => name.wordClass !== undefined);
   // Among unknown names, an everyday word without a target ("Hinges, 2 sets") is no evidence.
   const rows = exercises.filter(
-    (item) => knownShare > 0.25 || item.name.isCertain || hasTarget(item),
+    (item) => knownFraction > 0.25 || item.name.isCertain || hasTarget(item),
   );
   if (rows.some(isConclusive)) return true;
   const candidates = rows.filter(isStrengthWork);
@@ -42,15 +42,15 @@ export function isSetList(items: readonly Item[], text: string): boolean {
 
   const withSets = candidates.filter(hasSetStructure);
   if (withSets.some(hasCertainName)) return true;
-  if (getShare(candidates, hasUnusedNumber) > 0.5) return false;
+  if (getFraction(candidates, hasUnusedNumber) > 0.5) return false;
   const known = candidates.filter((item) => isKnown(item) && hasCleanTarget(item));
-  if (known.some((item) => hasCompleteSets(item) && !hasNote(item)) && knownShare > 0.25) {
+  if (known.some((item) => hasCompleteSets(item) && !hasNote(item)) && knownFraction > 0.25) {
     return true;
   }
   // Counts without sets, such as "20 squats", need more evidence than one everyday word.
   const isConfirmed =
     known.some(({ name }) => name.isCertain) || known.filter(isPlainCount).length > 1;
-  return (isConfirmed && knownShare >= 0.5) || hasTrainingContext(items, withSets, text);
+  return (isConfirmed && knownFraction >= 0.5) || hasTrainingContext(items, withSets, text);
 }
 
 /** Tells a list of exercise names without any sets from a list of other things. */
@@ -63,28 +63,25 @@ export function isNameList(items: readonly Item[]): boolean {
   );
   const lineCount = names.length + items.filter(isExercise).length;
   const isConfirmed = knownNames.some((name) => name.isCertain) || knownNames.length > 1;
-  return (
-    isConfirmed &&
-    knownNames.length * 2 >= lineCount &&
-    !items.some(({ kind }) => kind === 'interval')
-  );
+  const hasInterval = items.some(({ kind }) => kind === 'interval');
+  return isConfirmed && knownNames.length * 2 >= lineCount && !hasInterval;
 }
 
 /** Detects a few lines with numbers in a long document that names hardly any exercise. */
-function isIncidental(exercises: readonly NamedItem[], text: string): boolean {
+function isSparse(exercises: readonly NamedItem[], text: string): boolean {
   const isCertain = (item: NamedItem): boolean => hasCertainName(item) && hasCleanTarget(item);
   const hasTwoCertain = exercises.find(isCertain) !== exercises.findLast(isCertain);
-  if (hasTwoCertain || getShare(exercises, isConclusive) >= 0.5) return false;
+  if (hasTwoCertain || getFraction(exercises, isConclusive) >= 0.5) return false;
   const lineCount = text.split(LINE_BREAK).filter((line) => /\w/.test(line)).length;
-  return sumBy(exercises, countSetLines) < lineCount * MIN_LINE_SHARE;
+  return sumBy(exercises, countSetLines) < lineCount * MIN_LINE_FRACTION;
 }
 
 /** Detects a majority of prices, pieces, laps and sizes. Among lifts only, a size is a set. */
-function measuresOtherThings(exercises: readonly NamedItem[]): boolean {
+function hasMostlyOtherMeasures(exercises: readonly NamedItem[]): boolean {
   const hasOtherName = exercises.some(({ name }) => name.wordClass !== 'exercise');
   const isOtherMeasure = (item: NamedItem): boolean =>
     hasPrice(item) || countsPieces(item) || (hasOtherName && hasLapOrSize(item));
-  return getShare(exercises, isOtherMeasure) > 0.5;
+  return getFraction(exercises, isOtherMeasure) > 0.5;
 }
 
 /** Counts the line of the name and the lines of sets below it. */
@@ -92,7 +89,7 @@ function countSetLines({ parts }: NamedItem): number {
   return parts.filter(({ details }, index) => index === 0 || details.schemes.length > 0).length;
 }
 
-function getShare(items: readonly NamedItem[], isCounted: (item: NamedItem) => boolean): number {
+function getFraction(items: readonly NamedItem[], isCounted: (item: NamedItem) => boolean): number {
   return items.filter(isCounted).length / items.length;
 }
 

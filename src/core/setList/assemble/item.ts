@@ -45,9 +45,7 @@ export function hasCompleteSets(item: NamedItem): boolean {
 }
 
 export function hasSetCount(item: NamedItem): boolean {
-  return item.parts.some((part) =>
-    part.details.schemes.some(({ setCount }) => setCount !== undefined),
-  );
+  return item.parts.some((part) => part.details.schemes.some(({ setCount }) => setCount));
 }
 
 /** Returns true for a name with nothing but a time, such as "Warm-up 5 min". */

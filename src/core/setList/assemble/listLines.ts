@@ -11,10 +11,8 @@ export function listUnparsedLineNumbers(days: readonly DayItems[]): number[] {
     const names = items.filter(
       (item): item is NamedItem => item.kind === 'named' && item.role === 'unparsed',
     );
-    return items.some(isExercise) ||
-      names.some(({ name }) => name.wordClass === 'exercise' || name.isCertain)
-      ? names
-      : [];
+    const hasLift = names.some(({ name }) => name.wordClass === 'exercise' || name.isCertain);
+    return hasLift || items.some(isExercise) ? names : [];
   });
   return [...new Set(flaggedItems.map(({ line }) => line.lineNumber))];
 }

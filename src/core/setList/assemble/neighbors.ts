@@ -1,5 +1,6 @@
 import { hasAnySets, hasCompleteSets, type Item, type NamedItem } from './item';
 import { countWords, isNestedUnder, isSibling, isStyledAsHeading } from '../text/sourceLine';
+import { EXERCISE_CLASSES } from '../tokens/token';
 import { hasWord } from '../tokens/tokenize';
 
 const MAX_ACTIVITY_WORD_COUNT = 4;
@@ -45,7 +46,5 @@ export function hasChildren(item: NamedItem, next: Item | undefined): boolean {
 function isSelfContained(item: NamedItem): boolean {
   const { note } = item.details;
   if (note === undefined || !hasAnySets(item) || isStyledAsHeading(item.line)) return false;
-  return (
-    countWords(note) <= MAX_ACTIVITY_WORD_COUNT || hasWord(note, ['exercise', 'hold', 'cardio'])
-  );
+  return countWords(note) <= MAX_ACTIVITY_WORD_COUNT || hasWord(note, EXERCISE_CLASSES);
 }

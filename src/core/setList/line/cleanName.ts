@@ -1,5 +1,5 @@
 import { isSentence } from './classifyName';
-import { isAdjective, isNameWord } from './nameWords';
+import { CONNECTOR_CLASSES, isAdjective, isNameWord } from './nameWords';
 import {
   hasExerciseWord,
   hasWordOf,
@@ -12,8 +12,7 @@ import {
 import { isAttachedKey } from '../tokens/token';
 import type { WordClass } from '../vocabulary/vocabulary';
 
-const LEADING_CLASSES: WordClass[] = ['of', 'with', 'and', 'leadIn', 'superset'];
-const TRAILING_CLASSES: WordClass[] = ['of', 'to', 'with', 'and', 'leadIn', 'set', 'superset'];
+const TRAILING_CLASSES = CONNECTOR_CLASSES.concat('to', 'set');
 const VARIATION_CLASSES: WordClass[] = ['exercise', 'equipment', 'muscle'];
 const COMMENT_CLASSES: WordClass[] = [
   'prose',
@@ -31,7 +30,7 @@ const MAX_VARIATION_WORD_COUNT = 4;
 
 /** Removes loads, comments and connecting words from the span of a name. */
 export function cleanName(span: readonly Term[]): Term[] {
-  const terms = cutComment(
+  const terms = removeComment(
     removeBracketedComments(span).filter((term) => !isLoad(term) && term.kind !== 'filler'),
   );
   const startIndex = terms.findIndex(
@@ -62,8 +61,8 @@ function isLeadingWord(terms: readonly Term[], index: number): boolean {
   if (term?.kind === 'number') {
     return /^ ?1?\d$/.test(term.text) && next?.kind === 'word' && !isWordOf(next, ['side', 'hand']);
   }
-  if (!isWordOf(term, LEADING_CLASSES) || isAttachedKey(next?.token, '-')) return false;
-  return term?.text.trim().length !== 1 || isWordOf(next, LEADING_CLASSES);
+  if (!isWordOf(term, CONNECTOR_CLASSES) || isAttachedKey(next?.token, '-')) return false;
+  return term?.text.trim().length !== 1 || isWordOf(next, CONNECTOR_CLASSES);
 }
 
 function isLoad(term: Term): boolean {
@@ -86,7 +85,7 @@ function isBracketedVariation(part: readonly Term[]): boolean {
 }
 
 /** Keeps the first clause with a name, and the clauses after it that name a variation. */
-function cutComment(terms: Term[]): Term[] {
+function removeComment(terms: Term[]): Term[] {
   if (!terms.some((term, index) => index > 0 && term.kind === 'symbol')) return terms;
   const clauses = splitTerms(
     terms,

@@ -1,4 +1,5 @@
 import { mergeScheme } from './mergeScheme';
+import { FILLER_CLASSES } from './nameWords';
 import { resolveTerm, type TermContext } from './resolveTerm';
 import { createDetails, type Details } from './statement';
 import { copyScheme, hasSets, isLoneDuration, type Scheme } from '../terms/scheme';
@@ -13,41 +14,26 @@ import {
   trimTerms,
   type Term,
 } from '../terms/term';
-import type { WordClass } from '../vocabulary/vocabulary';
 
 /** A time after the sets is their rest from this value on; a shorter one describes the rep. */
 const MIN_IMPLICIT_REST_SEC = 15;
 /** How many terms ahead the next value of a line is looked for. */
 const LOOKAHEAD_LENGTH = 4;
 
-const CONNECTOR_CLASSES: WordClass[] = [
-  'of',
-  'with',
-  'and',
-  'leadIn',
-  'set',
-  'rep',
-  'load',
-  'duration',
-  'repeat',
-  'each',
-  'superset',
-];
-
 /** Collects the sets, loads and rests in `terms`. The terms that remain become the note. */
 export function collectDetails(terms: readonly Term[]): Details {
   const details = createDetails();
   const clauses = splitTerms(terms, (index) => startsClause(terms, index));
   let index = 0;
-  let isInAside = false;
+  let isInNoteField = false;
   for (const clause of clauses) {
     const hasTarget = details.schemes.at(-1)?.targets !== undefined;
     // A field such as "warm-up: 2x5" after the working sets cannot give sets in their order.
-    isInAside ||=
+    isInNoteField ||=
       hasTarget &&
       isWordOf(clause.at(-1), ['section', 'note']) &&
       isSymbol(terms[index + clause.length], ':');
-    const isComment = isInAside || (hasTarget && isCommentClause(clause));
+    const isComment = isInNoteField || (hasTarget && isCommentClause(clause));
     const startIndex = index;
     index += clause.length;
     const unusedTerms = clause.filter(
@@ -61,7 +47,7 @@ export function collectDetails(terms: readonly Term[]): Details {
       addComment(details, unusedTerms);
     }
   }
-  if (details.schemes.length > 1) spreadLeadingLoad(details.schemes, terms);
+  if (details.schemes.length > 1) propagateLeadingLoad(details.schemes, terms);
   return details;
 }
 
@@ -94,7 +80,7 @@ function getContext(details: Details, terms: readonly Term[], index: number): Te
 }
 
 function isContent(term: Term): boolean {
-  return term.kind !== 'perSide' && isNoteworthy(term);
+  return term.kind !== 'perSide' && isNoteContent(term);
 }
 
 /** Adds `term` to `details`. Returns false if no rule consumes it. */
@@ -169,7 +155,7 @@ function applyAmrapRemark(details: Details, terms: readonly Term[]): boolean {
 }
 
 /** Gives the load of "100 kg 2x5, 1x5+" to every scheme. */
-function spreadLeadingLoad(schemes: Scheme[], terms: readonly Term[]): void {
+function propagateLeadingLoad(schemes: Scheme[], terms: readonly Term[]): void {
   const firstTerm = terms.find((term) => term.kind === 'scheme');
   if (firstTerm === undefined || hasSets(firstTerm.scheme)) return;
   schemes.forEach((scheme, index) => {
@@ -181,15 +167,15 @@ function isUnusedNumber(term: Term): boolean {
   return term.kind !== 'remark' && term.kind !== 'symbol' && /\d/.test(term.text);
 }
 
-function isNoteworthy(term: Term): boolean {
-  return term.kind !== 'symbol' && !isWordOf(term, CONNECTOR_CLASSES);
+function isNoteContent(term: Term): boolean {
+  return term.kind !== 'symbol' && !isWordOf(term, FILLER_CLASSES);
 }
 
 function addComment(details: Details, terms: readonly Term[]): void {
   for (const term of terms.filter(isUnusedNumber)) {
     details.warnings.push({ code: 'unusedNumber', text: term.text.trim() });
   }
-  if (terms.some(isNoteworthy)) {
+  if (terms.some(isNoteContent)) {
     addNote(details, joinTerms(trimTerms(terms, ({ kind }) => kind === 'symbol')));
   }
 }

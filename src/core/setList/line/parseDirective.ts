@@ -3,7 +3,7 @@ import { collectDetails } from './collectDetails';
 import { isNameWord } from './nameWords';
 import { parseGroup } from './parseGroup';
 import { createDetails, isDayKind, type StatementValue } from './statement';
-import { isBlockLength, isComplete, isLoneDuration } from '../terms/scheme';
+import { isBlockLength, isLoneDuration } from '../terms/scheme';
 import { givesSets, hasExerciseWord, hasWordOf, isFullScheme, type Term } from '../terms/term';
 
 /** Parses a line that is about other lines: a group heading, a rest, or an interval description. */
@@ -16,11 +16,10 @@ export function parseDirective(terms: readonly Term[]): StatementValue | null {
 function isIntervalDescription(terms: readonly Term[], namesExercise: boolean): boolean {
   const hasIntervalWord = hasWordOf(terms, ['interval']);
   if (!hasIntervalWord && !terms.some(({ token }) => token.key === 'amrap')) return false;
-  const schemes = terms.flatMap((term) => (term.kind === 'scheme' ? term.scheme : []));
-  if (namesExercise && schemes.some((scheme) => isComplete(scheme) && scheme.targets)) return false;
+  if (namesExercise && terms.some(isFullScheme)) return false;
   if (hasIntervalWord) return !isDayKind(classifyName(terms));
   // "12 min AMRAP"
-  return schemes.some(isBlockLength);
+  return terms.some((term) => term.kind === 'scheme' && isBlockLength(term.scheme));
 }
 
 /** Parses a rest that stands alone or in a sentence, unlike one after an exercise or heading. */
@@ -31,8 +30,8 @@ function parseRest(terms: readonly Term[], namesExercise: boolean): StatementVal
   const before = terms.slice(0, terms.indexOf(firstRest));
   const kind = before.some(isNameWord) ? classifyName(before) : 'sentence';
   const isProse = kind === 'sentence' || kind === 'advice';
-  const isAside = firstRest.isBracketed && firstRest.rest.scope === undefined;
-  if (!isProse && (kind !== 'unknown' || isAside)) return null;
+  const isAnnotation = firstRest.isBracketed && firstRest.rest.scope === undefined;
+  if (!isProse && (kind !== 'unknown' || isAnnotation)) return null;
 
   const hasOwnSets =
     before.some(givesSets) ||

@@ -3,7 +3,7 @@ import { cleanName } from './cleanName';
 import { collectDetails } from './collectDetails';
 import { convertLeadingPair } from './dumbbellLoads';
 import { parsePlainExercise } from './parsePlainExercise';
-import { dropIntroduction, getKindInLine, isListInSentence } from './prose';
+import { removeIntroduction, getKindInLine, isListInSentence } from './prose';
 import { splitExercises, splitMembers } from './splitExercises';
 import { splitName, type NameSplit } from './splitName';
 import type { Details, NamedStatement, StatementValue } from './statement';
@@ -29,7 +29,7 @@ export function parseExercises(terms: readonly Term[], isSuperset = false): Stat
     const exercise = isSymbol(segment[0], ',;/+') ? parsePlainExercise(segment.slice(1)) : null;
     if (exercise !== null) return Object.assign(exercise, { link: getLink(segment, []) });
     const schemeIndex = segment.findIndex(isCountList ? givesSets : isCompleteScheme);
-    const ownTerms = dropIntroduction(segment, schemeIndex);
+    const ownTerms = removeIntroduction(segment, schemeIndex);
     return parseExercise(ownTerms, splitName(ownTerms), isSuperset);
   });
 }
@@ -106,12 +106,12 @@ function getLink(terms: readonly Term[], nameTerms: readonly Term[]): NamedState
 
 /** Shares one scheme among the members. "3x10+12" has a target for each; the rest ends the round. */
 function getMemberDetails(details: Details, index: number, memberCount: number): Details {
-  const pickOwn = <Item>(items: Item[] | undefined): Item[] | undefined =>
+  const selectForMember = <Item>(items: Item[] | undefined): Item[] | undefined =>
     items?.length === memberCount ? items.slice(index, index + 1) : items;
-  const schemes = (pickOwn(details.schemes) ?? []).map((scheme) => ({
+  const schemes = (selectForMember(details.schemes) ?? []).map((scheme) => ({
     ...scheme,
-    targets: pickOwn(scheme.targets),
-    loads: pickOwn(scheme.loads),
+    targets: selectForMember(scheme.targets),
+    loads: selectForMember(scheme.loads),
   }));
   return { ...details, schemes, rests: index === memberCount - 1 ? details.rests : [] };
 }

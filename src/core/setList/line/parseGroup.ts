@@ -15,13 +15,8 @@ export function parseGroup(terms: readonly Term[]): StatementValue | null {
       : countTerm !== undefined && isRoundCount(countTerm, terms);
   if (!isGroup || hasWordOf(terms, ['condition', 'program'])) return null;
   // "Ab circuit 3x20" is an exercise.
-  if (
-    !isSuperset &&
-    hasWordOf(terms, ['muscle']) &&
-    terms.some((term) => isFullScheme(term) && !term.isBracketed)
-  ) {
-    return null;
-  }
+  const hasOwnSets = terms.some((term) => isFullScheme(term) && !term.isBracketed);
+  if (!isSuperset && hasOwnSets && hasWordOf(terms, ['muscle'])) return null;
   if (isSuperset && endsWithConnector(terms)) return { kind: 'link' };
 
   const { schemes, rests } = collectDetails(

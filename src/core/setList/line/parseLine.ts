@@ -50,14 +50,12 @@ export function parseLine(line: SourceLine): StatementValue[] {
   if (first?.kind === 'note' && isStyledAsHeading(line) && !/:./.test(text)) {
     return [createHeading(text, 'section')];
   }
+  if (undatedText === null) return statements;
   // "Training log" beside a date is not the name of that day.
-  if (undatedText !== null && first?.kind === 'named' && first.name.kind === 'program') {
-    return [{ kind: 'date' }];
-  }
+  if (first?.kind === 'named' && first.name.kind === 'program') return [{ kind: 'date' }];
   // A date in a sentence starts no day.
-  const isContent =
-    first?.kind === 'named' ? first.name.kind !== 'sentence' : first?.kind === 'details';
-  return undatedText !== null && isContent ? [{ kind: 'date' }, ...statements] : statements;
+  const isName = first?.kind === 'named' && first.name.kind !== 'sentence';
+  return isName || first?.kind === 'details' ? [{ kind: 'date' }, ...statements] : statements;
 }
 
 function parseTerms(terms: readonly Term[], line: SourceLine): StatementValue[] {

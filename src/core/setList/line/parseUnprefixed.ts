@@ -11,7 +11,7 @@ export function parseUnprefixed(terms: readonly Term[]): StatementValue[] {
   const directive = parseDirective(terms);
   if (directive?.kind === 'group') return [...parseGroupTitle(terms), directive];
   if (directive !== null) return [directive];
-  return parseInlineGroup(terms) ?? splitOffSharedRest(parseExercises(terms));
+  return parseInlineGroup(terms) ?? extractSharedRest(parseExercises(terms));
 }
 
 /** "Day 2 - Supersets" and "Kettlebell circuit" can name a day, unlike "Circuit 1". */
@@ -44,7 +44,7 @@ function parseInlineGroup(terms: readonly Term[]): StatementValue[] | null {
 }
 
 /** Treats the rest of "squat 3x5, bench 3x5, rest 2 min" as if it had its own line. */
-function splitOffSharedRest(statements: StatementValue[]): StatementValue[] {
+function extractSharedRest(statements: StatementValue[]): StatementValue[] {
   const last = statements.at(-1);
   const firstWithRest = statements.find(
     (each) => each.kind === 'named' && each.details.rests.length > 0,

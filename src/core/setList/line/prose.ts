@@ -37,12 +37,16 @@ export function markRunningText(
   if (words.length < exerciseCount * MIN_PARAGRAPH_WORD_COUNT) return;
   const text = joinTerms(terms);
   for (const statement of named) {
-    if (!standsOut(statement, text, line)) statement.name.kind = 'sentence';
+    if (!isDistinctName(statement, text, line)) statement.name.kind = 'sentence';
   }
 }
 
 /** Detects a known exercise with sets, or a name that layout or punctuation sets apart. */
-function standsOut({ name, details }: NamedStatement, text: string, line: SourceLine): boolean {
+function isDistinctName(
+  { name, details }: NamedStatement,
+  text: string,
+  line: SourceLine,
+): boolean {
   const isKnown = name.kind === 'exercise' || name.wordClass === 'equipment';
   if (isKnown && details.schemes.some(isComplete)) return true;
   if (/^\d/.test(text)) return details.schemes.some(isKnown ? hasSets : isComplete);
@@ -79,9 +83,9 @@ export function getKindInLine(
   if (name.kind !== 'exercise' && (isBareNumber || !schemes.some(hasSets))) {
     return classifyName(terms);
   }
-  const isSettled =
+  const isUnambiguous =
     isDayKind(name.kind) || (name.isCertain && !isNameLast && schemes.some(hasSets));
-  return !isSettled && isAdvice(terms) ? 'sentence' : name.kind;
+  return !isUnambiguous && isAdvice(terms) ? 'sentence' : name.kind;
 }
 
 /** Detects a phone number, or a time of day such as "at 17:30". */
@@ -101,17 +105,11 @@ function isAdvice(terms: readonly Term[]): boolean {
   const clause = endIndex < 0 ? terms : terms.slice(0, endIndex);
   const separatorIndex = clause.findIndex((_, index) => isSeparator(clause, index));
   if (separatorIndex >= 0) {
-    return (
-      !hasExerciseWord(clause.slice(0, separatorIndex)) &&
-      clause.some(givesSets) &&
-      isSentence(clause)
-    );
+    const startsWithExercise = hasExerciseWord(clause.slice(0, separatorIndex));
+    return !startsWithExercise && clause.some(givesSets) && isSentence(clause);
   }
-  return (
-    isSentence(clause) ||
-    isWordOf(clause[0], ['prose', 'condition']) ||
-    isSymbol(terms[endIndex], '?')
-  );
+  const isQuestion = isSymbol(terms[endIndex], '?');
+  return isQuestion || isSentence(clause) || isWordOf(clause[0], ['prose', 'condition']);
 }
 
 /** Detects numbers that a sentence lists, as in "My maxes are 205 bench, 275 squat". */
@@ -122,7 +120,7 @@ export function isListInSentence(terms: readonly Term[]): boolean {
 }
 
 /** Drops the start of "Hey Sam, today we do squats 4x8", which is not part of the name. */
-export function dropIntroduction(terms: readonly Term[], schemeIndex: number): readonly Term[] {
+export function removeIntroduction(terms: readonly Term[], schemeIndex: number): readonly Term[] {
   const before = terms.slice(0, Math.max(0, schemeIndex));
   const words = before.filter((term) => !term.isBracketed);
   if (!hasWordOf(words, ['prose', 'leadIn']) || hasWordOf(words, ['condition'])) return terms;

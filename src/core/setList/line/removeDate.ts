@@ -52,15 +52,9 @@ function findNumericDate(text: string, tokens: readonly Token[], isHeading: bool
     isHeading &&
     others.every((token) => hasAnyClass(token, TITLE_CLASSES) || /^[a-d]$/.test(token.key));
   const isAfterWeekday = hasClass(others[0], 'weekday') && firstIndex <= 2;
-  return isDayAndMonth(Number(match[1]), Number(match[3])) && (isInTitle || isAfterWeekday)
-    ? [firstIndex, lastIndex]
-    : null;
-}
-
-function isDayAndMonth(first: number, second: number): boolean {
-  return (
-    Math.min(first, second) >= 1 && Math.min(first, second) <= 12 && Math.max(first, second) <= 31
-  );
+  const parts = [Number(match[1]), Number(match[3])];
+  const isDayAndMonth = parts.every((part) => part >= 1 && part <= 31) && Math.min(...parts) <= 12;
+  return isDayAndMonth && (isInTitle || isAfterWeekday) ? [firstIndex, lastIndex] : null;
 }
 
 /** Finds "9 June", "2nd of May" or "Mar 13". */

@@ -123,13 +123,8 @@ function resolveMultiplier(
 ): Scheme | null {
   const { value } = factor[0];
   if (current.setCount !== undefined && current.targets !== undefined) return null;
-  if (
-    !current.targets &&
-    nextValue?.kind === 'scheme' &&
-    nextValue.scheme.setCount &&
-    isFullScheme(nextValue)
-  )
-    return null;
+  const precedesSets = nextValue?.kind === 'scheme' && nextValue.scheme.setCount !== undefined;
+  if (!current.targets && precedesSets && isFullScheme(nextValue)) return null;
   // The multipliers of "60x8, x6" and "bar x10, 95x8" are the reps of one set in a list.
   const isListed = hasSets(current)
     ? isSymbol(previous, ',') && current.targets?.[0]?.unitlessValue !== undefined

@@ -7,6 +7,7 @@ import {
   isFullScheme,
   isSeparator,
   isSymbol,
+  isValue,
   isWordOf,
   splitTerms,
   type Term,
@@ -18,7 +19,9 @@ export function splitExercises(terms: readonly Term[]): (readonly Term[])[] {
   const segments: Term[][] = [];
   let hasName = false;
   let hasValue = false;
-  const clauses = splitTerms(terms, (index) => isJoint(terms, index)).flatMap(splitUnpunctuated);
+  const clauses = splitTerms(terms, (index) => isClauseBoundary(terms, index)).flatMap(
+    splitUnpunctuated,
+  );
   clauses.forEach((clause, index) => {
     const segment = segments.at(-1);
     const isNext =
@@ -34,12 +37,12 @@ export function splitExercises(terms: readonly Term[]): (readonly Term[])[] {
 
 /** Splits the name "Curl + Pushdown" into the members of a superset. */
 export function splitMembers(nameTerms: readonly Term[], isSuperset: boolean): Term[][] {
-  const isMemberJoint = (term: Term | undefined): boolean =>
+  const isMemberSeparator = (term: Term | undefined): boolean =>
     term?.isBracketed === false &&
     (isSymbol(term, isSuperset ? '+/&,→' : '+') ||
       isWordOf(term, isSuperset ? ['superset', 'and'] : ['superset']));
-  if (!nameTerms.some(isMemberJoint)) return [[...nameTerms]];
-  const members = splitTerms(nameTerms, (index) => isMemberJoint(nameTerms[index])).map(
+  if (!nameTerms.some(isMemberSeparator)) return [[...nameTerms]];
+  const members = splitTerms(nameTerms, (index) => isMemberSeparator(nameTerms[index])).map(
     (member, index) =>
       index === 0 ? member : member.slice(Math.max(1, member.findIndex(isNameWord))),
   );
@@ -49,7 +52,7 @@ export function splitMembers(nameTerms: readonly Term[], isSuperset: boolean): T
   return areExercises ? members : [[...nameTerms]];
 }
 
-function isJoint(terms: readonly Term[], index: number): boolean {
+function isClauseBoundary(terms: readonly Term[], index: number): boolean {
   const term = terms[index];
   if (term === undefined || term.isBracketed) return false;
   if (term.kind === 'symbol') {
@@ -60,32 +63,21 @@ function isJoint(terms: readonly Term[], index: number): boolean {
     );
   }
   const previous = terms[index - 1];
-  const continuesJoint =
+  const followsSeparator =
     previous?.kind === 'symbol' ? !isSymbol(previous, ')') : isWordOf(previous, ['and', 'leadIn']);
-  return !continuesJoint && isWordOf(term, ['superset', 'and', 'leadIn']);
+  return !followsSeparator && isWordOf(term, ['superset', 'and', 'leadIn']);
 }
 
 /** Splits "squat 3x5 bench 3x5" after each scheme, and "3x5 squat 3x5 bench" before each. */
 function splitUnpunctuated(clause: Term[]): Term[][] {
-  const schemes = clause.filter((term) => isFullScheme(term) && !term.isBracketed);
-  if (schemes.length < 2) return [clause];
-  if (clause.findIndex(isFullScheme) < clause.findIndex(isNameWord)) {
-    return splitTerms(
-      clause,
-      (index) =>
-        isFullScheme(clause[index]) &&
-        !clause[index]?.isBracketed &&
-        !isWordOf(clause[index - 1], ['or']),
-    );
-  }
+  const isSets = (term: Term | undefined): boolean => isFullScheme(term) && !term?.isBracketed;
+  if (clause.filter(isSets).length < 2) return [clause];
+  const areSetsFirst = clause.findIndex(isFullScheme) < clause.findIndex(isNameWord);
   return splitTerms(clause, (index) => {
-    const previousKind = clause[index - 1]?.kind;
-    return (
-      clause[index]?.kind === 'word' &&
-      !clause[index].isBracketed &&
-      previousKind !== 'word' &&
-      previousKind !== 'symbol'
-    );
+    const term = clause[index];
+    const previous = clause[index - 1];
+    if (areSetsFirst) return isSets(term) && !isWordOf(previous, ['or']);
+    return term?.kind === 'word' && !term.isBracketed && isValue(previous);
   });
 }
 

@@ -2,7 +2,14 @@ import { cleanName } from './cleanName';
 import { isDumbbellPair } from './dumbbellLoads';
 import { isAdjective, isNameWord } from './nameWords';
 import { hasSets, isComplete, isLoneDuration } from '../terms/scheme';
-import { givesSets, hasExerciseWord, isFullScheme, isSymbol, type Term } from '../terms/term';
+import {
+  givesSets,
+  hasExerciseWord,
+  isFullScheme,
+  isSymbol,
+  isValue,
+  type Term,
+} from '../terms/term';
 
 /** How surely a term gives the sets of its line. */
 const RANKS = { none: 0, bracketedValue: 1, bareNumber: 2, value: 3, completeScheme: 4 };
@@ -20,13 +27,13 @@ export function splitName(terms: readonly Term[]): NameSplit {
   const isNameLast = mainIndex < terms.length && !before.some(isNameWord) && !isNumericName(before);
   const nameTerms = cleanName(isNameLast ? findTrailingName(terms, before.length) : before);
   const nameSet = new Set(nameTerms);
-  const leftovers = before.filter((term) => !nameSet.has(term));
+  const removedTerms = before.filter((term) => !nameSet.has(term));
   // A number in brackets before the sets, as in 'Step-up (20" box) 3x10', must not start them.
-  const isAside = leftovers.some((term) => term.isBracketed && givesSets(term));
+  const hasBracketedValue = removedTerms.some((term) => term.isBracketed && givesSets(term));
   const fields = terms.slice(before.length).filter((term) => !nameSet.has(term));
   return {
     nameTerms,
-    otherTerms: isAside ? [...fields, ...leftovers] : [...leftovers, ...fields],
+    otherTerms: hasBracketedValue ? [...fields, ...removedTerms] : [...removedTerms, ...fields],
     isNameLast,
   };
 }
@@ -80,9 +87,7 @@ function findNameEnd(terms: readonly Term[], mainIndex: number): number {
 function isPartOfName(terms: readonly Term[], index: number, precedesTarget: boolean): boolean {
   const term = terms[index];
   const next = terms[index + 1];
-  if (term === undefined || term.kind === 'word' || term.kind === 'symbol' || term.isBracketed) {
-    return true;
-  }
+  if (term === undefined || !isValue(term) || term.isBracketed) return true;
   if (term.kind === 'filler') return next?.kind !== 'scheme' && next?.kind !== 'number';
   const precedesName = next !== undefined && isNameWord(next);
   if (term.kind === 'number') return precedesName && (index > 0 || precedesTarget);
@@ -96,8 +101,7 @@ function findTrailingName(terms: readonly Term[], firstValueIndex: number): Term
   let startIndex = terms.findIndex((term, index) => index > firstValueIndex && isNameWord(term));
   if (startIndex < 0) return [];
   const endIndex = terms.findIndex(
-    (term, index) =>
-      index > startIndex && !term.isBracketed && term.kind !== 'word' && term.kind !== 'symbol',
+    (term, index) => index > startIndex && !term.isBracketed && isValue(term),
   );
   while (
     startIndex > firstValueIndex + 1 &&

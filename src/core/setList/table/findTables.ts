@@ -6,25 +6,13 @@ import { inferColumns } from './refineColumns';
 import { DELIMITERS, hasOpenQuote, OUTER_PIPE, splitCells, type Delimiter } from './splitCells';
 import { PLAIN_LEVEL, type SourceLine } from '../text/sourceLine';
 
-/** A line that is not a table row. */
-export interface TextBlock {
-  kind: 'text';
-  lineNumber: number;
-  text: string;
-  startsParagraph: boolean;
-}
-
-/** Adjacent rows with the same columns. */
-interface TableBlock extends Table {
-  kind: 'table';
-  rows: Row[];
-}
-
 export type Block =
-  | TextBlock
-  | TableBlock
-  | ({ kind: 'days'; line: SourceLine } & DayTable)
-  | { kind: 'header'; line: SourceLine; columns: Column[] };
+  /** A line that is not a table row. Its text still has its markup. */
+  | { kind: 'text'; line: SourceLine; text: string }
+  | { kind: 'header'; line: SourceLine; columns: Column[] }
+  /** Adjacent rows with the same columns. */
+  | ({ kind: 'table'; rows: Row[] } & Table)
+  | ({ kind: 'days'; line: SourceLine; rows: Row[] } & DayTable);
 
 export interface Table {
   delimiter: Delimiter;
@@ -44,21 +32,21 @@ export function findTables(lines: readonly string[], firstLineNumber = 1): Block
   for (let index = 0; index < lines.length; index++) {
     const text = lines[index] ?? '';
     if (!HAS_CONTENT.test(text)) continue;
-    const line = createRowLine(firstLineNumber + index, lines[index - 1]);
+    const isAfterContent = HAS_CONTENT.test(lines[index - 1] ?? '') || isRuler(lines[index - 1]);
+    const line = createRowLine(firstLineNumber + index, !isAfterContent);
     const stackedTable = readStackedTable(lines, index);
     if (stackedTable !== null) {
       index += addStackedTable(blocks, stackedTable, line) - 1;
       continue;
     }
-    const { lineNumber, startsParagraph } = line;
     if (!HAS_DELIMITER.test(text)) {
-      blocks.push({ kind: 'text', lineNumber, startsParagraph, text });
+      blocks.push({ kind: 'text', line, text });
       continue;
     }
     const dayTable = readDayColumns(lines, index);
     if (dayTable !== null) {
-      blocks.push({ kind: 'days', line, ...dayTable });
-      index += dayTable.rowCount;
+      blocks.push({ kind: 'days', line, ...dayTable, rows: createRows(dayTable.rows, line, 1) });
+      index += dayTable.rows.length;
       continue;
     }
     const header = findTable(text, matchColumns);
@@ -72,13 +60,13 @@ export function findTables(lines: readonly string[], firstLineNumber = 1): Block
     const fitsLayout = !hasOuterPipes || OUTER_PIPE.test(text);
     const rowTable =
       table && fitsLayout && text.includes(table.delimiter) ? table : findTable(text, inferColumns);
-    const rowLines = rowTable === null ? [text] : takeRowLines(lines, index, rowTable.delimiter);
+    const rowLines = rowTable === null ? [text] : readRowLines(lines, index, rowTable.delimiter);
     const cells = rowTable === null ? [] : splitCells(rowLines.join(' '), rowTable.delimiter);
     if (rowTable !== null && isRow(cells, rowTable)) {
       addRow(blocks, rowTable, { line, cells });
       index += rowLines.length - 1;
     } else if (table !== null || !isScheduleRow(text)) {
-      blocks.push({ kind: 'text', lineNumber, startsParagraph, text: removeEmptyCells(text) });
+      blocks.push({ kind: 'text', line, text: removeEmptyCells(text) });
     }
   }
   return blocks;
@@ -87,22 +75,25 @@ export function findTables(lines: readonly string[], firstLineNumber = 1): Block
 /** Adds a table with one cell per line that starts at `firstLine`, and returns its line count. */
 function addStackedTable(blocks: Block[], table: StackedTable, firstLine: SourceLine): number {
   const { columns } = table;
-  const createLine = (offset: number): SourceLine => ({
-    ...firstLine,
-    lineNumber: firstLine.lineNumber + offset,
-    startsParagraph: false,
-  });
-  const rows = table.rows.map((cells, rowIndex) => ({
-    cells,
-    line: createLine((rowIndex + 1) * columns.length),
-  }));
+  const rows = createRows(table.rows, firstLine, columns.length);
   const lineCount = (rows.length + 1) * columns.length;
   // A header without columns marks the line of each cell as used.
   for (let offset = 0; offset < lineCount; offset++) {
-    blocks.push({ kind: 'header', line: createLine(offset), columns: [] });
+    blocks.push({
+      kind: 'header',
+      line: createRowLine(firstLine.lineNumber + offset),
+      columns: [],
+    });
   }
   blocks.push({ kind: 'table', columns, delimiter: '\t', rows });
   return lineCount;
+}
+
+function createRows(rows: string[][], header: SourceLine, linesPerRow: number): Row[] {
+  return rows.map((cells, index) => ({
+    cells,
+    line: createRowLine(header.lineNumber + (index + 1) * linesPerRow),
+  }));
 }
 
 function findTable(text: string, getColumns: (cells: string[]) => Column[] | null): Table | null {
@@ -142,7 +133,7 @@ function isScheduleRow(text: string): boolean {
   return OUTER_PIPE.test(text) && !/\d ?[a-z×*/]/i.test(text) && splitCells(text, '|').length > 2;
 }
 
-function takeRowLines(lines: readonly string[], index: number, delimiter: Delimiter): string[] {
+function readRowLines(lines: readonly string[], index: number, delimiter: Delimiter): string[] {
   for (let lineCount = 1; lineCount <= MAX_LINES_PER_ROW; lineCount++) {
     const rowLines = lines.slice(index, index + lineCount);
     if (!hasOpenQuote(rowLines.join(' '), delimiter)) return rowLines;
@@ -160,7 +151,7 @@ function addRow(blocks: Block[], { columns, delimiter }: Table, row: Row): void 
   else blocks.push({ kind: 'table', columns, delimiter, rows: [row] });
 }
 
-function createRowLine(lineNumber: number, previousText = ''): SourceLine {
+function createRowLine(lineNumber: number, startsParagraph = false): SourceLine {
   return {
     lineNumber,
     text: '',
@@ -168,7 +159,7 @@ function createRowLine(lineNumber: number, previousText = ''): SourceLine {
     marker: 'none',
     level: PLAIN_LEVEL,
     isComment: false,
-    startsParagraph: !HAS_CONTENT.test(previousText) && !isRuler(previousText),
+    startsParagraph,
   };
 }
 

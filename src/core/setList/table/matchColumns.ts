@@ -35,6 +35,7 @@ export interface Column {
 }
 
 const MAX_HEADER_LENGTH = 40;
+const COUNT = /^\d+(?:$| ?[x×])/i;
 
 /** The first role whose classes occur in a header wins. */
 const ROLE_BY_CLASSES: [WordClass[], ColumnRole][] = [
@@ -67,12 +68,8 @@ const VALUE_ROLES: ColumnRole[] = ['sets', 'week', 'singleSet', 'reps', 'duratio
 
 /** Matches each cell to a role by its words. Returns null when the cells are not a header. */
 export function matchColumns(cells: readonly string[]): Column[] | null {
-  if (
-    cells.length < 2 ||
-    cells.some((cell) => cell.length > MAX_HEADER_LENGTH || /^\d+(?:$| ?[x×])/i.test(cell))
-  ) {
-    return null;
-  }
+  const isValue = (cell: string): boolean => cell.length > MAX_HEADER_LENGTH || COUNT.test(cell);
+  if (cells.length < 2 || cells.some(isValue)) return null;
   const columns = cells.map(matchColumn);
   const nameColumn = findColumn(columns, 'name');
   if (nameColumn) nameColumn.role = findColumn(columns, 'exercise') ? 'day' : 'exercise';
@@ -80,9 +77,7 @@ export function matchColumns(cells: readonly string[]): Column[] | null {
   const valueCount = columns.filter(({ role }) => VALUE_ROLES.includes(role)).length;
   const hasKey = columns.some(({ role }) => role === 'exercise' || role === 'setNumber');
   // Without a key or sets, the row may only give the units of the header above it.
-  const hasSets = columns.some(
-    ({ role }) => role === 'sets' || role === 'reps' || role === 'singleSet',
-  );
+  const hasSets = columns.some(({ role }) => ['sets', 'reps', 'singleSet'].includes(role));
   return (hasKey ? valueCount >= 1 : hasSets && valueCount >= 2) ? columns : null;
 }
 
@@ -103,19 +98,16 @@ function getRole(tokens: readonly Token[]): ColumnRole {
   const isIndex = hasToken(tokens, ['index']) || tokens.at(-1)?.key === '#';
   if (hasNumber && hasToken(tokens, ['program'])) return 'week';
   if (hasNumber) {
-    const isSingleSet =
-      (role === 'sets' || tokens[0]?.key === 's') &&
-      tokens.length <= 3 &&
-      !tokens.some(({ key }) => key === ':');
-    return isSingleSet && (tokens[0]?.kind === 'word' || tokens[1]?.key === '.')
-      ? 'singleSet'
-      : 'other';
+    // "Set 1", "S1" or "1. Satz"
+    const namesSet = (role === 'sets' || tokens[0]?.key === 's') && tokens.length <= 3;
+    const isOrdinal = tokens[0]?.kind === 'word' || tokens[1]?.key === '.';
+    return namesSet && isOrdinal && !tokens.some(({ key }) => key === ':') ? 'singleSet' : 'other';
   }
   // Warm-up sets, totals and the notes or duration of the whole workout are not the exercise's.
-  const isAside =
+  const isUnrelated =
     hasToken(tokens, role === 'sets' ? ['section'] : ['session']) &&
     !['day', 'exercise', 'unit'].includes(role);
-  if (isAside || (role === 'day' && isIndex)) return 'other';
+  if (isUnrelated || (role === 'day' && isIndex)) return 'other';
   return role === 'sets' && isIndex && hasAnyClass(tokens[0], ['set']) ? 'setNumber' : role;
 }
 

@@ -99,9 +99,10 @@ function parseRow(cells: readonly Cell[], line: SourceLine): StatementValue[] {
 
 function formatFields(cells: readonly Cell[]): string {
   const values = cells.filter(({ text, role }) => role === 'rest' || !/^[0.,:]+$/.test(text));
-  const select = (role: ColumnRole): Cell[] => values.filter((cell) => cell.role === role);
+  const selectAll = (role: ColumnRole): Cell[] => values.filter((cell) => cell.role === role);
+  const selectFirst = (role: ColumnRole): Cell[] => selectAll(role).slice(0, 1);
   // Of "Duration" and "Seconds" in one export, the later is the set's.
-  const durations = select('duration')
+  const durations = selectAll('duration')
     .filter(({ text }) => !/\d{4}|\d ?h|\d\dm$/.test(text))
     .slice(-1);
   if (hasWord(getText(cells, 'setNumber'), ['rest'])) {
@@ -109,32 +110,24 @@ function formatFields(cells: readonly Cell[]): string {
   }
 
   const unit = getText(cells, 'unit');
-  const singleSets = select('singleSet')
+  const singleSets = selectAll('singleSet')
     .map(({ text }) => text)
     .join(', ');
   const targets = [
     singleSets === '' ? [] : [singleSets],
-    select('reps').map(({ text }) => text),
+    selectAll('reps').map(({ text }) => text),
     durations.map((cell) => addUnit(cell, 's')),
-    select('distance')
-      .slice(0, 1)
-      .map((cell) => addUnit(cell, /km/i.test(cell.header) ? 'km' : 'metres')),
+    selectFirst('distance').map((cell) => addUnit(cell, /km/i.test(cell.header) ? 'km' : 'metres')),
   ];
   // "3 | 3 x 15" gives the set count twice.
   const isSetCountRepeated = SCHEME.exec(getText(cells, 'reps'))?.[1] === getText(cells, 'sets');
   return [
-    ...select('sets')
-      .slice(0, isSetCountRepeated ? 0 : 1)
-      .map(formatSets),
+    ...(isSetCountRepeated ? [] : selectFirst('sets').map(formatSets)),
     ...(targets.find((texts) => texts.length > 0) ?? []),
-    ...select('load')
-      .slice(0, 1)
-      .map(
-        (cell) => `load: ${addUnit({ ...cell, text: cell.text.replace(PAIR_AFFIX, '') }, unit)}`,
-      ),
-    ...select('rest')
-      .slice(0, 1)
-      .map((cell) => `rest: ${addUnit(cell, '')}`),
+    ...selectFirst('load').map(
+      (cell) => `load: ${addUnit({ ...cell, text: cell.text.replace(PAIR_AFFIX, '') }, unit)}`,
+    ),
+    ...selectFirst('rest').map((cell) => `rest: ${addUnit(cell, '')}`),
   ].join(' | ');
 }
 

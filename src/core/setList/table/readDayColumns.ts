@@ -19,13 +19,15 @@ interface DayColumn {
 export interface DayTable {
   delimiter: Delimiter;
   days: DayColumn[];
-  rowCount: number;
 }
 
 const PRODUCT = /\d ?[x×]/i;
 
 /** Reads the table below a header such as "Monday | Wednesday | Friday" at `index`. */
-export function readDayColumns(lines: readonly string[], index: number): DayTable | null {
+export function readDayColumns(
+  lines: readonly string[],
+  index: number,
+): (DayTable & { rows: string[][] }) | null {
   const header = lines[index] ?? '';
   const delimiter = DELIMITERS.find((each) => header.includes(each));
   const days = delimiter && readHeader(header, delimiter);
@@ -42,7 +44,7 @@ export function readDayColumns(lines: readonly string[], index: number): DayTabl
       return /\p{L}{2}/u.test(name) && VALUE_CELL.test(text) ? `${name}\t${text}` : text;
     });
   });
-  return days.filter(listsSets).length > 1 ? { delimiter, days, rowCount: rows.length } : null;
+  return days.filter(listsSets).length > 1 ? { delimiter, days, rows } : null;
 }
 
 /** From the first title on, each cell starts a day, unless it is empty or a field such as "Reps". */

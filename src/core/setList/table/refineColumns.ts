@@ -22,7 +22,7 @@ export function refineColumns(headerColumns: readonly Column[], rows: Rows): Col
     column.role = refineRole(column, cells, columns);
   });
   const setsColumn = findColumn(columns, 'sets');
-  if (setsColumn && numbersSets(columns, rows)) setsColumn.role = 'setNumber';
+  if (setsColumn && hasSetNumbers(columns, rows)) setsColumn.role = 'setNumber';
   return columns;
 }
 
@@ -32,15 +32,8 @@ export function inferColumns(cells: readonly string[]): Column[] | null {
     (cell, index) => index > 0 && /^\d/.test(cell) && !/\p{L}{4}/u.test(cell),
   );
   const [name = '', sets = '', reps = '', next = ''] = cells.slice(Math.max(0, setsIndex - 1));
-  if (
-    setsIndex < 1 ||
-    setsIndex > 2 ||
-    !SET_COUNT.test(sets) ||
-    reps === '' ||
-    /\d$|:/.test(name)
-  ) {
-    return null;
-  }
+  if (setsIndex < 1 || setsIndex > 2) return null;
+  if (!SET_COUNT.test(sets) || reps === '' || /\d$|:/.test(name)) return null;
   const isRepList = Number(sets) >= Number(reps) && next !== '' && Number(reps) >= Number(next);
   if (isRepList) return null;
   const roles: ColumnRole[] = ['exercise', 'sets'];
@@ -82,7 +75,7 @@ function hasMostlyExercises(cells: readonly string[]): boolean {
 }
 
 /** Tells a "Set" column that counts 1, 2, 3 within each exercise from one that holds set counts. */
-function numbersSets(columns: readonly Column[], rows: Rows): boolean {
+function hasSetNumbers(columns: readonly Column[], rows: Rows): boolean {
   const setsIndex = columns.findIndex(({ role }) => role === 'sets');
   const nameIndex = columns.findIndex(({ role }) => role === 'exercise');
   let hasSecondSet = false;

@@ -16,7 +16,7 @@ export function interpretProduct(factors: readonly Factor[]): Scheme | null {
   }
   if (factors.some((factor) => factor[0].unit === 'other')) return null;
   if (factors.length > 3 || isPyramid(factors)) return interpretChain(factors);
-  const roles = assignRoles(factors);
+  const roles = listFactorRoles(factors);
   if (roles.some((role, index) => roles.indexOf(role) < index)) return null;
 
   const sets = factors[roles.indexOf('sets')]?.[0];
@@ -60,7 +60,7 @@ function interpretChain([first, ...others]: readonly Factor[]): Scheme | null {
 }
 
 /** Takes roles from units first, then from the size and order of the unitless factors. */
-function assignRoles(factors: readonly Factor[]): Role[] {
+function listFactorRoles(factors: readonly Factor[]): Role[] {
   const roles = factors.map((factor) => getUnitRole(factor[0].unit));
   // The reps of "10 s x 5 reps" count the holds.
   if (factors[0]?.[0].unit === 'seconds' && factors[1]?.[0].unit === 'reps') roles[1] = 'sets';

@@ -1,8 +1,8 @@
 import {
   hasAnyClass,
   hasClass,
-  hasNumberNext,
   isAttachedKey,
+  isTrailingRest,
   skipWord,
   type Match,
   type Token,
@@ -27,13 +27,11 @@ export function readDuration(tokens: readonly Token[], index: number): Match<num
     isAttachedKey(unit, "'") ||
     (unit?.key === 'm' && number.value < MIN_METRES);
   if (!isMinutes) return null;
-  const seconds = readTrailingSeconds(tokens, skipWord(tokens, unitIndex));
+  const nextIndex = skipWord(tokens, unitIndex);
+  const seconds = readTrailingSeconds(tokens, nextIndex);
   // "3 x 1 min 30s rest" is a target and a rest.
-  const isOwnRest =
-    tokens[index - 1]?.key === 'x' &&
-    hasAnyClass(tokens[seconds.nextIndex], ['rest', 'pause']) &&
-    !hasNumberNext(tokens, seconds.nextIndex);
-  if (isOwnRest) return { value: convertMinutes(number), nextIndex: skipWord(tokens, unitIndex) };
+  const isOwnRest = tokens[index - 1]?.key === 'x' && isTrailingRest(tokens, seconds.nextIndex);
+  if (isOwnRest) return { value: convertMinutes(number), nextIndex };
   return { value: convertMinutes(number) + seconds.value, nextIndex: seconds.nextIndex };
 }
 
@@ -75,10 +73,10 @@ function readTrailingSeconds(tokens: readonly Token[], startIndex: number): Matc
   if (hasClass(next, 'second') || isAttachedKey(next, '"')) {
     return { value: number.value, nextIndex: skipWord(tokens, index + 1) };
   }
-  const isFree =
+  const isUnitless =
     next?.kind === 'word'
       ? hasAnyClass(next, ['of', 'rest', 'pause', 'between', 'each', 'to'])
       : next?.key !== 'x' && next?.key !== '%';
-  const isSeconds = number.isAttached || (isFree && number.key.length === 2);
+  const isSeconds = number.isAttached || (isUnitless && number.key.length === 2);
   return isSeconds ? { value: number.value, nextIndex: index + 1 } : none;
 }

@@ -109,8 +109,9 @@ function endsWithField(tokens: readonly Token[], count: Quantity, factor: Factor
   const [first, second] = factor;
   const isSetCount = !isLoadUnit(count.unit) && count.value <= MAX_USUAL_SET_COUNT;
   if (!isSetCount || second === undefined) return false;
-  const isLoose = tokens[first.nextIndex]?.key === ',' || !isTight(tokens, first.nextIndex);
-  return isLoose && (count.value !== 2 || second.value > first.value * 2);
+  const isFieldSeparator =
+    tokens[first.nextIndex]?.key === ',' || !isUnspaced(tokens, first.nextIndex);
+  return isFieldSeparator && (count.value !== 2 || second.value > first.value * 2);
 }
 
 /** Detects an item that belongs to what follows it: "70x8", "3@110", "90s rest", "12 push-ups". */
@@ -123,14 +124,14 @@ function startsOtherTerm(
   const sign = tokens[startIndex - 1]?.key;
   const next = tokens[item.nextIndex];
   if (next?.key === sign && (sign === 'x' || sign === '@')) return true;
-  if (isTight(tokens, getNextIndex(items))) return false;
+  if (isUnspaced(tokens, getNextIndex(items))) return false;
   const isAddition = tokens[getNextIndex(items)]?.key === '+' && next?.kind === 'word';
   if (next?.key === 'x' || isAddition) return true;
   // The 155 of "135-10, 155-8", "135 for 10, 155 for 8" or "135x10, 155 3x5" is the next load.
   const precedesReps =
     next?.kind === 'number' ||
     hasClass(next, 'of') ||
-    (next?.key !== ',' && isTight(tokens, item.nextIndex));
+    (next?.key !== ',' && isUnspaced(tokens, item.nextIndex));
   const isLoad =
     item.unit === 'none' && item.value > Math.max(MAX_UNITLESS_SET_COUNT, items[0].value * 2);
   if (precedesReps && isLoad) return true;
@@ -145,8 +146,8 @@ function startsOtherTerm(
 function hasListUnit(tokens: readonly Token[], items: Factor, item: Quantity): boolean {
   const first = items[0];
   const previous = getLast(items);
-  const isEvident = items.length > 1 || isTight(tokens, previous.nextIndex);
-  if (item.unit === 'amrap') return previous.unit === 'none' && isEvident;
+  const isCertainList = items.length > 1 || isUnspaced(tokens, previous.nextIndex);
+  if (item.unit === 'amrap') return previous.unit === 'none' && isCertainList;
   if (item.unit === 'sets' || item.unit === 'rounds' || item.sign !== first.sign) return false;
   if (item.unit === first.unit) {
     // "185 - 5/5/4" starts with a load.
@@ -156,13 +157,13 @@ function hasListUnit(tokens: readonly Token[], items: Factor, item: Quantity): b
       item.value * 4 < first.value;
     return items.length > 1 || !isAfterLoad;
   }
-  if (previous.unit !== 'none' || !isEvident || item.value > previous.value * 2) return false;
+  if (previous.unit !== 'none' || !isCertainList || item.value > previous.value * 2) return false;
   if (!isLoadUnit(item.unit)) return item.unit === 'reps' || item.unit === 'seconds';
   // "12, 10, 8, 14 kg" lists reps before a load.
   return tokens[previous.nextIndex]?.key !== ',' || first.value > MAX_UNITLESS_SET_COUNT;
 }
 
 /** Returns true when the symbol at `index` has no space on either side. */
-function isTight(tokens: readonly Token[], index: number): boolean {
+function isUnspaced(tokens: readonly Token[], index: number): boolean {
   return tokens[index]?.isAttached === true && tokens[index + 1]?.isAttached === true;
 }

@@ -3,8 +3,8 @@ import { readNumber } from './readNumber';
 import {
   hasAnyClass,
   hasClass,
-  hasNumberNext,
   isAttachedKey,
+  isTrailingRest,
   skipWord,
   type Token,
 } from '../tokens/token';
@@ -96,10 +96,7 @@ function isSeparateField(
   if (isLoadUnit(upper.unit)) {
     return lower.unit === 'none' && previous?.key !== '@' && (isTarget || ratio > 1.5);
   }
-  const isRest =
-    upper.unit === 'seconds' &&
-    hasAnyClass(next, ['rest', 'pause']) &&
-    !hasNumberNext(tokens, upper.nextIndex);
+  const isRest = upper.unit === 'seconds' && isTrailingRest(tokens, upper.nextIndex);
   return (isTarget && isRest) || ratio > (isTarget && upper.unit === 'seconds' ? 2 : 3);
 }
 

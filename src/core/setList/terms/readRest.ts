@@ -1,6 +1,8 @@
 import type { Quantity } from './quantity';
 import { readQuantity } from './readQuantity';
+import type { TermValue } from './term';
 import {
+  EXERCISE_CLASSES,
   hasAnyClass,
   hasClass,
   hasNumberNext,
@@ -8,7 +10,6 @@ import {
   type Match,
   type Token,
 } from '../tokens/token';
-import type { WordClass } from '../vocabulary/vocabulary';
 
 /** What a rest separates, when the text says so. */
 export type RestScope = 'sets' | 'exercises' | 'rounds';
@@ -18,11 +19,6 @@ export interface Rest {
   scope?: RestScope;
 }
 
-interface RestValue {
-  kind: 'rest';
-  rest: Rest;
-}
-
 /** A unitless rest up to this value is in minutes. */
 const MAX_UNITLESS_MINUTES = 5;
 /** A "pause" that is shorter than this is part of a rep. */
@@ -30,18 +26,7 @@ export const MIN_PAUSE_SEC = 10;
 /** The most tokens between a rest word and its time, as in "rest for about 90 s". */
 const MAX_GAP_LENGTH = 4;
 const GAP_SYMBOLS = [':', '=', '|', '~', '-', '(', ')', '.', '<', '→'];
-
-const GAP_ENDING_CLASSES: WordClass[] = [
-  'exercise',
-  'hold',
-  'cardio',
-  'day',
-  'and',
-  'or',
-  'leadIn',
-  'effort',
-  'pause',
-];
+const GAP_ENDING_CLASSES = EXERCISE_CLASSES.concat('day', 'and', 'or', 'leadIn', 'effort', 'pause');
 
 function convertToRestSec({ unit, value }: Quantity): number {
   return Math.round(unit === 'none' && value <= MAX_UNITLESS_MINUTES ? value * 60 : value);
@@ -51,7 +36,7 @@ function convertToRestSec({ unit, value }: Quantity): number {
 export function readRestBeforeTime(
   tokens: readonly Token[],
   index: number,
-): Match<RestValue> | null {
+): Match<TermValue> | null {
   const word = tokens[index];
   if (hasClass(word, 'noRest')) return addScope(tokens, index + 1, 0);
   const isInitial = word?.key === 'r' || word?.key === 'p';
@@ -83,7 +68,7 @@ export function readRestBeforeTime(
 export function readRestAfterTime(
   tokens: readonly Token[],
   time: Quantity,
-): Match<RestValue> | null {
+): Match<TermValue> | null {
   const wordIndex = hasClass(tokens[time.nextIndex], 'of') ? time.nextIndex + 1 : time.nextIndex;
   const word = tokens[wordIndex];
   if (word?.kind !== 'word' || !isRestTime(tokens, time, word)) return null;
@@ -113,7 +98,7 @@ function isRestTime(tokens: readonly Token[], time: Quantity, word: Token | unde
   return !hasClass(word, 'pause') || time.value >= MIN_PAUSE_SEC || time.value === 0;
 }
 
-function addScope(tokens: readonly Token[], index: number, restSec: number): Match<RestValue> {
+function addScope(tokens: readonly Token[], index: number, restSec: number): Match<TermValue> {
   const scope = readScope(tokens, index);
   return {
     value: { kind: 'rest', rest: { restSec, scope: scope?.value } },

@@ -31,8 +31,8 @@ export interface Scheme {
 }
 
 /** Copies with every key present, because an interpreter reads objects of one shape faster. */
-export function copyScheme({ setCount, targets, loads, isPerSide, assumption }: Scheme): Scheme {
-  return { setCount, targets, loads, isPerSide, assumption };
+export function copyScheme({ setCount, targets, loads, assumption }: Scheme): Scheme {
+  return { setCount, targets, loads, assumption };
 }
 
 /** Returns true when `scheme` is unmistakably sets: "3x10", "3 sets" or "60 kg x 10". */
@@ -45,11 +45,8 @@ export function hasSets({ setCount, targets }: Scheme): boolean {
 }
 
 export function isLoneDuration(scheme: Scheme): boolean {
-  return (
-    !isComplete(scheme) &&
-    scheme.targets?.length === 1 &&
-    'durationSec' in (scheme.targets[0] ?? {})
-  );
+  const { targets } = scheme;
+  return !isComplete(scheme) && targets?.length === 1 && targets[0]?.durationSec !== undefined;
 }
 
 /** Returns true for a time that is too long to be meant for each set of several exercises. */

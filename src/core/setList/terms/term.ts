@@ -1,7 +1,7 @@
 import type { Factor } from './readFactors';
 import type { Rest } from './readRest';
 import { hasSets, isComplete, type Scheme } from './scheme';
-import { hasAnyClass, type Token } from '../tokens/token';
+import { EXERCISE_CLASSES, hasAnyClass, type Token } from '../tokens/token';
 import type { WordClass } from '../vocabulary/vocabulary';
 
 export type TermValue =
@@ -33,8 +33,6 @@ export type Term = TermValue & {
 
 export type SchemeTerm = Extract<Term, { kind: 'scheme' }>;
 
-const EXERCISE_CLASSES: WordClass[] = ['exercise', 'hold', 'cardio'];
-
 export function joinTerms(terms: readonly Term[]): string {
   return terms.reduce((text, term) => text + term.text, '').trim();
 }
@@ -64,6 +62,11 @@ export function isCompleteScheme(term: Term): boolean {
 /** Returns true for a target with a set count or a load: "3x10" or "60 kg x 10". */
 export function isFullScheme(term: Term | undefined): boolean {
   return term?.kind === 'scheme' && isComplete(term.scheme) && term.scheme.targets !== undefined;
+}
+
+/** Returns true for a term that a rule has read, unlike a plain word or symbol. */
+export function isValue(term: Term | undefined): boolean {
+  return term !== undefined && term.kind !== 'word' && term.kind !== 'symbol';
 }
 
 export function isSymbol(term: Term | undefined, keys: string): boolean {

@@ -20,6 +20,8 @@ export interface Match<Value> {
   nextIndex: number;
 }
 
+export const EXERCISE_CLASSES: WordClass[] = ['exercise', 'hold', 'cardio'];
+
 export function hasClass(token: Token | undefined, wordClass: WordClass): boolean {
   return token !== undefined && token.classes.includes(wordClass);
 }
@@ -51,4 +53,9 @@ export function hasNumberNext(tokens: readonly Token[], index: number): boolean 
   const next = tokens[index + 1];
   const isPunctuated = next?.key === ':' || next?.key === '.';
   return (isPunctuated ? tokens[index + 2] : next)?.kind === 'number';
+}
+
+/** Detects a rest word at `index` that belongs to the time before it, as in "30s rest". */
+export function isTrailingRest(tokens: readonly Token[], index: number): boolean {
+  return hasAnyClass(tokens[index], ['rest', 'pause']) && !hasNumberNext(tokens, index);
 }

@@ -40,7 +40,7 @@ export const en: Vocabulary = {
   `),
   muscleWords: splitList(`
     chest, back, shoulder, arm, bicep, tricep, bis, tris, glute, quad, hamstring, hams, calf,
-    calves, abs, core, delt, lat, trap, forearm, hip, neck, oblique, posterior chain, booty,
+    calves, core, delt, lat, trap, forearm, hip, neck, oblique, posterior chain, booty,
     upper back, lower back, ab
   `),
   setWords: splitList(`
