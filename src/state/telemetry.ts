@@ -3,6 +3,9 @@ import { createCrashReport, SCREEN_NAMES, type CrashReport } from '@/core/api/cr
 import type { Settings } from '@/core/settings';
 import type { Services } from '@/services/types';
 
+/** Most events come from a tap that opens a screen, which has to render first. */
+const EVENT_DELAY_MS = 1_000;
+
 export interface Telemetry {
   trackEvent: (event: AnalyticsEvent) => void;
   reportCrash: (error: unknown) => void;
@@ -14,10 +17,13 @@ export function createTelemetry({ api, system }: Services, getSettings: () => Se
   const { platform, appVersion } = system;
   let screen: CrashReport['screen'] = 'Home';
 
+  function sendEvent(event: AnalyticsEvent): void {
+    if (getSettings().analyticsOn) api.sendAnalyticsEvent(event).catch(() => undefined);
+  }
+
   return {
     trackEvent: (event) => {
-      if (!getSettings().analyticsOn) return;
-      api.sendAnalyticsEvent(event).catch(() => undefined);
+      if (getSettings().analyticsOn) setTimeout(() => sendEvent(event), EVENT_DELAY_MS);
     },
     reportCrash: (error) => {
       if (!getSettings().crashReportsOn) return;

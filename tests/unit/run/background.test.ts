@@ -108,8 +108,9 @@ describe('audio loop', () => {
       const app = await launchRun([buildWorkStep()]);
 
       await app.sendCommand(type);
-
       expect(app.device.audioSession.isOpen).toBe(false);
+
+      jest.runOnlyPendingTimers();
       expect(jest.getTimerCount()).toBe(0);
     },
   );

@@ -11,7 +11,7 @@ async function trainAndCrash(app) {
   await app.workouts.saveWorkout(workout);
   await app.workouts.saveWorkout(workout);
   await app.startRun(workout.steps, { workoutName: workout.name });
-  await advanceTime(20);
+  await advanceTime(25);
   app.telemetry.setRouteName('Summary');
   app.telemetry.reportCrash(new TypeError('Cannot render Private name'));
   const { sendAnalyticsEvent, sendCrashReport } = app.services.api;
@@ -45,6 +45,16 @@ it.each([
   const { events, crashReports } = await trainAndCrash(await launchApp({ settings }));
 
   expect([events.length, crashReports.length]).toEqual(expectedCounts);
+});
+
+it('drops a pending event when analytics is turned off', async () => {
+  const app = await launchApp();
+  await app.workouts.saveWorkout(buildWorkout());
+
+  app.settings.updateSettings({ analyticsOn: false });
+  await advanceTime(5);
+
+  expect(app.services.api.sendAnalyticsEvent).not.toHaveBeenCalled();
 });
 
 it('sends nothing before the settings have loaded', () => {
