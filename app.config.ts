@@ -37,6 +37,7 @@ export function createAppConfig(variant: Variant, assetDirectory: string): ExpoC
     userInterfaceStyle: 'automatic',
     icon: `${assetDirectory}/icons/app.png`,
     extra: { apiUrl },
+    experiments: { reactCompiler: true },
     ios: {
       bundleIdentifier: applicationId,
       buildNumber: String(BUILD_NUMBER),

@@ -29,6 +29,8 @@ export function useClockValue(
   selectValue: (nowMs: number) => number,
   pollIntervalMs: number | null = 50,
 ): number {
+  // React Compiler would cache the result of getNowMs.
+  'use no memo';
   const { getNowMs } = useServices().system;
   const [, requestRender] = useReducer((renderCount: number) => renderCount + 1, 0);
   const value = selectValue(getNowMs());

@@ -1,4 +1,4 @@
-import { memo, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { ScrollView } from 'react-native';
 
 import { ThemedText } from '@/components/ThemedText';
@@ -14,7 +14,7 @@ import { useStyles } from './HomeScreen.styles';
 
 const PRESET_NAMES = Object.keys(PRESETS) as (keyof typeof PRESETS)[];
 
-export const PresetList = memo(function PresetList(): ReactNode {
+export function PresetList(): ReactNode {
   const styles = useStyles();
   const { editNewWorkout } = useWorkoutNavigation();
   return (
@@ -47,4 +47,4 @@ export const PresetList = memo(function PresetList(): ReactNode {
       })}
     </ScrollView>
   );
-});
+}

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { memo, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Icon } from '@/components/Icon';
@@ -15,7 +15,7 @@ const SHORTCUTS = [
   { screen: 'Calendar', icon: 'calendar-month-outline', label: t('calendar.title') },
 ] as const;
 
-export const ShortcutRow = memo(function ShortcutRow(): ReactNode {
+export function ShortcutRow(): ReactNode {
   const styles = useStyles();
   const navigation = useNavigation();
   return (
@@ -33,4 +33,4 @@ export const ShortcutRow = memo(function ShortcutRow(): ReactNode {
       ))}
     </View>
   );
-});
+}
