@@ -1,6 +1,7 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 import { useReorderableDrag } from 'react-native-reorderable-list';
+import { shallow } from 'zustand/shallow';
 
 import { Card } from '@/components/Card';
 import { Icon } from '@/components/Icon';
@@ -26,22 +27,26 @@ import {
 import { KIND_COLORS } from '@/theme/tokens';
 
 import { useStyles } from './EditorScreen.styles';
-import { ExerciseMenu, type StepListActions } from './ExerciseMenu';
+import { ExerciseMenu } from './ExerciseMenu';
 
 /** A drag that starts after a quick tap has already ended would leave the card lifted. */
 const DRAG_DELAY_MS = 120;
 
 interface BlockCardProps {
   block: Block<Step>;
-  nextBlock: Block<Step> | undefined;
-  actions: StepListActions;
+  isLast: boolean;
+  onEditStep: (step: Step) => void;
 }
 
 /** One exercise or group. The rest that follows is part of it, so both are dragged together. */
-export function BlockCard({ block, nextBlock, actions }: BlockCardProps): ReactNode {
+export const BlockCard = memo(function BlockCard({
+  block,
+  isLast,
+  onEditStep,
+}: BlockCardProps): ReactNode {
   const styles = useStyles();
   const startDrag = useReorderableDrag();
-  const restBeforeNextSec = nextBlock ? (getLast(getLast(block)).restBeforeNextSec ?? 0) : 0;
+  const restBeforeNextSec = isLast ? 0 : (getLast(getLast(block)).restBeforeNextSec ?? 0);
   const groupTab =
     block.length > 1
       ? joinDetails([
@@ -71,7 +76,7 @@ export function BlockCard({ block, nextBlock, actions }: BlockCardProps): ReactN
               <View style={styles.exerciseBody}>
                 <Touchable
                   accessibilityHint={t('editor.editStepHint')}
-                  onPress={() => actions.editStep(step)}
+                  onPress={() => onEditStep(step)}
                 >
                   <ListRow
                     title={formatLabel(step)}
@@ -81,15 +86,10 @@ export function BlockCard({ block, nextBlock, actions }: BlockCardProps): ReactN
                     note={formatNotes(exercise)}
                   />
                 </Touchable>
-                <PyramidSets steps={exercise} onSelect={actions.editStep} />
+                <PyramidSets steps={exercise} onSelect={onEditStep} />
               </View>
               <View style={styles.rowControl}>
-                <ExerciseMenu
-                  exercise={exercise}
-                  block={block}
-                  nextBlock={nextBlock}
-                  actions={actions}
-                />
+                <ExerciseMenu exercise={exercise} block={block} isLastBlock={isLast} />
               </View>
             </View>
           );
@@ -106,6 +106,15 @@ export function BlockCard({ block, nextBlock, actions }: BlockCardProps): ReactN
         )}
       </View>
     </View>
+  );
+}, arePropsEqual);
+
+/** Every edit builds new blocks, but unchanged steps keep their identity. */
+function arePropsEqual(previous: BlockCardProps, next: BlockCardProps): boolean {
+  return (
+    previous.isLast === next.isLast &&
+    previous.onEditStep === next.onEditStep &&
+    shallow(previous.block.flat(), next.block.flat())
   );
 }
 

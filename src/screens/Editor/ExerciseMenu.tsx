@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { createContext, use, type ReactNode } from 'react';
 
 import { OverflowMenu } from '@/components/OverflowMenu';
 import { getLast } from '@/core/collections';
@@ -15,28 +15,27 @@ import { t } from '@/i18n';
 import { formatLabel } from '@/i18n/formatWorkout';
 import { useServices } from '@/state/AppModelContext';
 
-export interface StepListActions {
+export interface StepListModel {
   steps: Step[];
   setSteps: (steps: Step[]) => void;
-  editStep: (step: Step) => void;
   deleteWithUndo: (steps: Exercise<Step>) => void;
 }
+
+/** Passes the current steps to the menus without rendering the cards around them again. */
+export const StepListContext = createContext<StepListModel | null>(null);
 
 interface ExerciseMenuProps {
   exercise: Exercise<Step>;
   block: Block<Step>;
-  nextBlock: Block<Step> | undefined;
-  actions: StepListActions;
+  isLastBlock: boolean;
 }
 
-export function ExerciseMenu({
-  exercise,
-  block,
-  nextBlock,
-  actions,
-}: ExerciseMenuProps): ReactNode {
+export function ExerciseMenu({ exercise, block, isLastBlock }: ExerciseMenuProps): ReactNode {
   const { createId } = useServices().system;
-  const { steps, setSteps } = actions;
+  const model = use(StepListContext);
+  if (model === null) throw new Error('ExerciseMenu requires a StepListContext provider');
+
+  const { steps, setSteps, deleteWithUndo } = model;
   const [firstStep] = exercise;
   const isSet = firstStep.kind === 'set';
 
@@ -70,7 +69,7 @@ export function ExerciseMenu({
         {
           label: t(isSet ? 'editor.supersetWithNext' : 'editor.groupWithNext'),
           icon: 'link-variant',
-          isHidden: !nextBlock || exercise !== getLast(block),
+          isHidden: isLastBlock || exercise !== getLast(block),
           onPress: () => setSteps(groupWithNextBlock(steps, block, createId())),
         },
         {
@@ -83,7 +82,7 @@ export function ExerciseMenu({
           label: t('action.delete'),
           icon: 'trash-can-outline',
           isDestructive: true,
-          onPress: () => actions.deleteWithUndo(exercise),
+          onPress: () => deleteWithUndo(exercise),
         },
       ]}
     />

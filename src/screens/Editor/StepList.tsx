@@ -1,4 +1,4 @@
-import { memo, useMemo, type ReactNode } from 'react';
+import { useMemo, type ReactNode } from 'react';
 import { Gesture } from 'react-native-gesture-handler';
 import ReorderableList from 'react-native-reorderable-list';
 
@@ -10,7 +10,7 @@ import type { Step } from '@/core/workout/step';
 import { t } from '@/i18n';
 
 import { BlockCard } from './BlockCard';
-import type { StepListActions } from './ExerciseMenu';
+import { StepListContext, type StepListModel } from './ExerciseMenu';
 import type { DraftEditor } from './useDraftEditor';
 import { WorkoutOverview } from './WorkoutOverview';
 
@@ -19,45 +19,45 @@ interface StepListProps {
   onEditStep: (step: Step) => void;
 }
 
-/** Memoized, so that opening the step sheet or a dialog does not render every card again. */
-export const StepList = memo(function StepList({ editor, onEditStep }: StepListProps): ReactNode {
+export function StepList({ editor, onEditStep }: StepListProps): ReactNode {
   const contentPadding = useContentPadding(true);
   // Vertical only, so that a horizontal swipe still goes back on iOS.
   const panGesture = useMemo(() => Gesture.Pan().activeOffsetY([-5, 5]), []);
   const { draft, updateDraft, createStep, deleteWithUndo } = editor;
   const blocks = groupIntoBlocks(draft.steps);
-  const actions: StepListActions = {
+  const model: StepListModel = {
     steps: draft.steps,
     setSteps: (steps) => updateDraft({ steps }),
-    editStep: onEditStep,
     deleteWithUndo,
   };
 
   return (
-    <ReorderableList
-      data={blocks}
-      keyExtractor={(block) => block[0][0].id}
-      renderItem={({ item, index }) => (
-        <BlockCard block={item} nextBlock={blocks[index + 1]} actions={actions} />
-      )}
-      onReorder={({ from, to }) => actions.setSteps(moveBlock(draft.steps, from, to))}
-      panGesture={panGesture}
-      initialNumToRender={4}
-      maxToRenderPerBatch={4}
-      updateCellsBatchingPeriod={16}
-      windowSize={5}
-      keyboardShouldPersistTaps="handled"
-      contentContainerStyle={contentPadding}
-      ListHeaderComponent={<WorkoutOverview draft={draft} onChange={updateDraft} />}
-      ListEmptyComponent={
-        <EmptyState
-          icon="playlist-plus"
-          title={t('editor.empty')}
-          detail={t('editor.emptyDetail')}
-          actionLabel={t('editor.addFirstStep')}
-          onAction={() => onEditStep(createStep())}
-        />
-      }
-    />
+    <StepListContext value={model}>
+      <ReorderableList
+        data={blocks}
+        keyExtractor={(block) => block[0][0].id}
+        renderItem={({ item, index }) => (
+          <BlockCard block={item} isLast={index === blocks.length - 1} onEditStep={onEditStep} />
+        )}
+        onReorder={({ from, to }) => model.setSteps(moveBlock(draft.steps, from, to))}
+        panGesture={panGesture}
+        initialNumToRender={4}
+        maxToRenderPerBatch={4}
+        updateCellsBatchingPeriod={16}
+        windowSize={3}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={contentPadding}
+        ListHeaderComponent={<WorkoutOverview draft={draft} onChange={updateDraft} />}
+        ListEmptyComponent={
+          <EmptyState
+            icon="playlist-plus"
+            title={t('editor.empty')}
+            detail={t('editor.emptyDetail')}
+            actionLabel={t('editor.addFirstStep')}
+            onAction={() => onEditStep(createStep())}
+          />
+        }
+      />
+    </StepListContext>
   );
-});
+}

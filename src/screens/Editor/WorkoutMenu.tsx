@@ -3,6 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { OverflowMenu } from '@/components/OverflowMenu';
 import { PromptDialog } from '@/components/PromptDialog';
 import { t } from '@/i18n';
+import { useAppStore } from '@/state/AppModelContext';
 
 import type { DraftEditor } from './useDraftEditor';
 import type { WorkoutCommands } from './useWorkoutCommands';
@@ -14,7 +15,9 @@ interface WorkoutMenuProps {
 
 export function WorkoutMenu({ editor, commands }: WorkoutMenuProps): ReactNode {
   const { draft, isValid } = editor;
-  const { isStored } = commands;
+  const isStored = useAppStore('workouts', (state) =>
+    state.workouts.some(({ id }) => id === draft.id),
+  );
   const canShare = isValid && draft.steps.some((step) => step.kind === 'set');
   const [isConfirmingDelete, setIsConfirmingDelete] = useState(false);
   if (!canShare && !isStored) return null;

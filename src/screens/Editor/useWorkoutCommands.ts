@@ -6,12 +6,11 @@ import { formatSetList } from '@/core/setList/formatSetList';
 import { createNumberedName, createWorkout } from '@/core/workout/draft';
 import { t } from '@/i18n';
 import { useWorkoutNavigation } from '@/navigation/useWorkoutNavigation';
-import { useAppModel, useAppStore } from '@/state/AppModelContext';
+import { useAppModel } from '@/state/AppModelContext';
 
 import type { DraftEditor } from './useDraftEditor';
 
 export interface WorkoutCommands {
-  isStored: boolean;
   /** Set while a back action waits for the answer to "Discard changes?". */
   discardPrompt: { confirm: () => void; cancel: () => void } | null;
   saveAndClose: () => Promise<void>;
@@ -26,7 +25,7 @@ export function useWorkoutCommands({ draft, updateDraft }: DraftEditor): Workout
   const navigation = useNavigation();
   const { services, stores } = useAppModel();
   const { startRun } = useWorkoutNavigation();
-  const { workouts, saveWorkout, deleteWorkout } = useAppStore('workouts', (state) => state);
+  const { saveWorkout, deleteWorkout } = stores.workouts.getState();
   const { showMessage, hideMessage } = stores.messages.getState();
   const isFromCompose = navigation.getState()?.routes.some((route) => route.name === 'Compose');
   const [original, setOriginal] = useState(draft);
@@ -49,7 +48,6 @@ export function useWorkoutCommands({ draft, updateDraft }: DraftEditor): Workout
   }
 
   return {
-    isStored: workouts.some((workout) => workout.id === draft.id),
     discardPrompt: blockedAction && {
       confirm: () => {
         hideMessage();
@@ -74,7 +72,7 @@ export function useWorkoutCommands({ draft, updateDraft }: DraftEditor): Workout
     },
 
     duplicateWorkout: () => {
-      const existingNames = workouts.map((workout) => workout.name);
+      const existingNames = stores.workouts.getState().workouts.map((workout) => workout.name);
       const name = createNumberedName(draft.name, existingNames);
       const copy = createWorkout(
         { ...draft, name },
