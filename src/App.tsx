@@ -1,6 +1,6 @@
 import { useFonts } from 'expo-font';
 import * as SplashScreen from 'expo-splash-screen';
-import { useCallback, useEffect, useState, type ReactNode } from 'react';
+import { useCallback, useDeferredValue, useEffect, useState, type ReactNode } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
@@ -52,9 +52,12 @@ function LoadedApp(): ReactNode {
     );
   }, [loadStoredData]);
   useEffect(loadData, [loadData]);
+
+  // Deferred like the body of a screen, so that the splash screen uncovers a complete Home.
+  const isSplashNeeded = useDeferredValue(isLoading);
   useEffect(() => {
-    if (!isLoading) SplashScreen.hide();
-  }, [isLoading]);
+    if (!isSplashNeeded) SplashScreen.hide();
+  }, [isSplashNeeded]);
 
   if (isLoading) return null;
   // Without a successful read, any write could replace data that is still stored.

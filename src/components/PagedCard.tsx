@@ -3,12 +3,13 @@ import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 
 import { t } from '@/i18n';
 
+import { useIsFirstFrame } from './AfterFirstFrame';
 import { Card } from './Card';
 import { ThemedText } from './ThemedText';
 import { Touchable } from './Touchable';
-import { useIsFirstFrame } from './useIsFirstFrame';
 
-const FIRST_FRAME_COUNT = 5;
+/** After a paste, no more rows than this fit above the keyboard. */
+const FIRST_FRAME_COUNT = 3;
 const SHOW_MORE_COUNT = 40;
 
 interface PagedCardProps<Item> {

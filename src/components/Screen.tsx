@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { t } from '@/i18n';
 import { defineStyles } from '@/theme/defineStyles';
 
+import { AfterFirstFrame } from './AfterFirstFrame';
 import { RoundButton } from './RoundButton';
 import { StorageNotice } from './StorageNotice';
 import { ThemedText } from './ThemedText';
@@ -14,15 +15,20 @@ interface ScreenProps extends PropsWithChildren {
   header?: ReactNode;
 }
 
-/** The background and top safe area of a screen, with storage problems under its header. */
+/**
+ * The background and top safe area of a screen, with storage problems under its header.
+ * Only the header is in the first frame, so the transition starts without waiting for the rest.
+ */
 export function Screen({ header, children }: ScreenProps): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   return (
     <View style={[styles.screen, { paddingTop: insets.top }]}>
       {header}
-      <StorageNotice />
-      {children}
+      <AfterFirstFrame>
+        <StorageNotice />
+        {children}
+      </AfterFirstFrame>
     </View>
   );
 }

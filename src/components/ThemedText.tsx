@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, Text, type TextProps } from 'react-native';
 
+import { defineStyles } from '@/theme/defineStyles';
 import type { ColorName } from '@/theme/palettes';
 import { TEXT_VARIANTS } from '@/theme/tokens';
-import { usePalette } from '@/theme/usePalette';
 
 interface ThemedTextProps extends TextProps {
   variant?: keyof typeof TEXT_VARIANTS;
@@ -18,7 +18,7 @@ export function ThemedText({
   style,
   ...textProps
 }: ThemedTextProps): ReactNode {
-  const palette = usePalette();
+  const textColors = useTextColors();
   const isLarge = variant === 'title' || variant === 'numeral';
   return (
     <Text
@@ -27,13 +27,17 @@ export function ThemedText({
       style={[
         styles.base,
         styles[variant],
-        { color: palette[color] },
+        textColors[color],
         isCentered && styles.centered,
         style,
       ]}
     />
   );
 }
+
+const useTextColors = defineStyles((palette) =>
+  Object.fromEntries(Object.entries({ ...palette }).map(([name, color]) => [name, { color }])),
+);
 
 const styles = StyleSheet.create({
   ...TEXT_VARIANTS,

@@ -1,5 +1,5 @@
 import type { DrawerContentComponentProps } from '@react-navigation/drawer';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -21,7 +21,15 @@ const ITEMS: { routeName: DrawerRouteName; icon: IconName }[] = [
   { routeName: 'Settings', icon: 'cog-outline' },
 ];
 
-export function DrawerMenu({ state, navigation }: DrawerContentComponentProps): ReactNode {
+interface DrawerMenuProps {
+  activeRouteName: string | undefined;
+  navigation: DrawerContentComponentProps['navigation'];
+}
+
+export const DrawerMenu = memo(function DrawerMenu({
+  activeRouteName,
+  navigation,
+}: DrawerMenuProps): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   return (
@@ -42,7 +50,7 @@ export function DrawerMenu({ state, navigation }: DrawerContentComponentProps): 
           </View>
         </View>
         {ITEMS.map(({ routeName, icon }) => {
-          const isActive = state.routes[state.index]?.name === routeName;
+          const isActive = routeName === activeRouteName;
           const color = isActive ? 'onAccent' : 'text';
           return (
             <Touchable
@@ -63,7 +71,7 @@ export function DrawerMenu({ state, navigation }: DrawerContentComponentProps): 
       </ScrollView>
     </View>
   );
-}
+});
 
 const useStyles = defineStyles((palette) => ({
   drawer: { flex: 1, overflow: 'hidden', borderRightWidth: 1, borderColor: palette.outline },

@@ -50,7 +50,9 @@ export function RootNavigator(): ReactNode {
 function DrawerNavigator(): ReactNode {
   return (
     <Drawer.Navigator
-      drawerContent={(props) => <DrawerMenu {...props} />}
+      drawerContent={({ state, navigation }) => (
+        <DrawerMenu activeRouteName={state.routes[state.index]?.name} navigation={navigation} />
+      )}
       screenOptions={{
         headerShown: false,
         drawerType: 'front',

@@ -1,9 +1,9 @@
-import { useEffect, useMemo, useState } from 'react';
+import { startTransition, useEffect, useMemo, useState } from 'react';
 
 import type { TimeRange } from '@/core/history/ranges';
 import type { Session } from '@/core/history/session';
 
-import { useAppStore } from './AppModelContext';
+import { useDeferredStore } from './AppModelContext';
 
 export interface SessionQuery {
   /** Newest first. */
@@ -13,15 +13,17 @@ export interface SessionQuery {
 }
 
 export function useSessionsInRange({ fromMs, toMs }: TimeRange): SessionQuery {
-  const loadedSessions = useAppStore('sessions', (state) => state.sessions);
-  const loadSessions = useAppStore('sessions', (state) => state.loadSessions);
+  const { sessions: loadedSessions, loadSessions } = useDeferredStore('sessions');
   const [retryCount, setRetryCount] = useState(0);
   const [statusByRequest, setStatusByRequest] = useState<Record<string, 'ready' | 'failed'>>({});
   const requestKey = `${fromMs} ${toMs} ${retryCount}`;
 
   useEffect(() => {
+    // A transition like the store's, so that "ready" never renders before its sessions.
     const setStatus = (status: 'ready' | 'failed'): void =>
-      setStatusByRequest((statuses) => ({ ...statuses, [requestKey]: status }));
+      startTransition(() =>
+        setStatusByRequest((statuses) => ({ ...statuses, [requestKey]: status })),
+      );
     loadSessions({ fromMs, toMs }).then(
       () => setStatus('ready'),
       () => setStatus('failed'),

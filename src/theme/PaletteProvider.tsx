@@ -1,5 +1,5 @@
 import { StatusBar } from 'expo-status-bar';
-import { useMemo, type PropsWithChildren, type ReactNode } from 'react';
+import { useDeferredValue, type PropsWithChildren, type ReactNode } from 'react';
 import { PaperProvider } from 'react-native-paper';
 
 import { useSetting } from '@/state/AppModelContext';
@@ -9,8 +9,9 @@ import { isDarkPalette } from './palettes';
 import { PaletteContext, useThemePalette } from './usePalette';
 
 export function PaletteProvider({ children }: PropsWithChildren): ReactNode {
-  const palette = useThemePalette(useSetting('theme'));
-  const paperTheme = useMemo(() => createPaperTheme(palette), [palette]);
+  // A new palette renders every mounted screen again, so the tapped swatch responds first.
+  const palette = useThemePalette(useDeferredValue(useSetting('theme')));
+  const paperTheme = createPaperTheme(palette);
 
   return (
     <PaletteContext value={palette}>

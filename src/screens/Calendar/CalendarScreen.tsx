@@ -1,6 +1,6 @@
 import { addMonths } from 'date-fns/addMonths';
 import { format } from 'date-fns/format';
-import { useState, type ReactNode } from 'react';
+import { useDeferredValue, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Card, CardSlice } from '@/components/Card';
@@ -31,7 +31,9 @@ export function CalendarScreen(): ReactNode {
   const firstWeekday = useServices().system.getFirstWeekday();
   const [monthOffset, setMonthOffset] = useState(0);
   const [tappedDayMs, setTappedDayMs] = useState<number | null>(null);
-  const range = getMonthRange(addMonths(todayMs, monthOffset).getTime());
+  const monthMs = addMonths(todayMs, monthOffset).getTime();
+  // The title changes with the tap, and the grid follows.
+  const range = getMonthRange(useDeferredValue(monthMs));
   const query = useSessionsInRange(range);
 
   const rows = buildMonthGrid(range.fromMs, query.sessions, firstWeekday);
@@ -72,7 +74,7 @@ export function CalendarScreen(): ReactNode {
             />
             <View style={styles.monthTitle}>
               <ThemedText variant="title" role="heading" isCentered>
-                {format(range.fromMs, 'MMMM yyyy')}
+                {format(monthMs, 'MMMM yyyy')}
               </ThemedText>
               <ThemedText variant="detail" color="textMuted" isCentered>
                 {joinDetails([

@@ -16,7 +16,7 @@ import { SessionRow } from '@/components/SessionRow';
 import { getRecentRange } from '@/core/history/ranges';
 import { groupSessionsByWeek } from '@/core/history/weeks';
 import { t } from '@/i18n';
-import { useAppStore, useServices } from '@/state/AppModelContext';
+import { useDeferredStore, useServices } from '@/state/AppModelContext';
 import { useTodayMs } from '@/state/deviceHooks';
 import { useSessionsInRange } from '@/state/useSessionsInRange';
 
@@ -63,7 +63,7 @@ export function HistoryScreen(): ReactNode {
       <SectionList
         sections={sections}
         initialNumToRender={12}
-        windowSize={5}
+        windowSize={3}
         stickySectionHeadersEnabled={false}
         contentContainerStyle={contentPadding}
         ListHeaderComponent={sessions.length > 0 ? <TotalsCard weeks={weeks} /> : null}
@@ -107,7 +107,7 @@ export function HistoryScreen(): ReactNode {
 }
 
 function useHasSessionsBefore(timeMs: number): boolean {
-  const { sessions, hasSessionsBefore } = useAppStore('sessions', (state) => state);
+  const { sessions, hasSessionsBefore } = useDeferredStore('sessions');
   const [hasSessions, setHasSessions] = useState(false);
   // A change of `sessions` repeats the check, because the last old session may have been deleted.
   useEffect(() => {

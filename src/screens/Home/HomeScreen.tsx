@@ -12,7 +12,7 @@ import { useContentPadding } from '@/components/ScrollBody';
 import { SectionTitle } from '@/components/SectionTitle';
 import { t } from '@/i18n';
 import { useWorkoutNavigation } from '@/navigation/useWorkoutNavigation';
-import { useAppStore } from '@/state/AppModelContext';
+import { useAppStore, useDeferredStore } from '@/state/AppModelContext';
 
 import { useStyles } from './HomeScreen.styles';
 import { InterruptedRunDialog } from './InterruptedRunDialog';
@@ -26,7 +26,7 @@ export function HomeScreen(): ReactNode {
   const navigation = useNavigation();
   const contentPadding = useContentPadding(false);
   const { editBlankWorkout } = useWorkoutNavigation();
-  const workouts = useAppStore('workouts', (state) => state.workouts);
+  const { workouts } = useDeferredStore('workouts');
   const replaceText = useAppStore('compose', (state) => state.replaceText);
   const isEmpty = workouts.length === 0;
 

@@ -7,7 +7,7 @@ import { RoundButton } from '@/components/RoundButton';
 import { ThemedText } from '@/components/ThemedText';
 import { Touchable } from '@/components/Touchable';
 import { t } from '@/i18n';
-import { useAppStore, useServices } from '@/state/AppModelContext';
+import { useAppStore, useDeferredStore, useServices } from '@/state/AppModelContext';
 
 import { useStyles } from './HomeScreen.styles';
 
@@ -16,7 +16,7 @@ export function PromptTile({ onPaste }: { onPaste: (text: string) => void }): Re
   const navigation = useNavigation();
   const { system } = useServices();
   const showMessage = useAppStore('messages', (state) => state.showMessage);
-  const firstLine = useAppStore('compose', (state) => /\S.*/.exec(state.text)?.[0]);
+  const firstLine = /\S.*/.exec(useDeferredStore('compose').text)?.[0];
 
   async function pasteClipboard(): Promise<void> {
     const text = await system.readClipboardText();

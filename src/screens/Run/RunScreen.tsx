@@ -1,18 +1,18 @@
-import { usePreventRemove } from '@react-navigation/native';
-import { useEffect, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { AfterFirstFrame } from '@/components/AfterFirstFrame';
 import { PromptDialog } from '@/components/PromptDialog';
 import { getCurrentSegment } from '@/core/run/selectors';
 import { t } from '@/i18n';
-import type { ScreenProps } from '@/navigation/routes';
 import { useAppStore, useSetting } from '@/state/AppModelContext';
 import { useScreenAwake } from '@/state/deviceHooks';
 
 import { LockedHint, LockOverlay } from './LockOverlay';
 import { RunControls } from './RunControls';
 import { RunDial } from './RunDial';
+import { RunExit } from './RunExit';
 import { RunHeader } from './RunHeader';
 import { useStyles } from './RunScreen.styles';
 import { SegmentCaption } from './SegmentCaption';
@@ -22,11 +22,10 @@ import { useRunLayout } from './useRunLayout';
 import { useSegmentAnnouncement } from './useSegmentAnnouncement';
 import { useShakeToPause } from './useShakeToPause';
 
-export function RunScreen({ navigation }: ScreenProps<'Run'>): ReactNode {
+export function RunScreen(): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const runState = useAppStore('run', (state) => state.runState);
-  const result = useAppStore('run', (state) => state.result);
   const dispatch = useAppStore('run', (state) => state.dispatch);
   if (runState === null) throw new Error('RunScreen requires runState; call startRun first');
 
@@ -38,13 +37,10 @@ export function RunScreen({ navigation }: ScreenProps<'Run'>): ReactNode {
   useShakeToPause(runState);
   useSegmentAnnouncement(runState);
 
-  usePreventRemove(result === null, () => setIsConfirmingEnd(!isLocked));
-  useEffect(() => navigation.setOptions({ gestureEnabled: !isLocked }), [navigation, isLocked]);
-  useEffect(() => {
-    if (result === null) return;
-    if (result.sessionId === null) navigation.popToTop();
-    else navigation.replace('Summary', { sessionId: result.sessionId, isJustFinished: true });
-  }, [navigation, result]);
+  function endRun(): void {
+    setIsConfirmingEnd(false);
+    dispatch({ type: 'end' });
+  }
 
   return (
     <View testID="run-screen" onTouchStart={restoreBrightness} style={styles.screen}>
@@ -66,13 +62,16 @@ export function RunScreen({ navigation }: ScreenProps<'Run'>): ReactNode {
           onEnd={() => setIsConfirmingEnd(true)}
           onLock={() => setIsLocked(true)}
         />
-        <RunDial runState={runState} />
-        <SegmentCaption runState={runState} layout={layout} />
-        <UpNextBanner runState={runState} layout={layout} />
-        <View style={{ height: layout.controlsHeight }}>
-          {isLocked ? <LockedHint /> : <RunControls runState={runState} />}
-        </View>
+        <AfterFirstFrame>
+          <RunDial runState={runState} />
+          <SegmentCaption runState={runState} layout={layout} />
+          <UpNextBanner runState={runState} layout={layout} />
+          <View style={{ height: layout.controlsHeight }}>
+            {isLocked ? <LockedHint /> : <RunControls runState={runState} />}
+          </View>
+        </AfterFirstFrame>
       </View>
+      <RunExit isLocked={isLocked} onExitAttempt={() => setIsConfirmingEnd(true)} />
       {isLocked && <LockOverlay onUnlock={() => setIsLocked(false)} />}
       {isConfirmingEnd && (
         <PromptDialog
@@ -81,7 +80,7 @@ export function RunScreen({ navigation }: ScreenProps<'Run'>): ReactNode {
           cancelLabel={t('run.keepGoing')}
           confirmLabel={t('run.endWorkout')}
           onCancel={() => setIsConfirmingEnd(false)}
-          onConfirm={() => dispatch({ type: 'end' })}
+          onConfirm={endRun}
         />
       )}
     </View>

@@ -70,7 +70,7 @@ function ExerciseRow({ row, onPress }: { row: PreviewRow; onPress: () => void })
     </ThemedText>
   );
   return (
-    <Touchable accessibilityHint={t('preview.editLineHint')} onPress={onPress}>
+    <Touchable testID="preview-row" accessibilityHint={t('preview.editLineHint')} onPress={onPress}>
       <ListRow
         leading={leading}
         title={formatLabel(exercise[0])}

@@ -1,6 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { AfterFirstFrame } from '@/components/AfterFirstFrame';
 import { Card } from '@/components/Card';
 import { DefaultRestRow } from '@/components/DefaultRestRow';
 import { Icon } from '@/components/Icon';
@@ -89,16 +90,18 @@ export function SetListPreview({
       )}
       {setList.days.length > 1 && <DayPicker model={model} selectedDay={selectedDay} />}
       <DayCard day={selectedDay} workout={model.convertDay(selectedDay)} onEditLine={onEditLine} />
-      <Card hasRows>
-        <DefaultRestRow />
-      </Card>
-      <IgnoredLines lines={ignoredLines} onEditLine={onEditLine} />
-      <View style={styles.onDeviceNote}>
-        <Icon name="cellphone-check" size={16} color="textMuted" />
-        <ThemedText variant="detail" color="textMuted" style={styles.shrinkingText}>
-          {t('preview.onDevice')}
-        </ThemedText>
-      </View>
+      <AfterFirstFrame>
+        <Card hasRows>
+          <DefaultRestRow />
+        </Card>
+        <IgnoredLines lines={ignoredLines} onEditLine={onEditLine} />
+        <View style={styles.onDeviceNote}>
+          <Icon name="cellphone-check" size={16} color="textMuted" />
+          <ThemedText variant="detail" color="textMuted" style={styles.shrinkingText}>
+            {t('preview.onDevice')}
+          </ThemedText>
+        </View>
+      </AfterFirstFrame>
     </>
   );
 }

@@ -5,13 +5,13 @@ import Animated, { FadeInDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { ActionBar } from '@/components/ActionBar';
+import { AfterFirstFrame } from '@/components/AfterFirstFrame';
 import { FieldError } from '@/components/FieldError';
 import { ModalPortal } from '@/components/ModalHost';
 import { PillButton } from '@/components/PillButton';
 import { RoundButton } from '@/components/RoundButton';
 import { ScrollBody } from '@/components/ScrollBody';
 import { ThemedText } from '@/components/ThemedText';
-import { useIsFirstFrame } from '@/components/useIsFirstFrame';
 import { useRegistrations } from '@/components/useRegistrations';
 import { trimStepText } from '@/core/workout/editStep';
 import { stepSchema, type Step } from '@/core/workout/step';
@@ -55,7 +55,6 @@ function StepSheetContent({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const windowHeight = useWindowDimensions().height;
-  const isFirstFrame = useIsFirstFrame();
   const [step, setStep] = useState(initialStep);
   const [isSubmitted, setIsSubmitted] = useState(false);
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
@@ -105,29 +104,29 @@ function StepSheetContent({
             />
           )}
         </View>
-        <ScrollBody hasActionBar>
-          {!isFirstFrame && (
+        <AfterFirstFrame>
+          <ScrollBody hasActionBar>
             <StepFields
               step={step}
               hasRestBeforeNext={hasRestBeforeNext}
               onChange={setStep}
               registerInvalidInput={registerInvalidInput}
             />
-          )}
-        </ScrollBody>
-        <ActionBar background="surface">
-          {isSubmitted && !isValid && (
-            <View style={styles.formError}>
-              <FieldError message={t('stepSheet.invalid')} />
-            </View>
-          )}
-          <PillButton label={t('action.cancel')} onPress={onClose} />
-          <PillButton
-            tone="primary"
-            label={t(isNew ? 'stepSheet.add' : 'stepSheet.apply')}
-            onPress={submitStep}
-          />
-        </ActionBar>
+          </ScrollBody>
+          <ActionBar background="surface">
+            {isSubmitted && !isValid && (
+              <View style={styles.formError}>
+                <FieldError message={t('stepSheet.invalid')} />
+              </View>
+            )}
+            <PillButton label={t('action.cancel')} onPress={onClose} />
+            <PillButton
+              tone="primary"
+              label={t(isNew ? 'stepSheet.add' : 'stepSheet.apply')}
+              onPress={submitStep}
+            />
+          </ActionBar>
+        </AfterFirstFrame>
       </Animated.View>
       {isConfirmingDiscard && (
         <DiscardDialog onCancel={() => setIsConfirmingDiscard(false)} onConfirm={onClose} />
