@@ -40,13 +40,15 @@ export function resolvePluralLoads(terms: readonly Term[]): void {
 /** A load follows "@" or "with", or stands between a name and reps. */
 function isLoadPosition(terms: readonly Term[], index: number, { token }: Term): boolean {
   if (terms[index + 1]?.kind === 'word') return false;
-  const connector = terms[terms[index - 1]?.token.key === 'the' ? index - 2 : index - 1];
-  if (isSymbol(connector, '@') && USUAL_RESTS_SEC.includes(token.value)) return false;
+  const next = terms[terms[index + 1]?.kind === 'symbol' ? index + 2 : index + 1];
+  const hasArticle = terms[index - 1]?.token.key === 'the';
+  const connector = terms[hasArticle ? index - 2 : index - 1];
   if (isSymbol(connector, '@') || isWordOf(connector, ['with'])) {
-    return terms.slice(Math.max(0, index - 4), index + 3).some(givesReps);
+    const canBeRest = !hasArticle && USUAL_RESTS_SEC.includes(token.value);
+    const followsReps = terms.slice(Math.max(0, index - 4), index).some(givesReps);
+    return givesReps(next) || (followsReps && !canBeRest);
   }
   const previous = terms[terms[index - 1]?.kind === 'symbol' ? index - 2 : index - 1];
-  const next = terms[terms[index + 1]?.kind === 'symbol' ? index + 2 : index + 1];
   // In "Burpees 30s, 3x10 squats" the reps belong to the next name.
   const startsNextExercise =
     isSymbol(terms[index + 1], ',;+/') && terms[index + 3]?.kind === 'word';

@@ -21,6 +21,8 @@ export interface DayTable {
   days: DayColumn[];
 }
 
+const MAX_HEADER_LENGTH = 400;
+const NUMBER_CELL = /[|\t;,] *\d+ *[|\t;,]/;
 const PRODUCT = /\d ?[x×]/i;
 
 /** Reads the table below a header such as "Monday | Wednesday | Friday" at `index`. */
@@ -49,9 +51,9 @@ export function readDayColumns(
 
 /** From the first title on, each cell starts a day, unless it is empty or a field such as "Reps". */
 function readHeader(text: string, delimiter: Delimiter): DayColumn[] | null {
-  if (PRODUCT.test(text) || (delimiter === ',' && text.includes(', '))) return null;
+  if (text.length > MAX_HEADER_LENGTH || PRODUCT.test(text) || NUMBER_CELL.test(text)) return null;
+  if (delimiter === ',' && text.includes(', ')) return null;
   const cells = splitCells(text, delimiter);
-  if (cells.some((cell) => /^\d+$/.test(cell))) return null;
   if (!cells.filter(Boolean).slice(0, 2).some(isDayTitle)) return null;
   if (cells.filter(isDayTitle).length < 2) return null;
   return cells

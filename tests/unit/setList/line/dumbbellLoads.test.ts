@@ -40,8 +40,6 @@ it.each(['Pause squat 3s', "Curls 21's", 'Plank 30s'])('keeps the name %j', (nam
   expect(parseRows(`${name} 3x7`)).toEqual([`${name} | 3x7`]);
 });
 
-it('flags a plural after "@" that is a usual rest', () => {
-  expect(parseEntries('Squat 3x5 @ 90s')[0].warnings).toEqual([
-    { code: 'unusedNumber', text: '90s' },
-  ]);
+it.each(['Squat 3x5 @ 90s', 'Squat 3x5 with 90s'])('flags the usual rest in %j', (text) => {
+  expect(parseEntries(text)[0].warnings).toEqual([{ code: 'unusedNumber', text: '90s' }]);
 });
