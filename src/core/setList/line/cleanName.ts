@@ -62,6 +62,8 @@ function isLeadingWord(terms: readonly Term[], index: number): boolean {
     return /^ ?1?\d$/.test(term.text) && next?.kind === 'word' && !isWordOf(next, ['side', 'hand']);
   }
   if (!isWordOf(term, CONNECTOR_CLASSES) || isAttachedKey(next?.token, '-')) return false;
+  // The "y" of "remo 3x12 y plancha 3x40s" joins two exercises.
+  if (index === 0 && term?.token.start !== 0 && /^ [yei]$/.test(term?.text ?? '')) return true;
   return term?.text.trim().length !== 1 || isWordOf(next, CONNECTOR_CLASSES);
 }
 

@@ -41,10 +41,9 @@ export function resolvePluralLoads(terms: readonly Term[]): void {
 function isLoadPosition(terms: readonly Term[], index: number, { token }: Term): boolean {
   if (terms[index + 1]?.kind === 'word') return false;
   const next = terms[terms[index + 1]?.kind === 'symbol' ? index + 2 : index + 1];
-  const hasArticle = terms[index - 1]?.token.key === 'the';
-  const connector = terms[hasArticle ? index - 2 : index - 1];
+  const connector = terms[index - 1];
   if (isSymbol(connector, '@') || isWordOf(connector, ['with'])) {
-    const canBeRest = !hasArticle && USUAL_RESTS_SEC.includes(token.value);
+    const canBeRest = !/the$/i.test(connector?.text ?? '') && USUAL_RESTS_SEC.includes(token.value);
     const followsReps = terms.slice(Math.max(0, index - 4), index).some(givesReps);
     return givesReps(next) || (followsReps && !canBeRest);
   }

@@ -116,7 +116,9 @@ function isAdvice(terms: readonly Term[]): boolean {
 export function isListInSentence(terms: readonly Term[]): boolean {
   const before = terms.slice(0, terms.findIndex(givesSets));
   const clause = before.slice(before.findLastIndex((_, index) => isSeparator(terms, index)) + 1);
-  return isSentence(clause) && !hasWordOf(clause, ['leadIn']);
+  // The "I" of "I squat 155" is not a prose word, because it is also the Polish "and".
+  const hasSubject = clause.at(-2)?.token.key === 'i' && !hasExerciseWord(clause.slice(0, -2));
+  return (hasSubject || isSentence(clause)) && !hasWordOf(clause, ['leadIn']);
 }
 
 /** Drops the start of "Hey Sam, today we do squats 4x8", which is not part of the name. */

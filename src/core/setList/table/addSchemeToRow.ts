@@ -21,7 +21,7 @@ export function addSchemeToRow(
     table.days.forEach(({ startIndex }, dayIndex) => {
       const text = cells.slice(startIndex, table.days[dayIndex + 1]?.startIndex).join(' ');
       const isName = /\p{L}/u.test(text) && !/\d/.test(text) && !hasWord(text, ['rest', 'program']);
-      if (isName) cells[startIndex] += ` ${setCount}x${reps}`;
+      if (isName) cells[startIndex] = `${cells[startIndex] ?? ''} ${setCount}x${reps}`;
     });
   } else if (setsIndex >= 0 && repsIndex >= 0) {
     cells[setsIndex] = String(setCount);

@@ -69,9 +69,12 @@ function readRows(lines: readonly string[], headerIndex: number, delimiter: Deli
   const rows: string[][] = [];
   for (let index = headerIndex + 1; index < lines.length; index++) {
     const text = lines[index] ?? '';
-    const isRow = text.includes(delimiter) || PRODUCT.test(text) || (!text && rows.length === 0);
+    const nextText = lines[index + 1] ?? '';
+    const isRow = text.includes(delimiter) || PRODUCT.test(text);
+    const isEmptyRow = !text.trim() && nextText.includes(delimiter) && PRODUCT.test(nextText);
+    if (!isRow && !isEmptyRow) break;
     // A header directly below the first one holds the subtitles of its days.
-    if (!isRow || (rows.length > 1 && readHeader(text, delimiter))) break;
+    if (rows.length > 1 && readHeader(text, delimiter)) break;
     rows.push(splitCells(prefix + text, delimiter));
   }
   return rows;

@@ -103,7 +103,7 @@ export const en: Vocabulary = {
   ofWords: splitList('of, for, by'),
   toWords: splitList('to'),
   aboutWords: splitList('about, around, approx, approx., approximately, roughly'),
-  withWords: splitList('with, w/, at, using'),
+  withWords: splitList('with, with the, w/, w/ the, at, using, using the'),
   andWords: splitList('and'),
   orWords: splitList('or'),
   leadInWords: splitList(`

@@ -14,3 +14,11 @@ it('drops the words that lead up to a top set', () => {
 it('names a day after the words in brackets beside its date', () => {
   expect(parseDayNames('2026-04-02 (legs)\nSquat 3x5')).toEqual(['legs']);
 });
+
+it('drops a one-letter conjunction between exercises', () => {
+  expect(parseRows('remo 3x12 y plancha 3x40s')).toEqual(['remo | 3x12', 'plancha | 3x40s']);
+});
+
+it('keeps the letter that starts a name after a comma', () => {
+  expect(parseRows('row 3x12, y raise 3x10')).toEqual(['row | 3x12', 'y raise | 3x10']);
+});

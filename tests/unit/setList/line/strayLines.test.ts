@@ -27,6 +27,7 @@ it.each([
   'Age 27, weight 81 kg',
   '27M, 5\'10", 172 lbs',
   'Current maxes are 205 bench / 275 squat / 335 deadlift.',
+  'Right now I squat 155, bench 95 and deadlift 205.',
   'I can do 20 push ups, 5 pull ups and 30 squats',
 ])('reads no sets from the introduction %j', (line) => {
   expect(parseRows(`${line}\n\nSquat 3x5`)).toEqual(['Squat | 3x5']);

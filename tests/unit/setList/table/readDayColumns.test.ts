@@ -12,6 +12,7 @@ it.each([
   ['a header below each day', 'Push;;;Pull;;\nName;Reps;Sets;Name;Reps;Sets\nBench;8;3;Row;6;4'],
   ['sets below each name', 'Push;Pull\nBench;Row\n3x8;4x6'],
   ['empty outer cells', 'Push | Pull\n| Row 4x6\nBench 3x8'],
+  ['an empty line', 'Push;Pull\n;Row 4x6\n\nBench 3x8;'],
   ['a shared name column', 'Exercise;Push;Pull\nBench;3x8;-\nRow;;4x6'],
 ])('splits day columns with %s', (_, text) => {
   expect(parseOutline(text)).toEqual(['# Push', 'Bench | 3x8', '# Pull', 'Row | 4x6']);
