@@ -10,6 +10,7 @@ import { isNameList, isSetList } from './assemble/isSetList';
 import { isExercise } from './assemble/item';
 import { linkExercises } from './assemble/linkExercises';
 import { listUnparsedLineNumbers, listUsedLineNumbers } from './assemble/listLines';
+import { resolveBareSeconds } from './assemble/resolveBareSeconds';
 import { splitDays, type DayItems } from './assemble/splitDays';
 import { readStatements } from './readStatements';
 import { LINE_BREAK } from './text/normalizeText';
@@ -32,6 +33,7 @@ export function parseSetList(text: string): SetList {
   assignRoles(items);
   ignoreCommentary(items);
   ignoreSignature(items, statements);
+  resolveBareSeconds(items);
   linkExercises(items);
   const allDays = splitDays(items);
   assignGroups(allDays);

@@ -1,4 +1,5 @@
 import { sumBy } from '../../collections';
+import { isDumbbellLift } from '../line/dumbbellLoads';
 import type { Name } from '../line/statement';
 import { MAX_UNITLESS_SET_COUNT } from '../terms/readFactors';
 import type { Scheme } from '../terms/scheme';
@@ -8,11 +9,8 @@ const MIN_HOLD_SEC = 15;
 /** "10x40, 8x50, 8x55" is reps × load from this many pairs, with loads from this value. */
 const MIN_PAIR_COUNT = 3;
 const MIN_PAIR_LOAD = 20;
-/** "60s x 10" is dumbbells × reps from this many reps, after a name in `DUMBBELL_LIFT`. */
+/** "60s x 10" is dumbbells × reps from this many reps, after the name of a dumbbell lift. */
 const MIN_DUMBBELL_REPS = 5;
-/** The plural of a weight is an English idiom, so these words are not in the vocabularies. */
-const DUMBBELL_LIFT =
-  /\b(?:db|dumbbell|bench|incline|curl|fl[yi]e?s?\b|shrug|lateral raise|shoulder press)/i;
 
 /** Applies the readings that depend on the exercise's name or on all of its schemes. */
 export function resolveAmbiguities<S extends Scheme>(schemes: S[], name: Name): S[] {
@@ -49,10 +47,6 @@ function getUnitlessValue({ setCount, targets, loads }: Scheme): number {
 
 function hasDumbbellReps({ targets }: Scheme): boolean {
   return (targets?.[0]?.dumbbellScheme?.targets?.[0]?.reps ?? 0) >= MIN_DUMBBELL_REPS;
-}
-
-function isDumbbellLift({ label, wordClass }: Name): boolean {
-  return wordClass !== 'hold' && wordClass !== 'cardio' && DUMBBELL_LIFT.test(label);
 }
 
 function resolveDumbbells<S extends Scheme>(scheme: S): S {

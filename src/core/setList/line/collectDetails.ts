@@ -98,11 +98,12 @@ function applyTerm(details: Details, term: Term, context: TermContext): boolean 
   }
   const restSec = details.rests.length === 0 ? getImplicitRestSec(term, context) : undefined;
   if (restSec !== undefined) {
-    details.rests.push({ restSec });
+    details.rests.push({ restSec, bareText: term.text.trim() });
     return true;
   }
   const scheme = resolveTerm(term, context);
   if (scheme === null) return false;
+  if (term.kind === 'scheme' && term.isPossibleHold) details.possibleHoldText = term.text.trim();
   // A step has no field for a distance, so the note shows it.
   if (scheme.targets?.[0]?.isDistance) addNote(details, term.text.trim());
   if (term.token.key === '@' && endsWithBackOffSets(details.schemes)) {
@@ -180,6 +181,6 @@ function addComment(details: Details, terms: readonly Term[]): void {
   }
 }
 
-function addNote(details: Details, text: string): void {
+export function addNote(details: Details, text: string): void {
   details.note = details.note === undefined ? text : `${details.note}, ${text}`;
 }

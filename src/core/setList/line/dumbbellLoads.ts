@@ -1,4 +1,5 @@
 import { isNameWord } from './nameWords';
+import type { Name } from './statement';
 import {
   hasWordOf,
   isFullScheme,
@@ -10,6 +11,14 @@ import {
 
 /** "3x5 @ 90s" is as likely a rest as a load, so these values stay flagged. */
 const USUAL_RESTS_SEC = [30, 45, 60, 90, 120, 150, 180];
+const USUAL_HOLDS_SEC = [10, 15, 20, 30, 45, 60];
+/** The plural of a weight is an English idiom, so these words are not in the vocabularies. */
+const DUMBBELL_LIFT =
+  /\b(?:db|dumbbell|bench|incline|curl|fl[yi]e?s?\b|shrug|laterals|(?:lat|lateral|side|front|delt) raise|(?:shoulder|arnold) press)/i;
+
+export function isDumbbellLift({ label, wordClass }: Name): boolean {
+  return wordClass !== 'hold' && wordClass !== 'cardio' && DUMBBELL_LIFT.test(label);
+}
 
 /** Detects "2x24kg", which names two dumbbells. */
 export function isDumbbellPair({ scheme, text }: SchemeTerm): boolean {
@@ -33,7 +42,10 @@ export function resolvePluralLoads(terms: readonly Term[]): void {
     const scheme = term.scheme.targets?.[0]?.dumbbellScheme;
     if (scheme === undefined || scheme.targets || !isLoadPosition(terms, index, term)) return;
     isTimedExercise ??= hasWordOf(terms, ['hold', 'cardio']);
-    if (!isTimedExercise) term.scheme = scheme;
+    if (isTimedExercise) return;
+    term.scheme = scheme;
+    term.isPossibleHold =
+      USUAL_HOLDS_SEC.includes(term.token.value) && !endsWithArticle(terms[index - 1]);
   });
 }
 
@@ -43,7 +55,7 @@ function isLoadPosition(terms: readonly Term[], index: number, { token }: Term):
   const next = terms[terms[index + 1]?.kind === 'symbol' ? index + 2 : index + 1];
   const connector = terms[index - 1];
   if (isSymbol(connector, '@') || isWordOf(connector, ['with'])) {
-    const canBeRest = !/the$/i.test(connector?.text ?? '') && USUAL_RESTS_SEC.includes(token.value);
+    const canBeRest = !endsWithArticle(connector) && USUAL_RESTS_SEC.includes(token.value);
     const followsReps = terms.slice(Math.max(0, index - 4), index).some(givesReps);
     return givesReps(next) || (followsReps && !canBeRest);
   }
@@ -56,4 +68,9 @@ function isLoadPosition(terms: readonly Term[], index: number, { token }: Term):
 
 function givesReps(term: Term | undefined): boolean {
   return isFullScheme(term) || (term?.kind === 'number' && term.factor.length > 1);
+}
+
+/** Detects the "with the" of "with the 30s", which no time follows. */
+function endsWithArticle(connector: Term | undefined): boolean {
+  return /the$/i.test(connector?.text ?? '');
 }

@@ -9,6 +9,8 @@ export interface Details {
   rests: Rest[];
   isPerSide?: boolean;
   note?: string;
+  /** A load as typed, such as "10s", that could also be the hold of a rep. */
+  possibleHoldText?: string;
   warnings: SetListWarning[];
 }
 

@@ -17,6 +17,8 @@ export type RestScope = 'sets' | 'exercises' | 'rounds';
 export interface Rest {
   restSec: number;
   scope?: RestScope;
+  /** The time as typed, when only its position after the sets makes it a rest. */
+  bareText?: string;
 }
 
 /** A unitless rest up to this value is in minutes. */

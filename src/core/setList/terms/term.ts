@@ -5,7 +5,8 @@ import { EXERCISE_CLASSES, hasAnyClass, type Token } from '../tokens/token';
 import type { WordClass } from '../vocabulary/vocabulary';
 
 export type TermValue =
-  | { kind: 'scheme'; scheme: Scheme }
+  /** `isPossibleHold` is true for a load such as "10s" that could also be the hold of a rep. */
+  | { kind: 'scheme'; scheme: Scheme; isPossibleHold?: boolean }
   /** A number or list without a unit, whose role depends on the rest of the line. */
   | { kind: 'number'; factor: Factor }
   /** "x3", "3x" or "3 times": sets beside a target, otherwise reps. */
