@@ -46,6 +46,10 @@ export function matchPhrase(
   return { value: compoundClasses, nextIndex: startIndex + 1 };
 }
 
+export function getWordClasses(key: string): readonly WordClass[] {
+  return rootNode.children.get(key)?.classes ?? [];
+}
+
 export function getNumberWordValue(key: string): number | undefined {
   return valueByNumberWord.get(key);
 }

@@ -1,4 +1,5 @@
 import { convertNumberWords } from './convertNumberWords';
+import { correctUnitWord } from './correctUnitWord';
 import { matchPhrase } from './lexicon';
 import { scanText } from './scanText';
 import { hasAnyClass, isAttachedKey, type Token } from './token';
@@ -26,6 +27,7 @@ function joinPhrases(tokens: readonly Token[]): Token[] {
     joinedTokens.push(token);
     const match = token.kind === 'symbol' ? null : matchPhrase(tokens, index);
     if (match === null || isQuantity(tokens, index, match.nextIndex)) {
+      if (token.kind === 'word' && tokens[index - 1]?.kind === 'number') correctUnitWord(token);
       index++;
       continue;
     }
