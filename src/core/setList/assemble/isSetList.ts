@@ -11,6 +11,7 @@ import {
   isConclusive,
   isInQuestion,
   isKnown,
+  isMovementOnly,
   isNumberList,
   isPlainCount,
   isStrengthWork,
@@ -79,8 +80,12 @@ function isSparse(exercises: readonly NamedItem[], text: string): boolean {
 /** Detects a majority of prices, pieces, laps and sizes. Among lifts only, a size is a set. */
 function hasMostlyOtherMeasures(exercises: readonly NamedItem[]): boolean {
   const hasOtherName = exercises.some(({ name }) => name.wordClass !== 'exercise');
+  // Among known exercises only, the small count of "4 chin-ups" is reps.
+  const areAllKnown = exercises.every(isKnown);
+  const isPieceCount = (item: NamedItem): boolean =>
+    countsPieces(item) && !(areAllKnown && isMovementOnly(item));
   const isOtherMeasure = (item: NamedItem): boolean =>
-    hasPrice(item) || countsPieces(item) || (hasOtherName && hasLapOrSize(item));
+    hasPrice(item) || isPieceCount(item) || (hasOtherName && hasLapOrSize(item));
   return getFraction(exercises, isOtherMeasure) > 0.5;
 }
 
@@ -120,7 +125,11 @@ function hasTrainingContext(
       hasWord(item.title, ['split', 'muscle', 'session']),
   );
   if (hasFocusHeading || exercises.some(hasRest)) return true;
-  const listItems = [...cleanExercises, ...items.filter(isHeading)];
+  // A heading without a number can use a word for sets in another sense: "Series to watch".
+  const headings = items
+    .filter(isHeading)
+    .filter(({ title }) => /\d/.test(title) || hasWord(title, ['rep']));
+  const listItems = [...cleanExercises, ...headings];
   return hasWord(getOwnText(listItems, text), ['set', 'rep', 'effort']);
 }
 

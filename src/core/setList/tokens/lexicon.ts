@@ -9,7 +9,14 @@ interface PhraseNode {
   children: Map<string, PhraseNode>;
 }
 
-const PLURALIZED_CLASSES: WordClass[] = ['exercise', 'hold', 'cardio', 'equipment', 'muscle'];
+const PLURALIZED_CLASSES: WordClass[] = [
+  'exercise',
+  'hold',
+  'cardio',
+  'equipment',
+  'muscle',
+  'machine',
+];
 
 const MIN_COMPOUND_LENGTH = 8;
 

@@ -118,5 +118,6 @@ export const de: Vocabulary = {
   indexWords: splitList('Nr, Nummer'),
   totalWords: splitList('Gesamt, insgesamt'),
   everydayWords: splitList('Drücken, halten, Hängen, Butterfly, Käfer, Umsetzen'),
+  machineWords: splitList('Latzug, Beinpresse, Beinstrecker, Beinbeuger, Schrägbank, Flachbank'),
   halfWords: splitList('einhalb'),
 };

@@ -198,5 +198,9 @@ export const en: Vocabulary = {
     hold, hang, pose, stretch, vacuum, farmer, sled, slide, slides, tap, taps, opener, throw,
     throws, good morning, hop, hops, bound, pike, scissors, flutter, walkout, copenhagen
   `),
+  machineWords: splitList(`
+    press, presses, bench, curl, row, fly, extension, pulldown, pull down, lat pulldown, pec deck,
+    crossover, abductor, adductor, sled, ghd, machine
+  `),
   halfWords: splitList('and a half'),
 };

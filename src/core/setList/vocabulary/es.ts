@@ -120,5 +120,6 @@ export const es: Vocabulary = {
     banca, prensa, puente, fondos, salto, cruce, apertura, militar, buenos días, copa, tijeras,
     rotación
   `),
+  machineWords: splitList('banca, prensa, remo, jalón, contractora'),
   halfWords: splitList('y medio'),
 };

@@ -109,5 +109,6 @@ export const fr: Vocabulary = {
     presse, pont, tirage, tirages, relevé, chaise, chaises, planche, planches, roulette, pompe,
     suspension
   `),
+  machineWords: splitList('presse, tirage'),
   halfWords: splitList('et demie'),
 };

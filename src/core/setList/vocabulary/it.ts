@@ -109,5 +109,6 @@ export const it: Vocabulary = {
   indexWords: splitList('numero, ordine'),
   totalWords: splitList('totale'),
   everydayWords: splitList('ponte, sedia, panca, pressa, tenuta, aperture, salite'),
+  machineWords: splitList('panca, pressa, lat machine, pectoral machine, pulley'),
   halfWords: splitList('e mezzo'),
 };

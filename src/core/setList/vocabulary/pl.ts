@@ -121,5 +121,6 @@ export const pl: Vocabulary = {
   indexWords: splitList('numer, lp'),
   totalWords: splitList('razem, suma, łącznie'),
   everydayWords: splitList('deski, mostek, dzień dobry, francuskie, nożyce, wejścia, wypady'),
+  machineWords: splitList('suwnica, modlitewnik'),
   halfWords: splitList('i pół'),
 };

@@ -7,6 +7,7 @@ export const WORD_CLASSES = [
   'equipment', // equipment or a variation: "barbell", "seated"
   'muscle',
   'everyday', // an exercise word with a common other meaning: "row"
+  'machine', // an exercise word that also names its machine: "pulldown"
 
   // Units and field names
   'set',

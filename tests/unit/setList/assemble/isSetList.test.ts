@@ -1,4 +1,4 @@
-import { parseOutline } from '../outline';
+import { parseOutline, parseRows } from '../outline';
 
 it.each([
   'Bench 3x8',
@@ -32,6 +32,10 @@ it.each([
   '2x squat rack',
   '6x squat rack\n12x barbell 20kg',
   '1x leg press\n2x flat bench',
+  '1 lat pulldown\n2 leg curls\n1 hack squat',
+  '1x Beinpresse\n2x Latzug',
+  '2 dips\n1 bag of crisps',
+  'Series pendientes\nDark 2x06\nLost 3x14',
   'Chest 102\nArms 38',
   'Intro 10 min\nSlides 3x15 min',
   'multiply 3x3\ninvert 4x4\nThis set is the slowest',
@@ -45,4 +49,12 @@ it.each([
   'Getting started\nSet the path first.\nThen run the installer.\nViewport: 1280x80\nThat is all.',
 ])('rejects %j', (text) => {
   expect(parseOutline(text)).toEqual([]);
+});
+
+it.each([
+  ['4 chin-ups', ['chin-ups | 1x4']],
+  ['3x pull-ups\n4x dips', ['pull-ups | 1x3', 'dips | 1x4']],
+  ['4 Klimmzüge', ['Klimmzüge | 1x4']],
+])('reads the small counts in %j as reps', (text, expectedRows) => {
+  expect(parseRows(text)).toEqual(expectedRows);
 });
