@@ -1,3 +1,4 @@
+import { resolveBareLoad } from './bareLoads';
 import { createName } from './classifyName';
 import { cleanName } from './cleanName';
 import { collectDetails } from './collectDetails';
@@ -67,6 +68,7 @@ function parseExercise(
   const hasOwnSets = details.schemes.some(hasSets);
   const isBareNumber =
     hasOwnSets && otherTerms.every(({ kind }) => ['number', 'symbol', 'word'].includes(kind));
+  if (isBareNumber && !isNameLast) resolveBareLoad(details, nameTerms, otherTerms);
   const members = hasOwnSets
     ? splitMembers(nameTerms, isSuperset || hasWordOf(terms, ['superset']))
     : [nameTerms];

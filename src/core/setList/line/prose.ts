@@ -1,3 +1,4 @@
+import { isAboveUsualReps } from './bareLoads';
 import { classifyName, isSentence } from './classifyName';
 import { isNameWord } from './nameWords';
 import { isDayKind, type NamedStatement, type NameKind, type StatementValue } from './statement';
@@ -114,11 +115,14 @@ function isAdvice(terms: readonly Term[]): boolean {
 
 /** Detects numbers that a sentence lists, as in "My maxes are 205 bench, 275 squat". */
 export function isListInSentence(terms: readonly Term[]): boolean {
-  const before = terms.slice(0, terms.findIndex(givesSets));
+  const valueIndex = terms.findIndex(givesSets);
+  const before = terms.slice(0, valueIndex);
   const clause = before.slice(before.findLastIndex((_, index) => isSeparator(terms, index)) + 1);
   // The "I" of "I squat 155" is not a prose word, because it is also the Polish "and".
   const hasSubject = clause.at(-2)?.token.key === 'i' && !hasExerciseWord(clause.slice(0, -2));
-  return (hasSubject || isSentence(clause)) && !hasWordOf(clause, ['leadIn']);
+  // One prose word inside the clause is enough before a weight, as in "My lifts are bench 205".
+  const statesWeight = isAboveUsualReps(terms[valueIndex]) && hasWordOf(clause.slice(1), ['prose']);
+  return (hasSubject || statesWeight || isSentence(clause)) && !hasWordOf(clause, ['leadIn']);
 }
 
 /** Drops the start of "Hey Sam, today we do squats 4x8", which is not part of the name. */

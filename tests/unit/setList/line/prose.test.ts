@@ -40,3 +40,11 @@ it('keeps the first exercise of an introduced list of counts', () => {
 
   expect(parseRows(text)).toEqual(['push ups | 1x20', 'squats | 1x30']);
 });
+
+it.each([
+  'My lifts are bench 205, squat 275',
+  'My bench is 205 and my squat is 275',
+  'Meine Werte sind Bankdrücken 100, Kniebeugen 140',
+])('ignores the weights that %j states', (sentence) => {
+  expect(parseOutline(`${sentence}\nDips 3x8`)).toEqual(['# -', 'Dips | 3x8']);
+});
