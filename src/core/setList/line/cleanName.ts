@@ -28,8 +28,8 @@ const COMMENT_CLASSES: WordClass[] = [
 ];
 const MAX_VARIATION_WORD_COUNT = 4;
 
-/** Removes loads, comments and connecting words from the span of a name. */
-export function cleanName(span: readonly Term[]): Term[] {
+/** Removes loads, comments and connecting words from the span of a name, which `next` follows. */
+export function cleanName(span: readonly Term[], next?: Term): Term[] {
   const terms = removeComment(
     removeBracketedComments(span).filter((term) => !isLoad(term) && term.kind !== 'filler'),
   );
@@ -39,9 +39,16 @@ export function cleanName(span: readonly Term[]): Term[] {
   const lastIndex = terms.findLastIndex((term) =>
     term.kind === 'symbol'
       ? isSymbol(term, ')')
-      : !isWordOf(term, TRAILING_CLASSES) || /^ [A-Z]$/.test(term.text),
+      : !isWordOf(term, TRAILING_CLASSES) || isVariationLetter(term, next),
   );
   return startIndex < 0 ? [] : terms.slice(startIndex, lastIndex + 1);
+}
+
+/** Tells the letter of "Raise Y" or "curl barra z 3x10" from the connector of "przysiad z 20 kg". */
+function isVariationLetter(term: Term, next: Term | undefined): boolean {
+  if (/^ [A-Z]$/.test(term.text)) return true;
+  const precedesSets = next?.kind === 'scheme' && next.scheme.setCount !== undefined;
+  return precedesSets && /^ [yz]$/.test(term.text);
 }
 
 function removeBracketedComments(terms: readonly Term[]): readonly Term[] {

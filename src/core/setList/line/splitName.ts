@@ -25,7 +25,9 @@ export function splitName(terms: readonly Term[]): NameSplit {
   const mainIndex = findMainIndex(terms);
   const before = terms.slice(0, findNameEnd(terms, mainIndex));
   const isNameLast = mainIndex < terms.length && !before.some(isNameWord) && !isNumericName(before);
-  const nameTerms = cleanName(isNameLast ? findTrailingName(terms, before.length) : before);
+  const nameTerms = isNameLast
+    ? cleanName(findTrailingName(terms, before.length))
+    : cleanName(before, terms[before.length]);
   const nameSet = new Set(nameTerms);
   const removedTerms = before.filter((term) => !nameSet.has(term));
   // A number in brackets before the sets, as in 'Step-up (20" box) 3x10', must not start them.

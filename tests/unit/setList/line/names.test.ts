@@ -22,3 +22,11 @@ it('drops a one-letter conjunction between exercises', () => {
 it('keeps the letter that starts a name after a comma', () => {
   expect(parseRows('row 3x12, y raise 3x10')).toEqual(['row | 3x12', 'y raise | 3x10']);
 });
+
+it.each(['curl barra z', 'elevaciones en y'])('keeps the letter that ends %j', (name) => {
+  expect(parseRows(`${name} 3x10`)).toEqual([`${name} | 3x10`]);
+});
+
+it('drops a one-letter connector before a load', () => {
+  expect(parseRows('przysiad z 20 kg 3x10')).toEqual(['przysiad | 3x10 @20 kg']);
+});
