@@ -59,7 +59,10 @@ function isLogEntry(dateLine: SourceLine, { heading }: OpenDay): boolean {
 }
 
 /** A bare "Workout" below a title or a warm-up is the main part of that day. */
-function canNameDay({ name, title, details }: NamedItem, day: OpenDay): boolean {
+function canNameDay({ name, title, details, line }: NamedItem, day: OpenDay): boolean {
+  // "Log update, week 6." is a sentence.
+  if (name.kind === 'program' && line.level === PLAIN_LEVEL && line.text.endsWith('.'))
+    return false;
   // "Rep range: 10-12 | Rest: 60 s" is a list of settings.
   if (name.kind === 'unknown' && details.rests.length > 0) return false;
   const isMainPart = name.kind === 'session' && !title.includes(' ') && day.items.length > 0;

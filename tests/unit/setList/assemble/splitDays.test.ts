@@ -35,3 +35,9 @@ it('drops a rest day', () => {
 
   expect(parseDayNames(text)).toEqual(['Push', 'Pull']);
 });
+
+it('names no day after a sentence about the program', () => {
+  const text = 'Update for week 6. Bodyweight 198.\n\nSquat 3x5';
+
+  expect(parseDayNames(text)).toEqual([null]);
+});
