@@ -43,11 +43,6 @@ export function countsPieces({ name, details, parts, line }: NamedItem): boolean
   return isEquipment || (count <= MAX_PIECE_COUNT && !scheme.loads);
 }
 
-/** Tells "chin-ups" from a name that can also be an object, such as "lat pulldown". */
-export function isMovementOnly({ name }: NamedItem): boolean {
-  return name.isCertain === true && !hasWord(name.label, ['machine']);
-}
-
 function isSize({ setCount, targets, loads }: Scheme): boolean {
   const value = targets?.[0]?.unitlessValue ?? 0;
   return setCount === undefined && Number(loads?.[0]) > 0 && value >= MIN_SIZE;

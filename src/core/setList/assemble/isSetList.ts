@@ -11,7 +11,6 @@ import {
   isConclusive,
   isInQuestion,
   isKnown,
-  isMovementOnly,
   isNumberList,
   isPlainCount,
   isStrengthWork,
@@ -80,10 +79,11 @@ function isSparse(exercises: readonly NamedItem[], text: string): boolean {
 /** Detects a majority of prices, pieces, laps and sizes. Among lifts only, a size is a set. */
 function hasMostlyOtherMeasures(exercises: readonly NamedItem[]): boolean {
   const hasOtherName = exercises.some(({ name }) => name.wordClass !== 'exercise');
-  // Among known exercises only, the small count of "4 chin-ups" is reps.
+  // Among known exercises only, the small count of "4 chin-ups" is reps, unlike "2 lat pulldowns".
   const areAllKnown = exercises.every(isKnown);
   const isPieceCount = (item: NamedItem): boolean =>
-    countsPieces(item) && !(areAllKnown && isMovementOnly(item));
+    countsPieces(item) &&
+    (!areAllKnown || !item.name.isCertain || hasWord(item.title, ['machine']));
   const isOtherMeasure = (item: NamedItem): boolean =>
     hasPrice(item) || isPieceCount(item) || (hasOtherName && hasLapOrSize(item));
   return getFraction(exercises, isOtherMeasure) > 0.5;

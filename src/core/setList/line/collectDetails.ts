@@ -2,6 +2,7 @@ import { mergeScheme } from './mergeScheme';
 import { FILLER_CLASSES } from './nameWords';
 import { resolveTerm, type TermContext } from './resolveTerm';
 import { createDetails, type Details } from './statement';
+import type { Rest } from '../terms/readRest';
 import { copyScheme, hasSets, isLoneDuration, type Scheme } from '../terms/scheme';
 import {
   givesSets,
@@ -96,14 +97,14 @@ function applyTerm(details: Details, term: Term, context: TermContext): boolean 
     details.isPerSide = true;
     return true;
   }
-  const restSec = details.rests.length === 0 ? getImplicitRestSec(term, context) : undefined;
-  if (restSec !== undefined) {
-    details.rests.push({ restSec, bareText: term.text.trim() });
+  const rest = details.rests.length === 0 ? readImplicitRest(term, context) : null;
+  if (rest !== null) {
+    details.rests.push(rest);
     return true;
   }
   const scheme = resolveTerm(term, context);
   if (scheme === null) return false;
-  if (term.kind === 'scheme' && term.isPossibleHold) details.possibleHoldText = term.text.trim();
+  if (term.kind === 'scheme' && term.isPossibleHold) details.possibleHold = term;
   // A step has no field for a distance, so the note shows it.
   if (scheme.targets?.[0]?.isDistance) addNote(details, term.text.trim());
   if (term.token.key === '@' && endsWithBackOffSets(details.schemes)) {
@@ -127,19 +128,17 @@ function isAfterTarget({ previous, current }: TermContext): boolean {
 }
 
 /** Reads the last term of "4x8 90s" as a rest. */
-function getImplicitRestSec(
-  term: Term,
-  { current, previous, next }: TermContext,
-): number | undefined {
-  if (term.kind !== 'scheme' || !isLoneDuration(term.scheme)) return undefined;
-  const durationSec = term.scheme.targets?.[0]?.durationSec ?? 0;
+function readImplicitRest(term: Term, { current, previous, next }: TermContext): Rest | null {
+  if (term.kind !== 'scheme' || !isLoneDuration(term.scheme)) return null;
+  const restSec = term.scheme.targets?.[0]?.durationSec ?? 0;
   const isAfterSets = current.setCount !== undefined && current.targets !== undefined;
   const isAlone =
     previous?.kind !== 'word' &&
     !isSymbol(previous, '@') &&
     next?.kind !== 'word' &&
     next?.kind !== 'perSide';
-  return isAfterSets && isAlone && durationSec >= MIN_IMPLICIT_REST_SEC ? durationSec : undefined;
+  const isRest = isAfterSets && isAlone && restSec >= MIN_IMPLICIT_REST_SEC;
+  return isRest ? { restSec, bareTerm: term } : null;
 }
 
 /** Applies "last set AMRAP" or "all sets AMRAP" to the sets before it. */
@@ -172,7 +171,7 @@ function isNoteContent(term: Term): boolean {
   return term.kind !== 'symbol' && !isWordOf(term, FILLER_CLASSES);
 }
 
-function addComment(details: Details, terms: readonly Term[]): void {
+export function addComment(details: Details, terms: readonly Term[]): void {
   for (const term of terms.filter(isUnusedNumber)) {
     details.warnings.push({ code: 'unusedNumber', text: term.text.trim() });
   }
@@ -181,6 +180,6 @@ function addComment(details: Details, terms: readonly Term[]): void {
   }
 }
 
-export function addNote(details: Details, text: string): void {
+function addNote(details: Details, text: string): void {
   details.note = details.note === undefined ? text : `${details.note}, ${text}`;
 }

@@ -45,7 +45,7 @@ export function resolvePluralLoads(terms: readonly Term[]): void {
     if (isTimedExercise) return;
     term.scheme = scheme;
     term.isPossibleHold =
-      USUAL_HOLDS_SEC.includes(term.token.value) && !endsWithArticle(terms[index - 1]);
+      USUAL_HOLDS_SEC.includes(term.token.value) && !/the$/i.test(terms[index - 1]?.text ?? '');
   });
 }
 
@@ -55,7 +55,7 @@ function isLoadPosition(terms: readonly Term[], index: number, { token }: Term):
   const next = terms[terms[index + 1]?.kind === 'symbol' ? index + 2 : index + 1];
   const connector = terms[index - 1];
   if (isSymbol(connector, '@') || isWordOf(connector, ['with'])) {
-    const canBeRest = !endsWithArticle(connector) && USUAL_RESTS_SEC.includes(token.value);
+    const canBeRest = !/the$/i.test(connector?.text ?? '') && USUAL_RESTS_SEC.includes(token.value);
     const followsReps = terms.slice(Math.max(0, index - 4), index).some(givesReps);
     return givesReps(next) || (followsReps && !canBeRest);
   }
@@ -68,9 +68,4 @@ function isLoadPosition(terms: readonly Term[], index: number, { token }: Term):
 
 function givesReps(term: Term | undefined): boolean {
   return isFullScheme(term) || (term?.kind === 'number' && term.factor.length > 1);
-}
-
-/** Detects the "with the" of "with the 30s", which no time follows. */
-function endsWithArticle(connector: Term | undefined): boolean {
-  return /the$/i.test(connector?.text ?? '');
 }

@@ -1,4 +1,3 @@
-import { resolveBareLoad } from './bareLoads';
 import { createName } from './classifyName';
 import { cleanName } from './cleanName';
 import { collectDetails } from './collectDetails';
@@ -8,7 +7,7 @@ import { removeIntroduction, getKindInLine, isListInSentence } from './prose';
 import { splitExercises, splitMembers } from './splitExercises';
 import { splitName, type NameSplit } from './splitName';
 import type { Details, NamedStatement, StatementValue } from './statement';
-import { hasSets, isBlockLength } from '../terms/scheme';
+import { hasSets, isBlockLength, MAX_USUAL_REPS } from '../terms/scheme';
 import {
   givesSets,
   hasExerciseWord,
@@ -68,7 +67,7 @@ function parseExercise(
   const hasOwnSets = details.schemes.some(hasSets);
   const isBareNumber =
     hasOwnSets && otherTerms.every(({ kind }) => ['number', 'symbol', 'word'].includes(kind));
-  if (isBareNumber && !isNameLast) resolveBareLoad(details, nameTerms, otherTerms);
+  if (isBareNumber && !isNameLast) resolveBareLoad(details, nameTerms);
   const members = hasOwnSets
     ? splitMembers(nameTerms, isSuperset || hasWordOf(terms, ['superset']))
     : [nameTerms];
@@ -94,6 +93,17 @@ function parseExercise(
     details: getMemberDetails(details, index, members.length),
     link: index > 0 ? 'previous' : undefined,
   }));
+}
+
+/** Changes the number of "Bench 80" or "Squat 275", unlike that of "Push-ups 150", to a load. */
+function resolveBareLoad({ schemes }: Details, nameTerms: readonly Term[]): void {
+  const { setCount, targets, loads } = schemes[0] ?? {};
+  if (schemes.length > 1 || setCount || loads || targets?.length !== 1) return;
+  const value = targets[0]?.unitlessValue ?? 0;
+  const word = nameTerms.findLast((term) => hasExerciseWord([term]));
+  const isLift = isWordOf(word, ['exercise']) && !isWordOf(word, ['everyday']);
+  const isLoad = isWordOf(word, ['machine']) || (isLift && value > 100 && value % 50 !== 0);
+  if (isLoad && value > MAX_USUAL_REPS) schemes[0] = { loads: [String(value)] };
 }
 
 function getLink(terms: readonly Term[], nameTerms: readonly Term[]): NamedStatement['link'] {

@@ -1,8 +1,7 @@
-import { isAboveUsualReps } from './bareLoads';
 import { classifyName, isSentence } from './classifyName';
 import { isNameWord } from './nameWords';
 import { isDayKind, type NamedStatement, type NameKind, type StatementValue } from './statement';
-import { hasSets, isComplete } from '../terms/scheme';
+import { hasSets, isComplete, MAX_USUAL_REPS } from '../terms/scheme';
 import {
   givesSets,
   hasExerciseWord,
@@ -115,13 +114,13 @@ function isAdvice(terms: readonly Term[]): boolean {
 
 /** Detects numbers that a sentence lists, as in "My maxes are 205 bench, 275 squat". */
 export function isListInSentence(terms: readonly Term[]): boolean {
-  const valueIndex = terms.findIndex(givesSets);
-  const before = terms.slice(0, valueIndex);
+  const before = terms.slice(0, terms.findIndex(givesSets));
+  const value = terms[before.length]?.token.value ?? 0;
   const clause = before.slice(before.findLastIndex((_, index) => isSeparator(terms, index)) + 1);
   // The "I" of "I squat 155" is not a prose word, because it is also the Polish "and".
   const hasSubject = clause.at(-2)?.token.key === 'i' && !hasExerciseWord(clause.slice(0, -2));
   // One prose word inside the clause is enough before a weight, as in "My lifts are bench 205".
-  const statesWeight = isAboveUsualReps(terms[valueIndex]) && hasWordOf(clause.slice(1), ['prose']);
+  const statesWeight = value > MAX_USUAL_REPS && hasWordOf(clause.slice(1), ['prose']);
   return (hasSubject || statesWeight || isSentence(clause)) && !hasWordOf(clause, ['leadIn']);
 }
 

@@ -1,5 +1,6 @@
 import type { Rest } from '../terms/readRest';
 import type { Scheme } from '../terms/scheme';
+import type { SchemeTerm } from '../terms/term';
 import type { SourceLine } from '../text/sourceLine';
 import type { SetListWarning } from '../types';
 
@@ -9,8 +10,8 @@ export interface Details {
   rests: Rest[];
   isPerSide?: boolean;
   note?: string;
-  /** A load as typed, such as "10s", that could also be the hold of a rep. */
-  possibleHoldText?: string;
+  /** A load such as "10s" that could also be the hold of a rep. */
+  possibleHold?: SchemeTerm;
   warnings: SetListWarning[];
 }
 

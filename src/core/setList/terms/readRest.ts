@@ -1,6 +1,6 @@
 import type { Quantity } from './quantity';
 import { readQuantity } from './readQuantity';
-import type { TermValue } from './term';
+import type { SchemeTerm, TermValue } from './term';
 import {
   EXERCISE_CLASSES,
   hasAnyClass,
@@ -17,8 +17,8 @@ export type RestScope = 'sets' | 'exercises' | 'rounds';
 export interface Rest {
   restSec: number;
   scope?: RestScope;
-  /** The time as typed, when only its position after the sets makes it a rest. */
-  bareText?: string;
+  /** The time, when only its position after the sets makes it a rest. */
+  bareTerm?: SchemeTerm;
 }
 
 /** A unitless rest up to this value is in minutes. */

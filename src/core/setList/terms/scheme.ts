@@ -2,6 +2,7 @@ import type { Quantity } from './quantity';
 import type { Factor } from './readFactors';
 import type { Assumption } from '../types';
 
+export const MAX_USUAL_REPS = 30;
 const MAX_SHARED_DURATION_SEC = 120;
 const MIN_WORKOUT_SEC = 1_500;
 

@@ -1,6 +1,6 @@
 import { foldWord, VOCABULARIES } from '../vocabulary';
 import { scanText } from './scanText';
-import { isAttachedKey, type Match, type Token } from './token';
+import { EXERCISE_CLASSES, isAttachedKey, type Match, type Token } from './token';
 import { WORD_CLASSES, type WordClass } from '../vocabulary/vocabulary';
 
 /** A trie node. The path from the root spells a phrase, one token key per edge. */
@@ -9,14 +9,7 @@ interface PhraseNode {
   children: Map<string, PhraseNode>;
 }
 
-const PLURALIZED_CLASSES: WordClass[] = [
-  'exercise',
-  'hold',
-  'cardio',
-  'equipment',
-  'muscle',
-  'machine',
-];
+const PLURALIZED_CLASSES = EXERCISE_CLASSES.concat('equipment', 'muscle', 'machine');
 
 const MIN_COMPOUND_LENGTH = 8;
 
@@ -51,10 +44,6 @@ export function matchPhrase(
     return match;
   }
   return { value: compoundClasses, nextIndex: startIndex + 1 };
-}
-
-export function getWordClasses(key: string): readonly WordClass[] {
-  return rootNode.children.get(key)?.classes ?? [];
 }
 
 export function getNumberWordValue(key: string): number | undefined {
