@@ -68,8 +68,12 @@ export function getKindInLine(
   const hasSetCount = schemes.some(({ setCount }) => setCount) || terms.some(isFullScheme);
   // Bare numbers can give a set count by chance, as in "Tel 01 555 0142".
   const hasScheme = hasSetCount && !isBareNumber;
-  if (name.kind === 'unknown' && !name.wordClass && !hasScheme && hasContactDetail(terms))
-    return 'sentence';
+  if (name.kind === 'unknown' && !name.wordClass) {
+    const isExclamation = terms
+      .slice(0, terms.findIndex(givesSets) + 1)
+      .some((term) => isSymbol(term, '!'));
+    if (isExclamation || (!hasScheme && hasContactDetail(terms))) return 'sentence';
+  }
   if (hasSetCount) {
     if (name.kind !== 'sentence') return name.kind;
     // A name that starts with an exercise word can be as long as a sentence.
@@ -133,10 +137,12 @@ export function removeIntroduction(terms: readonly Term[], schemeIndex: number):
   const exerciseIndex = terms.findIndex((term) => isNameWord(term) && hasExerciseWord([term]));
   const lastIndex = before.findLastIndex(
     (term, index) =>
-      index < exerciseIndex && (isWordOf(term, ['prose', 'leadIn']) || isSeparator(terms, index)),
+      index < exerciseIndex &&
+      (isWordOf(term, ['prose', 'leadIn', 'day']) || isSeparator(terms, index)),
   );
   const introduction = terms.slice(0, lastIndex + 1);
   const isPartOfName =
     !isSentence(before) && !hasWordOf(introduction, ['leadIn']) && !isWordOf(terms[0], ['prose']);
-  return isPartOfName ? terms : terms.slice(lastIndex + 1);
+  const hasArticle = /^a /i.test(joinTerms(terms.slice(lastIndex + 1, lastIndex + 3)));
+  return isPartOfName ? terms : terms.slice(lastIndex + (hasArticle ? 2 : 1));
 }

@@ -13,6 +13,9 @@ import {
   type Term,
 } from '../terms/term';
 
+/** A value that ends with a period which, unlike that of "30 Sek.", abbreviates nothing. */
+const SENTENCE_END = /(?:\ds|kg|lbs?|reps|sets|side|leg|arm)\.$/i;
+
 /** Splits a line such as "Squat 3x5, dips 3x8 SS curls 3x12" into the terms of each exercise. */
 export function splitExercises(terms: readonly Term[]): (readonly Term[])[] {
   if (terms.filter(givesSets).length < 2) return [terms];
@@ -63,6 +66,8 @@ function isClauseBoundary(terms: readonly Term[], index: number): boolean {
     );
   }
   const previous = terms[index - 1];
+  if (term.kind === 'word' && isValue(previous) && SENTENCE_END.test(previous?.text ?? ''))
+    return true;
   const followsSeparator =
     previous?.kind === 'symbol' ? !isSymbol(previous, ')') : isWordOf(previous, ['and', 'leadIn']);
   return !followsSeparator && isWordOf(term, ['superset', 'and', 'leadIn']);

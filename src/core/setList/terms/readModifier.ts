@@ -11,6 +11,9 @@ import {
   type Token,
 } from '../tokens/token';
 
+/** A larger second factor, as in "Superset 3 x10", counts reps. */
+const MAX_ROUND_COUNT = 6;
+
 /** Reads "each leg", "/side", "x lato", "e/s" or "per hand". */
 export function readPerSide(tokens: readonly Token[], index: number): Match<TermValue> | null {
   const token = tokens[index];
@@ -93,6 +96,17 @@ export function readNumberedHeading(
   const number = readQuantity(tokens, index + 1);
   if (number?.unit !== 'none' || tokens[number.nextIndex]?.key === 'x') return null;
   return { value: { kind: 'word' }, nextIndex: number.nextIndex };
+}
+
+/** Reads the "Block 2" of "Block 2 x4" as one word, so that only "x4" counts the rounds. */
+export function readNumberedGroup(tokens: readonly Token[]): Match<TermValue> | null {
+  const isGroup = hasAnyClass(tokens[0], ['section', 'circuit', 'superset']);
+  if (!isGroup || hasClass(tokens[0], 'setType')) return null;
+  const [, number, sign, count] = tokens;
+  if (number?.kind !== 'number' || sign?.key !== 'x' || sign.isAttached) return null;
+  const isRoundCount =
+    count?.kind === 'number' && count.isAttached && count.value <= MAX_ROUND_COUNT;
+  return isRoundCount ? { value: { kind: 'word' }, nextIndex: 2 } : null;
 }
 
 /** Returns the index of the value after the field name at `index`, as in "Reps: 8". */

@@ -1,5 +1,6 @@
 import {
   readFrequency,
+  readNumberedGroup,
   readNumberedHeading,
   readNumbering,
   readPerSide,
@@ -59,8 +60,9 @@ export function readTerms(text: string, tokens: readonly Token[] = tokenize(text
 function readTerm(tokens: readonly Token[], index: number, token: Token): Match<TermValue> | null {
   if (token.kind === 'number') return readFromNumber(tokens, index);
   if (token.kind === 'symbol') return readFromSymbol(tokens, index, token.key);
+  const group = index === 0 ? readNumberedGroup(tokens) : null;
   const isKeyword = token.key === 'r' || token.key === 'p' || hasAnyClass(token, KEYWORD_CLASSES);
-  return isKeyword ? readFromWord(tokens, index) : null;
+  return group ?? (isKeyword ? readFromWord(tokens, index) : null);
 }
 
 function readFromNumber(tokens: readonly Token[], index: number): Match<TermValue> | null {

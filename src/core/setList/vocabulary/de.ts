@@ -96,10 +96,10 @@ export const de: Vocabulary = {
   monthWords: splitList('Januar, Februar, März, Mai, Juni, Juli, Oktober, Dezember, Okt, Dez'),
   appWords: splitList('gesendet von'),
   proseWords: splitList(`
-    dauert, ich, wir, dir, dich, dein, deine, ist, sind, war, hier, nicht, bitte, danke, hallo, moin, viel,
-    Spaß, Erfolg, Grüße, LG, kannst, achte, achten, gut, sehr, aber, bis morgen, lassen, hat, habe,
-    hatte, etwas, wird, kann, sollte, musst, ging, lief, liebe, lieber, Gruß, folgende, schön,
-    bin, Alter, Größe
+    dauert, ich, wir, dir, dich, dein, deine, ist, sind, war, hier, nicht, bitte, danke, hallo,
+    moin, viel, Spaß, Erfolg, Grüße, LG, kannst, achte, achten, gut, sehr, aber, bis morgen, lassen,
+    hat, habe, hatte, etwas, wird, kann, sollte, musst, ging, lief, liebe, lieber, Gruß, folgende,
+    schön, bin, Alter, Größe, Anzeige, Werbung
   `),
   conditionWords: splitList(`
     wenn, falls, sobald, steigern, erhöhen, erhöhe, pro Woche, statt, z.B, zum Beispiel

@@ -90,7 +90,7 @@ export const en: Vocabulary = {
   perSideWords: splitList('e/s, l/r, r/l, left/right, left and right, a side, e/l, e/a, e.s, p/s'),
   setTypeWords: splitList(`
     top, back off, backoff, drop, dropset, warm up, warmup, working, work, work up to, ramp up, fsl,
-    working set, working sets, work sets, straight sets, hard sets
+    working set, working sets, work sets, straight sets, hard sets, back offs, backoffs, dropsets
   `),
   lastWords: splitList('last, final'),
   allWords: splitList('all, everything, throughout, default'),
@@ -165,13 +165,13 @@ export const en: Vocabulary = {
   proseWords: splitList(`
     i', you, your, we, me, it, this, that, these, they, them, is, are, was, were, be, been, have,
     has, had, can, will, should, would, could, don't, not, let, here, there, what, how, but,
-    because, just, very, really, please, hey, hi, hello, thanks, thank, cheers, ok, okay, sure,
-    yes, yeah, lol, luck, enjoy, great, nice, felt, feel, feeling, slept, keep, stay, make, use,
-    try, want, need, needed, remember, avoid, stop, drink, eat, go, got, see, save, follow,
-    focus on, tomorrow, late, sorry, tired, sore, i did, i do, i am, dear, regards, welcome, gave,
-    went, took, think, know, maybe, pretty, still, always, never, too, bit, good job, well done,
-    following, below, about, tight, pain, hurt, hurts, done, squeeze, brace, age, takes, i'm,
-    we're, you're, can do
+    because, just, very, really, please, hey, hi, hello, thanks, thank, cheers, ok, okay, sure, yes,
+    yeah, lol, luck, enjoy, great, nice, felt, feel, feeling, slept, keep, stay, make, use, try,
+    want, need, needed, remember, avoid, stop, drink, eat, go, got, see, save, follow, focus on,
+    tomorrow, late, sorry, tired, sore, i did, i do, i am, dear, regards, welcome, gave, went, took,
+    think, know, maybe, pretty, still, always, never, too, bit, good job, well done, following,
+    below, about, tight, pain, hurt, hurts, done, squeeze, brace, age, takes, i'm, we're, you're,
+    can do, page, advertisement, sponsored
   `),
   conditionWords: splitList(`
     if, when, once, unless, until, add, increase, reduce, decrease, deload, aim, hit, instead,

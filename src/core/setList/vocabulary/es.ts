@@ -98,7 +98,7 @@ export const es: Vocabulary = {
   proseWords: splitList(`
     hola, gracias, tu, te, que, aquí, está, muy, pero, puedes, tienes, recuerda, mantén, ánimo,
     vamos, vale, nos, suerte, buenas, buenos, estoy, fue, hay, tengo, debes, quieres, siguiente,
-    siguientes, saludos, bastante, puede, por favor, edad, estatura
+    siguientes, saludos, bastante, puede, por favor, edad, estatura, página, publicidad
   `),
   conditionWords: splitList(`
     si, cuando, aumenta, sube, añade, por semana, a la semana, por ejemplo

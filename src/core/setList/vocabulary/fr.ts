@@ -87,7 +87,7 @@ export const fr: Vocabulary = {
   proseWords: splitList(`
     je, j', tu, vous, nous, ton, ta, votre, est, voici, voilà, salut, bonjour, coucou, merci, bon,
     bonne, bien, courage, pense, garde, très, mais, ça, demain, laisser, suis, était, peux, veux,
-    faut, pense à, suivants, bises, trop, n'oublie, peut, pouvez, svp, âge
+    faut, pense à, suivants, bises, trop, n'oublie, peut, pouvez, svp, âge, publicité
   `),
   conditionWords: splitList(`
     si, quand, dès que, augmente, augmenter, ajoute, ajouter, par semaine, par exemple

@@ -89,7 +89,7 @@ export const it: Vocabulary = {
   proseWords: splitList(`
     ciao, grazie, ecco, ti, tuo, tua, che, non, sono, molto, buon, bene, ricorda, mantieni, puoi,
     fammi, raccomando, domani, ho, hai, devi, vuoi, seguenti, saluti, troppo, bravo, può, deve,
-    per favore, età
+    per favore, età, pagina, pubblicità
   `),
   conditionWords: splitList(`
     se, quando, aumenta, aumentare, aggiungi, a settimana, ad esempio, per esempio

@@ -51,11 +51,11 @@ export const pl: Vocabulary = {
   eachWords: splitList('na, na każdą, każda, każdej, każdym, każde'),
   sideWords: splitList('stronę, str, nogę, noga, rękę, ramię, strona'),
   handWords: splitList('hantel, dłoń'),
-  perSideWords: splitList('l/p, lewa/prawa'),
+  perSideWords: splitList('l/p, lewa/prawa, po każdej stronie'),
   setTypeWords: splitList('rozgrzewkowa, rozgrzewkowe, robocze'),
   lastWords: splitList('ostatnia, ostatniej'),
   allWords: splitList('wszystkie, wszystkimi, wszystko, wszędzie'),
-  betweenWords: splitList('między, pomiędzy'),
+  betweenWords: splitList('między, pomiędzy, po każdym, po każdej'),
   previousWords: splitList('poprzednim'),
   remarkWords: splitList('opcjonalnie, ciężko, lekko, wolno, powoli'),
   ofWords: splitList('po'),
@@ -94,9 +94,9 @@ export const pl: Vocabulary = {
   `),
   appWords: splitList('wysłane z'),
   proseWords: splitList(`
-    trwa, hej, siema, dzięki, oto, twój, jest, nie, bardzo, ale, pamiętaj, możesz, daj, powodzenia, jutro,
-    było, czuję, trochę, trzeba, musisz, pozdrawiam, dobrze, można, warto, należy, proszę, mam,
-    wiek, wzrost, staż
+    trwa, hej, siema, dzięki, oto, twój, jest, nie, bardzo, ale, pamiętaj, możesz, daj, powodzenia,
+    jutro, było, czuję, trochę, trzeba, musisz, pozdrawiam, dobrze, można, warto, należy, proszę,
+    mam, wiek, wzrost, staż, reklama
   `),
   conditionWords: splitList(`
     jeśli, jeżeli, gdy, kiedy, zwiększ, dodaj, dołóż, w tygodniu, np, na przykład

@@ -1,4 +1,4 @@
-import { parseRows } from '../outline';
+import { parseEntries, parseRows } from '../outline';
 
 it('applies the only rest on the last line to all', () => {
   const text = 'Squat 3x5\nDips 3x8\nRest 90s';
@@ -40,4 +40,10 @@ it('gives a rest below a group heading to the round', () => {
   const text = 'Superset\nRest 60s\nCurl 3x10\nDip 3x10\n\nSquat 3x5';
 
   expect(parseRows(text)).toEqual(['Curl | 3x10 g1', 'Dip | 3x10 r60 g1', 'Squat | 3x5']);
+});
+
+it('gives the rest after each round to the last member in Polish', () => {
+  const text = '3 obwody:\npompki x 10\nbrzuszki x 20\n\nPo każdym obwodzie 2 minuty przerwy.';
+
+  expect(parseEntries(text).map((entry) => entry.restSec)).toEqual([undefined, 120]);
 });

@@ -30,3 +30,11 @@ it.each(['curl barra z', 'elevaciones en y'])('keeps the letter that ends %j', (
 it('drops a one-letter connector before a load', () => {
   expect(parseRows('przysiad z 20 kg 3x10')).toEqual(['przysiad | 3x10 @20 kg']);
 });
+
+it('drops the article after a lead-in', () => {
+  expect(parseRows('Rows 3x12, then a plank 3x30s')).toEqual(['Rows | 3x12', 'plank | 3x30s']);
+});
+
+it('reads a set type in the plural as further sets', () => {
+  expect(parseRows('Bench 225x3, backoffs 3x6')).toEqual(['Bench | 1x3 @225', 'Bench | 3x6']);
+});

@@ -48,3 +48,20 @@ it.each([
 ])('ignores the weights that %j states', (sentence) => {
   expect(parseOutline(`${sentence}\nDips 3x8`)).toEqual(['# -', 'Dips | 3x8']);
 });
+
+it('drops a day from the end of an introduction', () => {
+  expect(parseRows('today is leg day squats 4x8')).toEqual(['squats | 4x8']);
+});
+
+it('ignores a scheme after an exclamation', () => {
+  expect(parseRows('Squat 3x5\nwow! 3x5 again')).toEqual(['Squat | 3x5']);
+});
+
+it.each(['Page 14', 'Page 3 of 12', 'Página 2', 'ADVERTISEMENT', 'Anzeige'])(
+  'ignores the page boilerplate %j',
+  (line) => {
+    const text = `Legs\nSquat 3x5\n${line}\nLunge 3x8`;
+
+    expect(parseOutline(text)).toEqual(['# Legs', 'Squat | 3x5', 'Lunge | 3x8']);
+  },
+);

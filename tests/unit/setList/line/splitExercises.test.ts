@@ -41,3 +41,10 @@ it('splits before each scheme when names come last', () => {
 
   expect(parseRows(text)).toEqual(['squat | 3x5', 'bench | 3x8']);
 });
+
+it.each([
+  ['Rows 3x12 each arm. Plank, 3x30s. Curls, 3x10.', ['Rows', 'Plank', 'Curls']],
+  ['Rows 3x12. Plank 3x30s. It should be quick.', ['Rows', 'Plank']],
+])('ends a sentence at the period after a unit in %j', (text, expectedLabels) => {
+  expect(parseRows(text).map((row) => row.split(' | ')[0])).toEqual(expectedLabels);
+});
