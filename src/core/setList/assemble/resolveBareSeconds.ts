@@ -3,6 +3,7 @@ import { addComment } from '../line/collectDetails';
 import { isDumbbellLift } from '../line/dumbbellLoads';
 import type { Details } from '../line/statement';
 
+const MIN_USUAL_REST_SEC = 30;
 const MAX_BOX_HEIGHT_INCHES = 48;
 /** Inches are an English unit, so these words are not in the vocabularies. */
 const BOX_EXERCISE = /\b(?:box|step|hurdle|depth)/i;
@@ -29,20 +30,18 @@ function hasUnambiguousBareRest({ name, parts }: NamedItem): boolean {
   return hasBareRest && !isDumbbellLift(name) && !BOX_EXERCISE.test(name.label);
 }
 
-/** Reads the end of "Laterals 3x15 (20s)" as dumbbells, and flags that of 'Box jumps 4x5 (24")'. */
+/** Reads "Laterals 3x15 20s" as dumbbells, and flags "Curls 3x10 40s" and 'Box jumps 4x5 24"'. */
 function resolveBareRest(details: Details, { name, parts }: NamedItem): void {
   const rest = details.rests[0];
   if (rest?.bareTerm === undefined) return;
   const { bareTerm, restSec } = rest;
   const loads = bareTerm.scheme.targets?.[0]?.dumbbellScheme?.loads;
-  const isUsualRest = restSec >= 30 && restSec % 15 === 0;
+  const isUsualRest = restSec >= MIN_USUAL_REST_SEC && restSec % 15 === 0;
   const hasLoad = parts.some((part) => part.details.schemes.some((scheme) => scheme.loads));
+  const canBeLoad = loads !== undefined && !isUsualRest && !hasLoad && isDumbbellLift(name);
   const canBeInches = bareTerm.text.endsWith('"') && restSec <= MAX_BOX_HEIGHT_INCHES;
-  if (loads && !isUsualRest && !hasLoad && isDumbbellLift(name)) {
-    details.rests.shift();
-    for (const scheme of details.schemes) scheme.loads = loads;
-  } else if (canBeInches && BOX_EXERCISE.test(name.label)) {
-    details.rests.shift();
-    addComment(details, [bareTerm]);
-  }
+  if (!canBeLoad && !(canBeInches && BOX_EXERCISE.test(name.label))) return;
+  details.rests.shift();
+  if (!canBeLoad || restSec >= MIN_USUAL_REST_SEC) addComment(details, [bareTerm]);
+  else for (const scheme of details.schemes) scheme.loads = loads;
 }

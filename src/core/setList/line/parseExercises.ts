@@ -125,7 +125,8 @@ function getMemberDetails(details: Details, index: number, memberCount: number):
     targets: selectForMember(scheme.targets),
     loads: selectForMember(scheme.loads),
   }));
-  return { ...details, schemes, rests: index === memberCount - 1 ? details.rests : [] };
+  const rests = index === memberCount - 1 ? details.rests : [];
+  return { ...details, schemes, rests, warnings: [...details.warnings] };
 }
 
 /** Detects "Do 3 sets of 10 for each exercise" and "all 3x12". */

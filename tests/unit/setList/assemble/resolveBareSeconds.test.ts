@@ -46,3 +46,17 @@ it('flags the height of a box instead of reading a rest', () => {
 it('keeps a rest that is too large for the height of a box', () => {
   expect(parseRows('Step up 3x10 60"')).toEqual(['Step up | 3x10 r60']);
 });
+
+it('flags a plural after the sets that is as likely a rest as dumbbells', () => {
+  const [{ load, restSec, warnings }] = parseEntries('Curls 3x10 (40s)');
+
+  expect({ load, restSec, warnings }).toEqual({
+    warnings: [{ code: 'unusedNumber', text: '40s' }],
+  });
+});
+
+it('flags a shared hold once for each member of a superset', () => {
+  const entries = parseEntries('Glute bridge + dead bug 10s 3x10');
+
+  expect(entries.map(({ warnings }) => warnings.length)).toEqual([1, 1]);
+});
