@@ -10,7 +10,7 @@ const BOX_EXERCISE = /\b(?:box|step|hurdle|depth)/i;
 
 /** Rereads the seconds that no word marks as a rest or a load, by the name of their exercise. */
 export function resolveBareSeconds(items: readonly Item[]): void {
-  const exercises = items.filter(isExercise);
+  const exercises = items.filter(hasBareSeconds);
   // A text that writes the rest of other exercises without a word does so for all.
   const hasBareRests = exercises.some(hasUnambiguousBareRest);
   for (const exercise of exercises) {
@@ -23,6 +23,13 @@ export function resolveBareSeconds(items: readonly Item[]): void {
       if (!hasBareRests) resolveBareRest(details, exercise);
     }
   }
+}
+
+function hasBareSeconds(item: Item): item is NamedItem {
+  return (
+    isExercise(item) &&
+    item.parts.some(({ details }) => details.possibleHold ?? details.rests[0]?.bareTerm)
+  );
 }
 
 function hasUnambiguousBareRest({ name, parts }: NamedItem): boolean {

@@ -60,7 +60,7 @@ export function readTerms(text: string, tokens: readonly Token[] = tokenize(text
 function readTerm(tokens: readonly Token[], index: number, token: Token): Match<TermValue> | null {
   if (token.kind === 'number') return readFromNumber(tokens, index);
   if (token.kind === 'symbol') return readFromSymbol(tokens, index, token.key);
-  const group = index === 0 ? readNumberedGroup(tokens) : null;
+  const group = index === 0 && tokens[1]?.kind === 'number' ? readNumberedGroup(tokens) : null;
   const isKeyword = token.key === 'r' || token.key === 'p' || hasAnyClass(token, KEYWORD_CLASSES);
   return group ?? (isKeyword ? readFromWord(tokens, index) : null);
 }
