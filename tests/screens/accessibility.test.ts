@@ -10,7 +10,7 @@ import { advanceClock, press } from './support/actions';
 import { launchApp } from './support/app';
 import { startWorkout } from './support/flows';
 import { queryButton } from './support/queries';
-import { buildSession, buildWorkout } from './support/records';
+import { buildSession, buildWorkout } from '../support/records';
 import { buildSetStep, buildWorkStep } from '../support/steps';
 
 const PLAN = 'Push Day\nBench 4x8\nFace pulls\nDips 3x10\n\nPull Day\nRow 4x10\nHave fun!';

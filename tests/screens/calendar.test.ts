@@ -3,7 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { advanceClock, press, runTimers } from './support/actions';
 import { launchApp } from './support/app';
 import { getButton, getHeading, listTexts } from './support/queries';
-import { buildSession } from './support/records';
+import { buildSession } from '../support/records';
 
 const SESSIONS = [
   buildSession('2027-03-17T08:00', { workoutName: 'Day A' }),

@@ -3,7 +3,7 @@ import { BackHandler } from 'react-native';
 import { press } from './support/actions';
 import { launchApp } from './support/app';
 import { getButton, getHeading } from './support/queries';
-import { buildWorkout } from './support/records';
+import { buildWorkout } from '../support/records';
 
 const ERROR = new TypeError('Private text');
 

@@ -3,7 +3,7 @@ import { fireEventAsync, screen } from '@testing-library/react-native';
 import { press } from './support/actions';
 import { launchApp, restartApp } from './support/app';
 import { getButton, getHeading, listTexts, queryButton } from './support/queries';
-import { buildSession } from './support/records';
+import { buildSession } from '../support/records';
 
 const OLDER_LINK = 'Older sessions are in Calendar';
 

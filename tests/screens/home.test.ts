@@ -4,7 +4,7 @@ import { openDrawerItem, press } from './support/actions';
 import { launchApp } from './support/app';
 import { composeText } from './support/flows';
 import { COMPOSE_FIELD, getButton, getHeading, listTexts } from './support/queries';
-import { buildWorkout } from './support/records';
+import { buildWorkout } from '../support/records';
 
 it.each([
   ['Tabata', '4:00'],

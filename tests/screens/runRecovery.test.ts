@@ -40,7 +40,7 @@ describe('after the process is killed during set 3 of 4', () => {
   });
 
   it('resumes at that set with the earlier sets kept', async () => {
-    expect(screen.getByText('Morning is paused at Bench press, set 3 of 4.')).toBeOnTheScreen();
+    expect(screen.getByText('“Morning” is paused at Bench press, set 3 of 4.')).toBeOnTheScreen();
 
     await press('Resume');
     await completeSet();

@@ -186,7 +186,7 @@ describe('several days', () => {
     await composeText('Push Day\nBench 4x8\n\nPull Day\nRow 60 sets of 5\nCurl 60 sets of 5');
 
     await press('Save all 2 days');
-    expect(screen.getByText('Pull Day is too long, so nothing was saved.')).toBeOnTheScreen();
+    expect(screen.getByText('“Pull Day” is too long, so nothing was saved.')).toBeOnTheScreen();
 
     await press('Back');
     expect(screen.getByText('No saved workouts yet')).toBeOnTheScreen();

@@ -6,7 +6,7 @@ import { PALETTES } from '@/theme/palettes';
 import { openDrawerItem, press, selectOption, setLifecycleStatus } from './support/actions';
 import { launchApp, restartApp } from './support/app';
 import { getAlert, getButton, getHeading } from './support/queries';
-import { buildSession, buildWorkout } from './support/records';
+import { buildSession, buildWorkout } from '../support/records';
 
 const SWITCH_DEFAULTS = {
   Voice: true,

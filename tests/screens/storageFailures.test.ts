@@ -4,7 +4,7 @@ import { advanceClock, press } from './support/actions';
 import { launchApp, restartApp } from './support/app';
 import { startWorkout } from './support/flows';
 import { getAlert, getButton, getHeading } from './support/queries';
-import { buildSession, buildWorkout } from './support/records';
+import { buildSession, buildWorkout } from '../support/records';
 import { buildWorkStep } from '../support/steps';
 
 const STORAGE_ERROR = new Error('Database or disk is full');

@@ -4,7 +4,7 @@ import { advanceClock, enterText, press, runTimers, triggerSystemBack } from './
 import { launchApp, restartApp } from './support/app';
 import { startWorkout } from './support/flows';
 import { getAlert, getHeading } from './support/queries';
-import { buildSession } from './support/records';
+import { buildSession } from '../support/records';
 import { buildSetStep, buildWorkStep } from '../support/steps';
 
 async function finishWorkout() {

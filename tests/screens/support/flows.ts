@@ -1,7 +1,7 @@
 import { advanceClock, enterText, press } from './actions';
 import { launchApp } from './app';
 import { COMPOSE_FIELD } from './queries';
-import { buildWorkout } from './records';
+import { buildWorkout } from '../../support/records';
 
 /** Launches the app and types `text` in Compose. */
 export async function composeText(text, launchOptions = {}) {

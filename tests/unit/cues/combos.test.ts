@@ -2,7 +2,7 @@ import { createRunPlan } from '@/core/run/runState';
 import { PRESETS } from '@/core/workout/presets';
 import { formatCombo } from '@/i18n/formatPhrase';
 
-import { buildWorkout } from '../support/records';
+import { buildWorkout } from '../../support/records';
 import { advanceTime, installFakeClock, launchApp } from '../support/testApp';
 
 const MAX_RANDOM = 1 - Number.EPSILON;

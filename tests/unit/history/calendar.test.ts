@@ -3,7 +3,7 @@ import { buildMonthGrid } from '@/core/history/monthGrid';
 import { getMonthRange, getRecentRange } from '@/core/history/ranges';
 import { groupSessionsByWeek } from '@/core/history/weeks';
 
-import { buildSession } from '../support/records';
+import { buildSession } from '../../support/records';
 import { launchApp } from '../support/testApp';
 
 const SUNDAY = 0;

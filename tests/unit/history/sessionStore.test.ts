@@ -1,6 +1,6 @@
 import { getRecentRange } from '@/core/history/ranges';
 
-import { buildSession, buildWorkout } from '../support/records';
+import { buildSession, buildWorkout } from '../../support/records';
 import { advanceTime, installFakeClock, launchApp } from '../support/testApp';
 
 const workout = buildWorkout({}, Date.parse('2025-01-20'));

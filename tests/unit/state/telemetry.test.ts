@@ -1,7 +1,7 @@
 import { createAppModel } from '@/state/createAppModel';
 
 import { createFakeServices, createMemoryStore } from '../../support/fakeServices';
-import { buildWorkout } from '../support/records';
+import { buildWorkout } from '../../support/records';
 import { advanceTime, installFakeClock, launchApp } from '../support/testApp';
 
 installFakeClock();

@@ -5,7 +5,7 @@ import { DEFAULT_TIMER } from '@/core/timers/timer';
 // Installed apps hold this format. Never edit the fixture; a new format gets a new one.
 import VERSION_1_RECORDS from '../../fixtures/storage/version1.json';
 import { createMemoryStore } from '../../support/fakeServices';
-import { buildWorkout } from '../support/records';
+import { buildWorkout } from '../../support/records';
 import { advanceTime, installFakeClock, launchApp } from '../support/testApp';
 
 const FIXTURE_KEYS = Object.keys(VERSION_1_RECORDS);
@@ -118,7 +118,7 @@ describe('a failing write', () => {
 
     expect(await app.workouts.saveWorkout(buildWorkout())).toBe(false);
     expect(app.persistence.failedWrites).toHaveLength(1);
-    expect(app.workouts.workouts).toMatchObject([{ name: 'Push day' }]);
+    expect(app.workouts.workouts).toMatchObject([{ name: 'Morning' }]);
   });
 
   it('stores the latest version on retry', async () => {

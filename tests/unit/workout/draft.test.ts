@@ -1,7 +1,7 @@
 import { changeWorkoutType, createDefaultStep, createNumberedName } from '@/core/workout/draft';
 import { WORKOUT_TYPES, workoutSchema } from '@/core/workout/workout';
 
-import { buildWorkout } from '../support/records';
+import { buildWorkout } from '../../support/records';
 
 it.each(WORKOUT_TYPES)('creates a valid %s workout from the default step', (type) => {
   const workout = buildWorkout({ type, steps: [createDefaultStep(type)] });

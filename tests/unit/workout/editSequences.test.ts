@@ -22,8 +22,8 @@ import { expandWorkout } from '@/core/workout/expandWorkout';
 import { PRESETS } from '@/core/workout/presets';
 import { STEP_KINDS, stepSchema } from '@/core/workout/step';
 
+import { buildWorkout } from '../../support/records';
 import { buildSetStep } from '../../support/steps';
-import { buildWorkout } from '../support/records';
 
 const INITIAL_STEPS = buildWorkout({
   steps: [

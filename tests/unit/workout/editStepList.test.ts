@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+
 import { groupIntoBlocks } from '@/core/workout/blocks';
 import {
   addPyramidSet,
@@ -12,14 +14,13 @@ import {
 import { expandWorkout } from '@/core/workout/expandWorkout';
 
 import { buildSetStep, buildWorkStep } from '../../support/steps';
-import { createId } from '../support/records';
 
 function buildSet(label, fields) {
-  return buildSetStep({ id: createId(), label, ...fields });
+  return buildSetStep({ id: randomUUID(), label, ...fields });
 }
 
 function buildInterval(label, fields) {
-  return buildWorkStep({ id: createId(), label, ...fields });
+  return buildWorkStep({ id: randomUUID(), label, ...fields });
 }
 
 /** Lists each segment as its label, or as its duration if it has none. */
@@ -91,7 +92,7 @@ describe('deleteSteps', () => {
   });
 
   it('keeps the rest before the next exercise when the last step of a pyramid goes', () => {
-    const steps = addPyramidSet([bench, curl], [bench], createId());
+    const steps = addPyramidSet([bench, curl], [bench], randomUUID());
 
     expect(deleteSteps(steps, [steps[1]])).toEqual([bench, curl]);
   });
@@ -101,7 +102,7 @@ it.each([
   ['numbers a copied set, which would otherwise join the pyramid', pyramid, ['Squat 2', 'Squat 2']],
   ['keeps the label of an interval', [buildInterval('Sprint')], ['Sprint']],
 ])('duplicateExercise %s', (_name, exercise, expectedLabels) => {
-  const steps = duplicateExercise([...exercise, curl], exercise, createId);
+  const steps = duplicateExercise([...exercise, curl], exercise, randomUUID);
 
   expect(steps.slice(exercise.length, -1).map(({ label }) => label)).toEqual(expectedLabels);
 });
@@ -110,7 +111,7 @@ it.each([
   ['several sets', bench, 'Bench 120 Bench 120 Bench 180 Row 60 Row'],
   ['a single set', curl, 'Curl 45 Curl 45 Row 60 Row'],
 ])('addPyramidSet puts a rest before the set that it adds to %s', (_name, step, expected) => {
-  expect(describeSteps(addPyramidSet([step, row], [step], createId()))).toBe(expected);
+  expect(describeSteps(addPyramidSet([step, row], [step], randomUUID()))).toBe(expected);
 });
 
 describe('grouping', () => {

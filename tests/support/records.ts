@@ -2,10 +2,9 @@ import { randomUUID } from 'node:crypto';
 
 import { createWorkout } from '@/core/workout/draft';
 
-import { START_TIME_MS } from './environment';
-import { buildSetStep, buildWorkStep } from '../../support/steps';
+import { buildSetStep, buildWorkStep } from './steps';
 
-export function buildWorkout(fields = {}, createdAtMs = START_TIME_MS) {
+export function buildWorkout(fields = {}, createdAtMs = Date.now()) {
   return createWorkout(
     { name: 'Morning', type: 'custom', source: 'manual', steps: [buildWorkStep()], ...fields },
     randomUUID,
@@ -13,9 +12,9 @@ export function buildWorkout(fields = {}, createdAtMs = START_TIME_MS) {
   );
 }
 
-/** Builds a completed 5:00 session of 3 sets. `localStartTime` is as in "2027-03-17T08:00". */
-export function buildSession(localStartTime, fields = {}) {
-  const startedAtMs = Date.parse(localStartTime);
+/** Builds a completed 5:00 session of 3 sets. `startTime` is any argument of `new Date`. */
+export function buildSession(startTime, fields = {}) {
+  const startedAtMs = new Date(startTime).getTime();
   return {
     id: randomUUID(),
     workoutId: null,
