@@ -7,6 +7,8 @@ import { ThemedText } from './ThemedText';
 
 /** When less than this is left for the text, the end of the row moves to a second line. */
 const MIN_TEXT_WIDTH = { besideValue: 110, besideControl: 76 };
+/** The mean advance width of a title's letters. */
+const CHARACTER_WIDTH = 8.5;
 
 interface ListRowProps {
   title: string;
@@ -31,7 +33,10 @@ export function ListRow({
   leading,
   trailing,
 }: ListRowProps): ReactNode {
-  const minTextWidth = MIN_TEXT_WIDTH[value === undefined ? 'besideControl' : 'besideValue'];
+  const minTextWidth = Math.max(
+    MIN_TEXT_WIDTH[value === undefined ? 'besideControl' : 'besideValue'],
+    ...title.split(/[ -]/).map((word) => word.length * CHARACTER_WIDTH),
+  );
   return (
     <View style={styles.row}>
       {leading}

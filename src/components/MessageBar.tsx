@@ -4,7 +4,7 @@ import { Snackbar } from 'react-native-paper';
 
 import { useAppStore } from '@/state/AppModelContext';
 import { defineStyles } from '@/theme/defineStyles';
-import { RADIUS, SPACE, TEXT_VARIANTS } from '@/theme/tokens';
+import { MIN_TOUCH_SIZE, RADIUS, SPACE, TEXT_VARIANTS } from '@/theme/tokens';
 
 import { ThemedText } from './ThemedText';
 import { useAnnouncement } from './useAnnouncement';
@@ -24,7 +24,13 @@ export function MessageBar(): ReactNode {
       visible={isVisible}
       onDismiss={hideMessage}
       duration={message.action ? Snackbar.DURATION_MEDIUM : Snackbar.DURATION_SHORT}
-      action={message.action && { ...message.action, labelStyle: TEXT_VARIANTS.label }}
+      action={
+        message.action && {
+          ...message.action,
+          labelStyle: TEXT_VARIANTS.label,
+          contentStyle: styles.action,
+        }
+      }
       wrapperStyle={{ bottom: ACTION_BAR_HEIGHT + keyboardHeight }}
       style={styles.bar}
     >
@@ -34,6 +40,7 @@ export function MessageBar(): ReactNode {
 }
 
 const useStyles = defineStyles((palette) => ({
+  action: { minHeight: MIN_TOUCH_SIZE },
   bar: {
     marginHorizontal: SPACE.screen,
     borderRadius: RADIUS.card,

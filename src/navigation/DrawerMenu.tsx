@@ -10,6 +10,7 @@ import { Touchable } from '@/components/Touchable';
 import { t } from '@/i18n';
 import { defineStyles } from '@/theme/defineStyles';
 import { RADIUS, SPACE } from '@/theme/tokens';
+import { useIsCompactWindow } from '@/theme/useIsCompactWindow';
 
 import type { DrawerRouteName } from './routes';
 
@@ -32,11 +33,14 @@ export const DrawerMenu = memo(function DrawerMenu({
 }: DrawerMenuProps): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const isCompact = useIsCompactWindow();
   return (
     <View style={[styles.drawer, { paddingTop: insets.top }]}>
-      <View style={styles.watermark}>
-        <BrandMark size={290} />
-      </View>
+      {!isCompact && (
+        <View style={styles.watermark}>
+          <BrandMark size={290} />
+        </View>
+      )}
       <ScrollView contentContainerStyle={styles.content}>
         <View style={styles.brand}>
           <BrandMark size={48} />

@@ -60,7 +60,7 @@ export const preview = {
   days: 'Days',
   saveAll: 'Save all {{count}} days',
   savedAll: 'Added {{count}} workouts.',
-  dayTooLong: '{{name}} is too long, so nothing was saved.',
+  dayTooLong: '“{{name}}” is too long, so nothing was saved.',
   defaultRest: '{{rest}} (default)',
   straightInto: 'straight into {{tag}}',
   editLineHint: 'Moves the cursor to this line',

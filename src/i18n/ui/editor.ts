@@ -23,7 +23,7 @@ export const editor = {
   duplicated: 'Saved a copy. You are editing it now.',
   deleteWorkout: 'Delete workout',
   deleteTitle: 'Delete this workout?',
-  deleteDetail: '{{name}} will be removed. Its sessions stay in History.',
+  deleteDetail: '“{{name}}” will be removed. Its sessions stay in History.',
   discardTitle: 'Discard changes?',
   discardDetail: 'Your edits have not been saved.',
   discard: 'Discard',

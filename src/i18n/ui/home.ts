@@ -17,5 +17,5 @@ export const home = {
   build: 'Build your own',
   startWorkout: 'Start {{name}}',
   interrupted: 'Pick up where you left off?',
-  interruptedDetail: '{{name}} is paused at {{position}}.',
+  interruptedDetail: '“{{name}}” is paused at {{position}}.',
 } as const;

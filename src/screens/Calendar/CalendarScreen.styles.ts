@@ -4,6 +4,7 @@ import { MIN_TOUCH_SIZE, RADIUS } from '@/theme/tokens';
 export const useStyles = defineStyles((palette) => ({
   monthHeader: { flexDirection: 'row', alignItems: 'center' },
   monthTitle: { flex: 1 },
+  monthName: { fontSize: 24 },
   grid: { gap: 6, marginHorizontal: -6 },
   row: { flexDirection: 'row' },
   cell: { flex: 1, paddingHorizontal: 2.5 },

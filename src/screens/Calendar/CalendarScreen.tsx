@@ -45,6 +45,10 @@ export function CalendarScreen(): ReactNode {
   const selectedDayMs = selectedDay?.startMs ?? range.fromMs;
   const daySessions = selectedDay?.sessions ?? [];
   const monthTotalSec = sumBy(query.sessions, (session) => session.totalSec);
+  const monthTotals = joinDetails([
+    t('history.sessionCount', { count: query.sessions.length }),
+    monthTotalSec > 0 && formatTotalTime(monthTotalSec),
+  ]);
 
   function showToday(): void {
     setMonthOffset(0);
@@ -73,14 +77,11 @@ export function CalendarScreen(): ReactNode {
               onPress={() => setMonthOffset(monthOffset - 1)}
             />
             <View style={styles.monthTitle}>
-              <ThemedText variant="title" role="heading" isCentered>
+              <ThemedText variant="title" role="heading" isCentered style={styles.monthName}>
                 {format(monthMs, 'MMMM yyyy')}
               </ThemedText>
               <ThemedText variant="detail" color="textMuted" isCentered>
-                {joinDetails([
-                  t('history.sessionCount', { count: query.sessions.length }),
-                  monthTotalSec > 0 && formatTotalTime(monthTotalSec),
-                ])}
+                {query.status === 'ready' ? monthTotals : '–'}
               </ThemedText>
             </View>
             <RoundButton

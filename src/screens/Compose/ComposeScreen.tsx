@@ -124,7 +124,12 @@ export function ComposeScreen({ route }: ScreenProps<'Compose'>): ReactNode {
         </ActionBar>
       ) : (
         <ActionBar>
-          <GenerateFootnote promptLength={text.trim().length} hasSets={selectedDay !== undefined} />
+          {!preview.setList.isTooLong && (
+            <GenerateFootnote
+              promptLength={text.trim().length}
+              hasSets={selectedDay !== undefined}
+            />
+          )}
           {!selectedDay && !generation.failure && (
             <PillButton label={t('compose.buildManually')} onPress={editBlankWorkout} />
           )}

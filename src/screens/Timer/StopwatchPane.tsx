@@ -9,7 +9,6 @@ import { EmptyRow } from '@/components/EmptyRow';
 import { ListRow } from '@/components/ListRow';
 import { TimeRing } from '@/components/Rings';
 import { Tag } from '@/components/Tag';
-import { ThemedText } from '@/components/ThemedText';
 import { TransportControls } from '@/components/TransportControls';
 import { formatDuration } from '@/core/duration';
 import { getClockStatus, getElapsedMs } from '@/core/timers/elapsedClock';
@@ -132,23 +131,16 @@ function StopwatchDial({ stopwatch: { clock, lapTotalsMs } }: { stopwatch: Stopw
 
 function LapRow({ lap }: { lap: Lap }): ReactNode {
   const styles = useStyles();
-  const trailing = (
-    <>
-      {lap.rank && (
-        <Tag
-          text={t(`stopwatch.${lap.rank}`)}
-          color={lap.rank === 'fastest' ? 'work' : 'prepare'}
-        />
-      )}
-      <ThemedText variant="numeral">{formatLapTime(lap.durationMs)}</ThemedText>
-    </>
+  const rankTag = lap.rank && (
+    <Tag text={t(`stopwatch.${lap.rank}`)} color={lap.rank === 'fastest' ? 'work' : 'prepare'} />
   );
   return (
     <View accessible role="listitem" style={styles.lapRow}>
       <ListRow
         title={t('stopwatch.lapNumber', { number: lap.lapNumber })}
         detail={formatLapTime(lap.totalMs)}
-        trailing={trailing}
+        badge={rankTag}
+        value={formatLapTime(lap.durationMs)}
       />
     </View>
   );
