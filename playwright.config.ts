@@ -2,10 +2,25 @@ import { defineConfig } from '@playwright/test';
 import which from 'which';
 
 import { API_PORT } from './dev/playwright/previewTest';
+import { PALETTES } from './src/theme/palettes';
 
 const PREVIEW_PORT = 18_081;
 
-export default defineConfig({
+const VIEWPORTS = [
+  { width: 320, height: 568 },
+  { width: 390, height: 844 },
+  { width: 430, height: 932 },
+];
+
+const layoutProjects = Object.keys(PALETTES).flatMap((theme) =>
+  VIEWPORTS.map((viewport) => ({
+    name: `layout-${theme}-${viewport.width}`,
+    testDir: 'tests/layout',
+    use: { theme, viewport },
+  })),
+);
+
+export default defineConfig<{ theme: string }>({
   timeout: 60_000,
   expect: { timeout: 10_000 },
   reporter: 'list',
@@ -14,6 +29,7 @@ export default defineConfig({
     { name: 'e2e', testDir: 'tests/e2e' },
     { name: 'benchmark', testDir: 'benchmarks', testMatch: 'preview.ts', timeout: 600_000 },
     { name: 'screenshots', testDir: 'scripts', testMatch: 'screenshots.ts' },
+    ...layoutProjects,
   ],
   use: {
     baseURL: `http://127.0.0.1:${PREVIEW_PORT}`,

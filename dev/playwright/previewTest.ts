@@ -28,6 +28,16 @@ class Preview {
     await this.getButton(name).click();
   }
 
+  async selectMenuItem(name: string): Promise<void> {
+    await this.page.getByRole('menuitem', { name, exact: true }).click();
+  }
+
+  async denyPermission(permission: 'microphone' | 'notifications'): Promise<void> {
+    await this.tapButton('Simulated device');
+    await this.page.getByLabel(`Deny ${permission}`).click();
+    await this.tapButton('Simulated device');
+  }
+
   async copyText(text: string): Promise<void> {
     await this.page.evaluate((clipboardText) => navigator.clipboard.writeText(clipboardText), text);
   }

@@ -43,9 +43,7 @@ test('with the microphone denied, a note appears and typing still works', async 
   page,
   preview,
 }) => {
-  await page.getByTestId('dev-panel').click();
-  await page.getByLabel('Deny microphone').click();
-  await page.getByTestId('dev-panel').click();
+  await preview.denyPermission('microphone');
 
   await preview.tapButton('Dictate');
   await expect(preview.getText('Microphone access is off')).toBeVisible();
