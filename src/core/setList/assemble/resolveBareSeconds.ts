@@ -4,6 +4,7 @@ import { isDumbbellLift } from '../line/dumbbellLoads';
 import type { Details } from '../line/statement';
 
 const MIN_USUAL_REST_SEC = 30;
+const LONG_RESTS_SEC = [90, 120, 150, 180];
 const MAX_BOX_HEIGHT_INCHES = 48;
 /** Inches are an English unit, so these words are not in the vocabularies. */
 const BOX_EXERCISE = /\b(?:box|step|hurdle|depth)/i;
@@ -33,8 +34,10 @@ function hasBareSeconds(item: Item): item is NamedItem {
 }
 
 function hasUnambiguousBareRest({ name, parts }: NamedItem): boolean {
-  const hasBareRest = parts.some(({ details }) => details.rests[0]?.bareTerm);
-  return hasBareRest && !isDumbbellLift(name) && !BOX_EXERCISE.test(name.label);
+  const bareRest = parts.map(({ details }) => details.rests[0]).find((rest) => rest?.bareTerm);
+  if (bareRest === undefined) return false;
+  const isAmbiguousName = isDumbbellLift(name) || BOX_EXERCISE.test(name.label);
+  return !isAmbiguousName || LONG_RESTS_SEC.includes(bareRest.restSec);
 }
 
 /** Reads "Laterals 3x15 20s" as dumbbells, and flags "Curls 3x10 40s" and 'Box jumps 4x5 24"'. */

@@ -15,9 +15,11 @@ const USUAL_HOLDS_SEC = [10, 15, 20, 30, 45, 60];
 /** The plural of a weight is an English idiom, so these words are not in the vocabularies. */
 const DUMBBELL_LIFT =
   /\b(?:db|dumbbell|bench|incline|curl|fl[yi]e?s?\b|shrug|laterals|(?:lat|lateral|side|front|delt) raise|(?:shoulder|arnold) press)/i;
+const CARRY = /\b(?:carry|carries|farmer)/i;
 
 export function isDumbbellLift({ label, wordClass }: Name): boolean {
-  return wordClass !== 'hold' && wordClass !== 'cardio' && DUMBBELL_LIFT.test(label);
+  const isTimed = wordClass === 'hold' || wordClass === 'cardio' || CARRY.test(label);
+  return !isTimed && DUMBBELL_LIFT.test(label);
 }
 
 /** Detects "2x24kg", which names two dumbbells. */

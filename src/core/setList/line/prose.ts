@@ -69,9 +69,10 @@ export function getKindInLine(
   // Bare numbers can give a set count by chance, as in "Tel 01 555 0142".
   const hasScheme = hasSetCount && !isBareNumber;
   if (name.kind === 'unknown' && !name.wordClass) {
-    const isExclamation = terms
-      .slice(0, terms.findIndex(givesSets) + 1)
-      .some((term) => isSymbol(term, '!'));
+    // Words after the sets tell "wow! 3x5 again" from "Zottmans! 3x10".
+    const isExclamation =
+      Boolean(note) &&
+      terms.slice(0, terms.findIndex(givesSets) + 1).some((term) => isSymbol(term, '!'));
     if (isExclamation || (!hasScheme && hasContactDetail(terms))) return 'sentence';
   }
   if (hasSetCount) {

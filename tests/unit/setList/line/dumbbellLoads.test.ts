@@ -31,9 +31,17 @@ it.each([
   ['Burpees 30s x 8', 'Burpees | 8x30s'],
   ['Burpees 3 sets @ 30s', 'Burpees | 3x30s'],
   ['DB thrusters 40s x 4', 'DB thrusters | 4x40s'],
+  ['DB farmer carry 40s x 6', 'DB farmer carry | 6x40s'],
   ['DB hold 30s x 5', 'DB hold | 5x30s'],
 ])('keeps the seconds of %j', (text, expectedRow) => {
   expect(parseRows(text)).toEqual([expectedRow]);
+});
+
+it('reads all bare seconds as rests when one is a usual long rest', () => {
+  expect(parseRows('Bench 4x8 90s\nCurls 3x10 40s')).toEqual([
+    'Bench | 4x8 r90',
+    'Curls | 3x10 r40',
+  ]);
 });
 
 it.each(['Pause squat 3s', "Curls 21's", 'Plank 30s'])('keeps the name %j', (name) => {

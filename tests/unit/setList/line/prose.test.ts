@@ -57,6 +57,10 @@ it('ignores a scheme after an exclamation', () => {
   expect(parseRows('Squat 3x5\nwow! 3x5 again')).toEqual(['Squat | 3x5']);
 });
 
+it('keeps an unknown name that ends with an exclamation mark', () => {
+  expect(parseRows('Squat 3x5\nZottmans! 3x10')).toEqual(['Squat | 3x5', 'Zottmans | 3x10']);
+});
+
 it.each(['Page 14', 'Page 3 of 12', 'Página 2', 'ADVERTISEMENT', 'Anzeige'])(
   'ignores the page boilerplate %j',
   (line) => {
