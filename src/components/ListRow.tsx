@@ -37,19 +37,24 @@ export function ListRow({
     MIN_TEXT_WIDTH[value === undefined ? 'besideControl' : 'besideValue'],
     ...title.split(/[ -]/).map((word) => word.length * CHARACTER_WIDTH),
   );
+  const detailText = Boolean(detail) && (
+    <ThemedText variant="detail" color="textMuted" style={styles.detail}>
+      {detail}
+    </ThemedText>
+  );
   return (
     <View style={styles.row}>
       {leading}
       <View style={styles.body}>
         <View style={[styles.text, { flexBasis: minTextWidth * PixelRatio.getFontScale() }]}>
           <ThemedText variant="rowTitle">{title}</ThemedText>
-          {(Boolean(detail) || Boolean(badge)) && (
+          {badge ? (
             <View style={styles.detailLine}>
               {badge}
-              <ThemedText variant="detail" color="textMuted" style={styles.detail}>
-                {detail}
-              </ThemedText>
+              {detailText}
             </View>
+          ) : (
+            detailText
           )}
         </View>
         {value !== undefined && <ThemedText variant="numeral">{value}</ThemedText>}

@@ -7,7 +7,7 @@ test('the Editor with a pasted list', async ({ preview, checkLayout }) => {
   await preview.pasteSets(PUSH_DAY);
   await preview.tapButton('Use these sets');
   await checkLayout('editor-strength');
-  await preview.tapButton('Options for Incline DB press');
+  await preview.tapButton('Options for Row');
   await checkLayout('editor-step-menu');
   await preview.selectMenuItem('Delete');
   await checkLayout('editor-undo');

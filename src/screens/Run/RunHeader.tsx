@@ -3,22 +3,16 @@ import { View } from 'react-native';
 
 import { RoundButton } from '@/components/RoundButton';
 import { ThemedText } from '@/components/ThemedText';
-import { groupAdjacent } from '@/core/collections';
 import { formatDuration } from '@/core/duration';
-import { getExercisePosition, listProgressStatuses } from '@/core/run/progress';
+import { getExercisePosition } from '@/core/run/progress';
 import type { RunState } from '@/core/run/runState';
 import { getTotalElapsedMs, getTotalRemainingMs } from '@/core/run/selectors';
 import { hasRepSets } from '@/core/workout/totals';
 import { t } from '@/i18n';
 import { joinDetails } from '@/i18n/formatWorkout';
 import { useClockValue } from '@/state/deviceHooks';
-import { usePalette } from '@/theme/usePalette';
 
-import { getPhaseColor } from './runLabels';
 import { useStyles } from './RunScreen.styles';
-
-/** Above this count, separate units would be too narrow to see, so the bar is continuous. */
-const MAX_SEPARATE_UNIT_COUNT = 30;
 
 interface RunHeaderProps {
   runState: RunState;
@@ -30,29 +24,26 @@ interface RunHeaderProps {
 export function RunHeader({ runState, isLocked, onEnd, onLock }: RunHeaderProps): ReactNode {
   const styles = useStyles();
   return (
-    <>
-      <View style={styles.header}>
-        <RoundButton icon="stop" label={t('run.end')} onPress={onEnd} />
-        <View style={styles.fill}>
-          <ThemedText
-            variant="rowTitle"
-            role="heading"
-            isCentered
-            numberOfLines={1}
-            maxFontSizeMultiplier={1.3}
-          >
-            {runState.plan.workoutName}
-          </ThemedText>
-          <RunTime runState={runState} />
-        </View>
-        <RoundButton
-          icon={isLocked ? 'lock' : 'lock-open-variant-outline'}
-          label={t('run.lock')}
-          onPress={onLock}
-        />
+    <View style={styles.header}>
+      <RoundButton icon="stop" label={t('run.end')} onPress={onEnd} />
+      <View style={styles.fill}>
+        <ThemedText
+          variant="rowTitle"
+          role="heading"
+          isCentered
+          numberOfLines={1}
+          maxFontSizeMultiplier={1.3}
+        >
+          {runState.plan.workoutName}
+        </ThemedText>
+        <RunTime runState={runState} />
       </View>
-      <ProgressBar runState={runState} />
-    </>
+      <RoundButton
+        icon={isLocked ? 'lock' : 'lock-open-variant-outline'}
+        label={t('run.lock')}
+        onPress={onLock}
+      />
+    </View>
   );
 }
 
@@ -71,32 +62,5 @@ function RunTime({ runState }: { runState: RunState }): ReactNode {
         ? joinDetails([t('run.exercisePosition', getExercisePosition(runState)), duration])
         : t('run.timeLeft', { duration })}
     </ThemedText>
-  );
-}
-
-function ProgressBar({ runState }: { runState: RunState }): ReactNode {
-  const styles = useStyles();
-  const phaseStyle = { backgroundColor: usePalette()[getPhaseColor(runState)] };
-  const statuses = listProgressStatuses(runState);
-  const isContinuous = statuses.length > MAX_SEPARATE_UNIT_COUNT;
-  const units = groupAdjacent(
-    statuses,
-    (previous, current) => isContinuous && previous === current,
-  );
-  const gap = isContinuous ? 0 : 3;
-  return (
-    <View aria-hidden style={[styles.progressRow, { gap }]}>
-      {units.map((unit, index) => (
-        <View
-          key={index}
-          style={[
-            styles.progressUnit,
-            { flex: unit.length, borderRadius: gap },
-            unit[0] !== 'pending' && phaseStyle,
-            unit[0] === 'done' && styles.doneUnit,
-          ]}
-        />
-      ))}
-    </View>
   );
 }

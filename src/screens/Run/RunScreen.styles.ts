@@ -27,7 +27,7 @@ export const useStyles = defineStyles((palette) => ({
     paddingHorizontal: SPACE.card,
   },
 
-  upNextAmount: { maxWidth: '55%' },
+  upNextAmount: { maxWidth: '45%' },
 
   controls: { flex: 1, justifyContent: 'flex-end', gap: 8 },
   doneButton: {

@@ -10,6 +10,7 @@ import { useAppStore, useSetting } from '@/state/AppModelContext';
 import { useScreenAwake } from '@/state/deviceHooks';
 
 import { LockedHint, LockOverlay } from './LockOverlay';
+import { ProgressBar } from './ProgressBar';
 import { RunControls } from './RunControls';
 import { RunDial } from './RunDial';
 import { RunExit } from './RunExit';
@@ -63,6 +64,7 @@ export function RunScreen(): ReactNode {
           onLock={() => setIsLocked(true)}
         />
         <AfterFirstFrame>
+          <ProgressBar runState={runState} />
           <RunDial runState={runState} />
           <SegmentCaption runState={runState} layout={layout} />
           <UpNextBanner runState={runState} layout={layout} />

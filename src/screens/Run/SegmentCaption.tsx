@@ -11,15 +11,12 @@ import { formatCombo } from '@/i18n/formatPhrase';
 import { formatLabel, formatSetDetails, joinDetails } from '@/i18n/formatWorkout';
 import { useAppStore } from '@/state/AppModelContext';
 
+import { fitFontSize, LINE_HEIGHT } from './fitFontSize';
 import { useStyles } from './RunScreen.styles';
 import type { RunLayout } from './useRunLayout';
 
 const REST_ADJUSTMENT_SEC = 15;
 const REST_BUTTONS_WIDTH = 190;
-/** The mean advance width of Barlow Condensed Bold with a margin for wide letters, in em. */
-const CHARACTER_WIDTH = 0.46;
-const LINE_HEIGHT = 1.2;
-const MIN_LABEL_SIZE = 15;
 
 interface SegmentCaptionProps {
   runState: RunState;
@@ -105,7 +102,6 @@ export function SegmentCaption({ runState, layout }: SegmentCaptionProps): React
   );
 }
 
-/** Text at the largest size that fits the box on one line or, if that is larger, on two. */
 function FittedLabel({
   text,
   width,
@@ -115,17 +111,13 @@ function FittedLabel({
   width: number;
   height: number;
 }): ReactNode {
-  const fullWidthSize = width / (text.length * CHARACTER_WIDTH);
-  const oneLineSize = Math.min(fullWidthSize, height * 0.75);
-  // Wrapping at words leaves part of the first line empty.
-  const twoLineSize = Math.min(fullWidthSize * 1.7, height / (2 * LINE_HEIGHT));
   return (
     <ThemedText
       variant="title"
       isCentered
       allowFontScaling={false}
       numberOfLines={3}
-      style={{ fontSize: Math.max(oneLineSize, twoLineSize, MIN_LABEL_SIZE) }}
+      style={{ fontSize: fitFontSize(text, width, height) }}
     >
       {text}
     </ThemedText>

@@ -9,11 +9,15 @@ import { getNextSegment } from '@/core/run/selectors';
 import type { Segment } from '@/core/workout/expandWorkout';
 import { t } from '@/i18n';
 import { formatLabel, formatTarget, joinDetails } from '@/i18n/formatWorkout';
-import { KIND_COLORS } from '@/theme/tokens';
+import { KIND_COLORS, SPACE } from '@/theme/tokens';
 
+import { fitFontSize } from './fitFontSize';
 import { formatRepUnit } from './runLabels';
 import { useStyles } from './RunScreen.styles';
 import type { RunLayout } from './useRunLayout';
+
+/** The heading and the space above and below the text. */
+const HEADING_HEIGHT = 26;
 
 interface UpNextBannerProps {
   runState: RunState;
@@ -29,10 +33,12 @@ export function UpNextBanner({ runState, layout }: UpNextBannerProps): ReactNode
   ]);
   const label = segment ? formatLabel(segment) : t('run.finish');
   const amount = segment ? formatAmount(segment) : '';
+  const textWidth = layout.contentWidth - 2 * SPACE.card - SPACE.gap;
+  const fittedSize = fitFontSize(label + amount, textWidth, layout.upNextHeight - HEADING_HEIGHT);
   const textProps = {
     allowFontScaling: false,
-    numberOfLines: 1,
-    style: { fontSize: layout.upNextHeight * 0.38 },
+    numberOfLines: 2,
+    style: { fontSize: Math.min(fittedSize, layout.upNextHeight * 0.38) },
   };
 
   return (

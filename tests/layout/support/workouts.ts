@@ -40,7 +40,7 @@ export const BOXING_WORKOUT = {
 };
 
 export const PUSH_DAY = `Push Day
-Bench press 4x6-8 @ 80kg, rest 2 min
-Incline DB press 26kg x12, 30kg x10, 32kg x8
+Incline dumbbell bench press 4x6-8 @ 32.5kg, rest 2 min
+Row 26kg x12, 30kg x10, 32kg x8
 A1 Lateral raise 3x15
 A2 Dips 3xAMRAP rest 60s`;

@@ -24,6 +24,6 @@ export const useStyles = defineStyles((palette) => ({
   inputRow: { flexDirection: 'row', gap: 10 },
   rows: { marginTop: -6 },
   labelInput: { flex: 5 },
-  loadInput: { flex: 2 },
+  loadInput: { flex: 2, minWidth: 104 },
   formError: { width: '100%', alignItems: 'center', marginVertical: -8 },
 }));
