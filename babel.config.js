@@ -6,6 +6,8 @@ module.exports = {
     // Rewrites Paper imports so that release bundles hold only the components in use.
     production: { plugins: ['react-native-paper/babel'] },
     // Expo enables React Compiler for Metro only, and tests have to run the same code.
-    test: { plugins: [['react-compiler', { sources: [path.join(__dirname, 'src')] }]] },
+    test: {
+      plugins: [['babel-plugin-react-compiler', { sources: [path.join(__dirname, 'src')] }]],
+    },
   },
 };
