@@ -44,7 +44,7 @@ export function StepList({ editor, onEditStep }: StepListProps): ReactNode {
         initialNumToRender={4}
         maxToRenderPerBatch={4}
         updateCellsBatchingPeriod={16}
-        windowSize={3}
+        windowSize={5}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={contentPadding}
         ListHeaderComponent={<WorkoutOverview draft={draft} onChange={updateDraft} />}
