@@ -17,6 +17,8 @@ import { countWords, PLAIN_LEVEL, type SourceLine } from '../text/sourceLine';
 
 /** A line with this many words for each of its exercises is running text. */
 const MIN_PARAGRAPH_WORD_COUNT = 11;
+/** Fewer are enough in an introduction or an explanation. */
+const MIN_SENTENCE_WORD_COUNT = 9;
 
 const PHONE_NUMBER = /\d{3}\W{1,2}\d{3,4}\W?\d{3}| [+0]\d[\d ]{8}/;
 const TIME_OF_DAY = /^ (?:[5-9]|[012]\d):\d\d$/;
@@ -34,11 +36,23 @@ export function markRunningText(
   const named = statements.filter((statement) => statement.kind === 'named');
   const knownCount = named.filter(({ name }) => name.kind === 'exercise').length;
   const exerciseCount = Math.max(1, knownCount, terms.filter(isFullScheme).length);
-  if (words.length < exerciseCount * MIN_PARAGRAPH_WORD_COUNT) return;
+  const sentenceKind = getSentenceKind(terms);
+  const minWordCount = sentenceKind ? MIN_SENTENCE_WORD_COUNT : MIN_PARAGRAPH_WORD_COUNT;
+  if (words.length < exerciseCount * minWordCount) return;
   const text = joinTerms(terms);
   for (const statement of named) {
-    if (!isDistinctName(statement, text, line)) statement.name.kind = 'sentence';
+    if (sentenceKind === 'introduction' || !isDistinctName(statement, text, line))
+      statement.name.kind = 'sentence';
   }
+}
+
+/** An introduction ends with a colon. An explanation has no number before its first comma. */
+function getSentenceKind(terms: readonly Term[]): 'introduction' | 'explanation' | null {
+  const commaIndex = terms.findIndex((term) => isSymbol(term, ','));
+  if (commaIndex < 0 || terms.some(isFullScheme) || hasWordOf(terms, ['leadIn'])) return null;
+  if (isSymbol(terms.at(-1), ':')) return 'introduction';
+  const isExplanation = isSymbol(terms.at(-1), '.') && terms.findIndex(givesSets) > commaIndex;
+  return isExplanation ? 'explanation' : null;
 }
 
 /** Detects a known exercise with sets, or a name that layout or punctuation sets apart. */

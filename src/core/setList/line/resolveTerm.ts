@@ -62,8 +62,10 @@ function resolveNumber(factor: Factor, isBracketed: boolean, context: TermContex
   const { value } = factor[0];
   if (value > WORKOUT_LIMITS.reps) return null;
   if (isLoadOfPair(factor, context)) return { loads: convertToLoads(factor) };
+  const isInComment = previous?.kind === 'word' && !isWordOf(previous, ['with', 'and', 'leadIn']);
   if (current.targets === undefined) {
-    if (!hasSets(current) && factor.length === 1 && isBetweenWords(context)) return null;
+    const isInRemark = isBetweenWords(context) || (isBracketed && isInComment);
+    if (!hasSets(current) && factor.length === 1 && isInRemark) return null;
     if (current.setCount !== undefined || !givesTarget(nextValue)) {
       return Number.isInteger(value)
         ? { targets: convertToTargets(factor) }
@@ -78,7 +80,6 @@ function resolveNumber(factor: Factor, isBracketed: boolean, context: TermContex
       ? null
       : { loads: convertToLoads(factor) };
   }
-  const isInComment = previous?.kind === 'word' && !isWordOf(previous, ['with', 'and', 'leadIn']);
   if (isInComment || (next?.kind === 'word' && value <= MAX_UNITLESS_SET_COUNT)) return null;
   if (current.setCount === undefined && value <= (current.targets.at(-1)?.reps ?? 0) * 2) {
     // The 8 of "100 kg x 5 (8)" is not another set.

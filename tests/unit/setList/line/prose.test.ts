@@ -61,6 +61,19 @@ it('keeps an unknown name that ends with an exclamation mark', () => {
   expect(parseRows('Squat 3x5\nZottmans! 3x10')).toEqual(['Squat | 3x5', 'Zottmans | 3x10']);
 });
 
+it.each([
+  'Hinge at the hips, taking 3 seconds to lower the bar.',
+  "Based on your 100 kg bench max, I'd structure it like this:",
+])('ignores the explanation %j', (line) => {
+  expect(parseRows(`Squat 3x5\n${line}\nLunge 3x8`)).toEqual(['Squat | 3x5', 'Lunge | 3x8']);
+});
+
+it('keeps a sentence whose first clause gives the set', () => {
+  const text = 'Squat 3x5\nHold a plank for 45 seconds, keeping your hips level throughout.';
+
+  expect(parseRows(text)).toEqual(['Squat | 3x5', 'Hold a plank | 1x45s']);
+});
+
 it.each(['Page 14', 'Page 3 of 12', 'Página 2', 'ADVERTISEMENT', 'Anzeige'])(
   'ignores the page boilerplate %j',
   (line) => {
