@@ -1,4 +1,4 @@
-import { StackActions, useNavigation } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import { Keyboard } from 'react-native';
 
 import type { RunPlan } from '@/core/run/runState';
@@ -35,10 +35,7 @@ export function useWorkoutNavigation(): WorkoutNavigation {
     startRun: async (plan) => {
       stores.messages.getState().hideMessage();
       const isStarted = await stores.run.getState().startRun(plan);
-      if (!isStarted) return;
-      // Only the drawer stays beneath Run, so leaving it never returns to Compose or the Editor.
-      navigation.dispatch(StackActions.popTo('Main'));
-      navigation.navigate('Run');
+      if (isStarted) navigation.navigate('Run');
     },
   };
 }

@@ -1,7 +1,14 @@
 import { screen } from '@testing-library/react-native';
 
-import { advanceClock, completeSet, press } from './support/actions';
+import {
+  advanceClock,
+  completeSet,
+  press,
+  selectMenuItem,
+  triggerSystemBack,
+} from './support/actions';
 import { launchApp, restartApp } from './support/app';
+import { composeText } from './support/flows';
 import { getButton, getDigits } from './support/queries';
 
 const SET_LIST = `Bench 4x8 rest 120s
@@ -46,4 +53,16 @@ it('runs a pasted list after three taps, and keeps it across a restart', async (
   expect(getButton('Strength · 17 sets · 24:45 + reps')).toBeOnTheScreen();
   await press('History');
   expect(getButton(/^Bench.*Completed$/)).toBeOnTheScreen();
+});
+
+it('leaves neither the Editor nor the pasted text behind after a run', async () => {
+  await composeText('Plank 1x45s\nSquat 3x5');
+  await press('Use these sets');
+  await selectMenuItem('Options for Squat', 'Delete');
+  await press('Start');
+  await advanceClock(48);
+
+  await triggerSystemBack();
+
+  expect(getButton('Describe a workout…')).toBeOnTheScreen();
 });

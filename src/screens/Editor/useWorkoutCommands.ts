@@ -67,8 +67,8 @@ export function useWorkoutCommands({ draft, updateDraft }: DraftEditor): Workout
     saveAndStart: async () => {
       isClosingRef.current = true;
       void saveWorkout(draft);
+      navigation.addListener('beforeRemove', clearSourceText);
       await startRun(createRunPlan(draft));
-      clearSourceText();
     },
 
     duplicateWorkout: () => {

@@ -31,8 +31,10 @@ export function RunExit({ isLocked, onExitAttempt }: RunExitProps): ReactNode {
 
   useEffect(() => {
     if (result === null) return;
-    if (result.sessionId === null) navigation.popToTop();
-    else navigation.replace('Summary', { sessionId: result.sessionId, isJustFinished: true });
+    // Compose and the Editor close with Run. Closing them at the start would delay its first frame.
+    navigation.popToTop();
+    const { sessionId } = result;
+    if (sessionId !== null) navigation.navigate('Summary', { sessionId, isJustFinished: true });
   }, [navigation, result]);
 
   return null;
