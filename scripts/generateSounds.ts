@@ -95,7 +95,7 @@ const SOUNDS: Record<SoundName, Sound> = {
     notes: [createChime(0, PITCH_HZ.G5, 0.11), createChime(0.22, PITCH_HZ.D5, 0.25)],
   },
   finish: {
-    durationSec: 1.3,
+    durationSec: 1.15,
     drive: 2.2,
     notes: [
       createChime(0, PITCH_HZ.G5, 0.12),
@@ -107,7 +107,7 @@ const SOUNDS: Record<SoundName, Sound> = {
     ],
   },
   bell: {
-    durationSec: 2.2,
+    durationSec: 1.7,
     drive: 2.2,
     notes: [0, 0.24].map((startSec) => createNote(startSec, 830, BELL_OVERTONES)),
   },
