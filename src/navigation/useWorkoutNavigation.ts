@@ -33,6 +33,7 @@ export function useWorkoutNavigation(): WorkoutNavigation {
         steps: [createDefaultStep('custom')],
       }),
     startRun: async (plan) => {
+      Keyboard.dismiss();
       stores.messages.getState().hideMessage();
       const isStarted = await stores.run.getState().startRun(plan);
       if (isStarted) navigation.navigate('Run');

@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { Keyboard } from 'react-native';
 
 import {
   advanceClock,
@@ -8,7 +9,7 @@ import {
   triggerSystemBack,
 } from './support/actions';
 import { launchApp, restartApp } from './support/app';
-import { composeText } from './support/flows';
+import { composeText, editWorkout } from './support/flows';
 import { getButton, getDigits } from './support/queries';
 
 const SET_LIST = `Bench 4x8 rest 120s
@@ -65,4 +66,13 @@ it('leaves neither the Editor nor the pasted text behind after a run', async () 
   await triggerSystemBack();
 
   expect(getButton('Describe a workout…')).toBeOnTheScreen();
+});
+
+it('closes the keyboard of the Editor when the run starts', async () => {
+  await editWorkout();
+  const dismissKeyboard = jest.spyOn(Keyboard, 'dismiss');
+
+  await press('Start');
+
+  expect(dismissKeyboard).toHaveBeenCalled();
 });
