@@ -17,6 +17,16 @@ const INSPECTION_STYLE = `
   #root * { pointer-events: auto !important }
   [data-testid="dev-panel"] { display: none !important }`;
 
+async function findProblems(page, theme) {
+  const textProblems = await page.evaluate(findTextProblems);
+  const styleProblems = await page.evaluate(findStyleProblems, {
+    hexColors: [...Object.values(PALETTES[theme]), SCRIM_COLOR],
+    fonts: [...Object.values(FONTS), 'material-community'],
+    minTouchSize: MIN_TOUCH_SIZE,
+  });
+  return [...textProblems, ...styleProblems];
+}
+
 export const test = previewTest.extend({
   theme: ['dark', { option: true }],
 
@@ -54,14 +64,12 @@ export const test = previewTest.extend({
       await page.screenshot({
         path: `test-results/${project.name}/${stateName}.png`,
       });
-      const textProblems = await page.evaluate(findTextProblems);
-      const styleProblems = await page.evaluate(findStyleProblems, {
-        hexColors: [...Object.values(PALETTES[theme]), SCRIM_COLOR],
-        fonts: [...Object.values(FONTS), 'material-community'],
-        minTouchSize: MIN_TOUCH_SIZE,
-      });
+      // Polled, because an animation can still be running on a slow machine.
+      await expect
+        .configure({ soft: true })
+        .poll(() => findProblems(page, theme), stateName)
+        .toEqual([]);
       await styleElement.evaluate((element) => element.remove());
-      expect.soft([...textProblems, ...styleProblems], stateName).toEqual([]);
     });
   },
 });
