@@ -14,7 +14,7 @@ test.use({ deviceScaleFactor: 2 });
 
 test('README screenshots', async ({ page, preview }) => {
   async function saveScreenshot(name: string): Promise<void> {
-    await page.clock.runFor(1_000);
+    await page.waitForTimeout(1_000);
     await page.screenshot({
       path: `docs/images/${name}.png`,
       animations: 'disabled',
