@@ -34,8 +34,8 @@ it('lists laps newest first, with totals and the fastest and slowest marked', as
   }
 
   const [thirdLap, secondLap, firstLap] = screen.getAllByRole('listitem');
-  expect(thirdLap).toHaveTextContent(/Lap 3.*Slowest.*1:30\.00.*0:40\.00/);
-  expect(secondLap).toHaveTextContent(/Lap 2.*Fastest.*0:50\.00.*0:20\.00/);
+  expect(thirdLap).toHaveTextContent(/Lap 3.*1:30\.00.*Slowest.*0:40\.00/);
+  expect(secondLap).toHaveTextContent(/Lap 2.*0:50\.00.*Fastest.*0:20\.00/);
   expect(firstLap).not.toHaveTextContent(/Fastest|Slowest/);
 });
 

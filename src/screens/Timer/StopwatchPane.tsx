@@ -9,6 +9,7 @@ import { EmptyRow } from '@/components/EmptyRow';
 import { ListRow } from '@/components/ListRow';
 import { TimeRing } from '@/components/Rings';
 import { Tag } from '@/components/Tag';
+import { ThemedText } from '@/components/ThemedText';
 import { TransportControls } from '@/components/TransportControls';
 import { formatDuration } from '@/core/duration';
 import { getClockStatus, getElapsedMs } from '@/core/timers/elapsedClock';
@@ -131,16 +132,23 @@ function StopwatchDial({ stopwatch: { clock, lapTotalsMs } }: { stopwatch: Stopw
 
 function LapRow({ lap }: { lap: Lap }): ReactNode {
   const styles = useStyles();
-  const rankTag = lap.rank && (
-    <Tag text={t(`stopwatch.${lap.rank}`)} color={lap.rank === 'fastest' ? 'work' : 'prepare'} />
+  const trailing = (
+    <View style={styles.lapResult}>
+      {lap.rank && (
+        <Tag
+          text={t(`stopwatch.${lap.rank}`)}
+          color={lap.rank === 'fastest' ? 'work' : 'prepare'}
+        />
+      )}
+      <ThemedText variant="numeral">{formatLapTime(lap.durationMs)}</ThemedText>
+    </View>
   );
   return (
     <View accessible role="listitem" style={styles.lapRow}>
       <ListRow
         title={t('stopwatch.lapNumber', { number: lap.lapNumber })}
         detail={formatLapTime(lap.totalMs)}
-        badge={rankTag}
-        value={formatLapTime(lap.durationMs)}
+        trailing={trailing}
       />
     </View>
   );

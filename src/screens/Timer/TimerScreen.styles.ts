@@ -8,6 +8,7 @@ export const useStyles = defineStyles(() => ({
   dialArea: { flexGrow: 1, alignItems: 'center', justifyContent: 'center' },
   lapList: { flex: 1, marginTop: SPACE.screen },
   lapListContent: { paddingHorizontal: SPACE.screen },
+  lapResult: { flexDirection: 'row', alignItems: 'center', gap: SPACE.gap, marginLeft: 'auto' },
   lapRow: { paddingHorizontal: SPACE.card },
 }));
 
