@@ -1,12 +1,11 @@
 import { expect } from '@playwright/test';
 
-import { createRecordStore } from '@/storage/recordStore';
-import { createRepositories } from '@/storage/repositories';
 import { PALETTES, SCRIM_COLOR } from '@/theme/palettes';
 import { FONTS, MIN_TOUCH_SIZE } from '@/theme/tokens';
 
 import { findStyleProblems, findTextProblems } from './findLayoutProblems';
 import { test as previewTest } from '../../../dev/playwright/previewTest';
+import { encodeRecords } from '../../support/encodeRecords';
 
 /** Wednesday 22 September 2027, whose day and month have the longest names. */
 export const START_TIME_MS = new Date(2027, 8, 22, 18, 5).getTime();
@@ -32,17 +31,8 @@ export const test = previewTest.extend({
 
   /** Opens the app with the given records, inside the safe area of a phone of this size. */
   launchApp: async ({ page, context, viewport, theme }, runTest) => {
-    await runTest(async ({ workouts = [], sessions = [], rawRecords = {} } = {}) => {
-      const records = { ...rawRecords };
-      const keyValueStore = {
-        getAllKeys: async () => [],
-        multiGet: async () => [],
-        setItem: async (key, value) => Object.assign(records, { [key]: value }),
-      };
-      const repositories = createRepositories(createRecordStore(keyValueStore, () => {}));
-      await repositories.settings.save({ theme });
-      for (const workout of workouts) await repositories.workouts.save(workout);
-      for (const session of sessions) await repositories.sessions.save(session);
+    await runTest(async (storedData = {}) => {
+      const records = await encodeRecords({ ...storedData, settings: { theme } });
       await page.addInitScript((initialRecords) => {
         if (localStorage.length === 0) Object.assign(localStorage, initialRecords);
       }, records);

@@ -2,27 +2,15 @@ import { renderAsync, screen } from '@testing-library/react-native';
 import { Profiler } from 'react';
 
 import { App } from '@/App';
-import { DEFAULT_SETTINGS } from '@/core/settings';
-import { createRecordStore } from '@/storage/recordStore';
-import { createRepositories } from '@/storage/repositories';
 
 import './environment';
+import { encodeRecords } from '../../support/encodeRecords';
 import { createFakeServices, createMemoryStore } from '../../support/fakeServices';
 
 /** Renders the app on a store with the given data. `configureServices` runs before the render. */
-export async function launchApp({
-  workouts = [],
-  sessions = [],
-  settings = null,
-  rawRecords = {},
-  ...renderOptions
-} = {}) {
-  const keyValueStore = createMemoryStore(rawRecords);
-  const repositories = createRepositories(createRecordStore(keyValueStore, () => {}));
-  for (const workout of workouts) await repositories.workouts.save(workout);
-  for (const session of sessions) await repositories.sessions.save(session);
-  if (settings) await repositories.settings.save({ ...DEFAULT_SETTINGS, ...settings });
-  return renderApp(keyValueStore, renderOptions);
+export async function launchApp({ configureServices, onCommit, ...storedData } = {}) {
+  const keyValueStore = createMemoryStore(await encodeRecords(storedData));
+  return renderApp(keyValueStore, { configureServices, onCommit });
 }
 
 /** Discards everything except the stored data, then renders the app `downtimeSec` later. */
