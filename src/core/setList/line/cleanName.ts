@@ -1,6 +1,7 @@
 import { isSentence } from './classifyName';
 import { CONNECTOR_CLASSES, isAdjective, isNameWord } from './nameWords';
 import {
+  givesSetCount,
   hasExerciseWord,
   hasWordOf,
   isSeparator,
@@ -47,8 +48,7 @@ export function cleanName(span: readonly Term[], next?: Term): Term[] {
 /** Tells the letter of "Raise Y" or "curl barra z 3x10" from the connector of "przysiad z 20 kg". */
 function isVariationLetter(term: Term, next: Term | undefined): boolean {
   if (/^ [A-Z]$/.test(term.text)) return true;
-  const precedesSets = next?.kind === 'scheme' && next.scheme.setCount !== undefined;
-  return precedesSets && /^ [yz]$/.test(term.text);
+  return givesSetCount(next) && /^ [yz]$/.test(term.text);
 }
 
 function removeBracketedComments(terms: readonly Term[]): readonly Term[] {

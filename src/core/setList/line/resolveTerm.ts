@@ -9,7 +9,14 @@ import {
   isComplete,
   type Scheme,
 } from '../terms/scheme';
-import { isFullScheme, isSymbol, isWordOf, type SchemeTerm, type Term } from '../terms/term';
+import {
+  givesSetCount,
+  isFullScheme,
+  isSymbol,
+  isWordOf,
+  type SchemeTerm,
+  type Term,
+} from '../terms/term';
 
 /** What surrounds a term in its line. */
 export interface TermContext {
@@ -124,8 +131,7 @@ function resolveMultiplier(
 ): Scheme | null {
   const { value } = factor[0];
   if (current.setCount !== undefined && current.targets !== undefined) return null;
-  const precedesSets = nextValue?.kind === 'scheme' && nextValue.scheme.setCount !== undefined;
-  if (!current.targets && precedesSets && isFullScheme(nextValue)) return null;
+  if (!current.targets && givesSetCount(nextValue) && isFullScheme(nextValue)) return null;
   // The multipliers of "60x8, x6" and "bar x10, 95x8" are the reps of one set in a list.
   const isListed = hasSets(current)
     ? isSymbol(previous, ',') && current.targets?.[0]?.unitlessValue !== undefined

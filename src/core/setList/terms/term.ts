@@ -56,6 +56,10 @@ export function givesSets(term: Term): boolean {
   return term.kind === 'number' || term.kind === 'multiplier';
 }
 
+export function givesSetCount(term: Term | undefined): boolean {
+  return term?.kind === 'scheme' && term.scheme.setCount !== undefined;
+}
+
 export function isCompleteScheme(term: Term): boolean {
   return term.kind === 'scheme' && isComplete(term.scheme);
 }
