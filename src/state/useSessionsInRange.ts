@@ -1,4 +1,4 @@
-import { startTransition, useEffect, useMemo, useState } from 'react';
+import { startTransition, useEffect, useState } from 'react';
 
 import type { TimeRange } from '@/core/history/ranges';
 import type { Session } from '@/core/history/session';
@@ -30,14 +30,10 @@ export function useSessionsInRange({ fromMs, toMs }: TimeRange): SessionQuery {
     );
   }, [loadSessions, fromMs, toMs, requestKey]);
 
-  const sessions = useMemo(
-    () =>
-      loadedSessions.filter((session) => {
-        const startedAtMs = Date.parse(session.startedAt);
-        return startedAtMs >= fromMs && startedAtMs < toMs;
-      }),
-    [loadedSessions, fromMs, toMs],
-  );
+  const sessions = loadedSessions.filter((session) => {
+    const startedAtMs = Date.parse(session.startedAt);
+    return startedAtMs >= fromMs && startedAtMs < toMs;
+  });
 
   return {
     sessions,
